@@ -1,0 +1,1 @@
+export type Drawings = Record<string, () => string>;
