@@ -1,0 +1,3 @@
+export const clothes = `
+shoes | Shoes | running-shoe |
+`;

@@ -1,0 +1,5 @@
+export const hygiene = `
+brush-teeth | Brush teeth | scene |
+toilet | Toilet | |
+bath | Bath | bathtub |
+`;

@@ -1,0 +1,3 @@
+export const meals = `
+eat-breakfast | Eat breakfast | scene |
+`;

@@ -1,0 +1,3 @@
+export const play = `
+watch-tv | Watch TV | scene |
+`;
