@@ -27,6 +27,7 @@ export const quietExpo = {
 };
 
 const stopSignals = ["SIGINT", "SIGTERM", "SIGHUP"];
+const npmShell = process.env.npm_lifecycle_event ? process.ppid : undefined;
 
 /** Resolves to the command's exit code. A signal to us goes to it, and then ends us too. */
 export function run([program, ...args], { env, stdio = "inherit" } = {}) {
@@ -37,6 +38,10 @@ export function run([program, ...args], { env, stdio = "inherit" } = {}) {
     child.kill(signal);
   };
   stopSignals.forEach((signal) => process.on(signal, forward));
+  // npm signals only the shell that it started us with, and Debian's dies without passing it on.
+  const orphanWatch = setInterval(() => {
+    if (npmShell && process.ppid !== npmShell && !stopping) forward("SIGTERM");
+  }, 50);
 
   return new Promise((resolve, reject) => {
     child.on("error", reject);
@@ -45,7 +50,10 @@ export function run([program, ...args], { env, stdio = "inherit" } = {}) {
       if (stopping) process.exit(status);
       resolve(status);
     });
-  }).finally(() => stopSignals.forEach((signal) => process.off(signal, forward)));
+  }).finally(() => {
+    clearInterval(orphanWatch);
+    stopSignals.forEach((signal) => process.off(signal, forward));
+  });
 }
 
 /** Set-up leaves stdin and stdout to the command that the user asked for. */

@@ -1,0 +1,27 @@
+// npm's `prepare` hook: builds what the package ships, for `npm pack` and installs from git.
+import { realpathSync } from "node:fs";
+import { readJson, root } from "./setup/run.mjs";
+import { needWebBuild } from "./setup/steps.mjs";
+
+const { npm_command, npm_config_local_prefix = root, npm_config_global } = process.env;
+
+// npm also calls the hook after installing this checkout's own dependencies.
+const installingDependencies =
+  !["pack", "publish"].includes(npm_command) &&
+  npm_config_global !== "true" &&
+  realpathSync(npm_config_local_prefix) === realpathSync(root);
+
+if (!installingDependencies) {
+  await needWebBuild();
+  const { build } = await import("esbuild");
+  await build({
+    absWorkingDir: root,
+    entryPoints: ["gateway/main.ts"],
+    outfile: "dist/gateway.cjs",
+    bundle: true,
+    minify: true,
+    platform: "node",
+    target: "node20",
+    external: Object.keys(readJson(`${root}/package.json`).dependencies),
+  });
+}
