@@ -9,6 +9,8 @@
     <meta name="color-scheme" content="dark" />
     <meta name="theme-color" content="#14162D" />
     <title>%WEB_TITLE%</title>
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <style>
       html,
       body,
