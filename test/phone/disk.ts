@@ -10,6 +10,8 @@ export const { disk } = jest.requireMock<{
     /** Relative paths of the files in the document folder, and in the cache. */
     documents(): string[];
     cached(): string[];
+    /** The files in the folder that the folder picker returns. */
+    chosen(): string[];
     read(uri: string): Uint8Array | null;
     /** Adds a file as another native module would, and returns its address. */
     putInCache(path: string, bytes: Uint8Array): string;

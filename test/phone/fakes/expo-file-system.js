@@ -1,6 +1,7 @@
 // An in-memory disk with the real library's refusals. Tests steer it through test/phone/disk.ts.
 jest.mock("expo-file-system", () => {
   const CACHE = "file:///app/cache";
+  const CHOSEN = "file:///chosen";
   const files = new Map();
   const folders = new Set();
   let document, writesLeft, moves;
@@ -49,8 +50,9 @@ jest.mock("expo-file-system", () => {
     }
     open() {
       need(this.exists, `No such file: ${this.uri}`);
-      let closed = false;
+      let [closed, offset] = [false, 0];
       return {
+        readBytes: (length) => contents(this.uri).slice(offset, (offset += length)),
         writeBytes: (bytes) => {
           need(!closed, "The file handle is closed");
           append(this.uri, bytes);
@@ -61,13 +63,6 @@ jest.mock("expo-file-system", () => {
     async bytes() {
       need(this.exists, `No such file: ${this.uri}`);
       return contents(this.uri);
-    }
-    async move(target) {
-      need(this.exists, `No such file: ${this.uri}`);
-      target.create();
-      files.set(target.uri, files.get(this.uri));
-      files.delete(this.uri);
-      this.uri = target.uri;
     }
     delete() {
       need(files.delete(this.uri), `No such file: ${this.uri}`);
@@ -90,6 +85,12 @@ jest.mock("expo-file-system", () => {
       need(idempotent || !this.exists, `Folder already exists: ${this.uri}`);
       folders.add(this.path);
     }
+    createFile(name) {
+      const file = new File(this, name);
+      file.create();
+      return file;
+    }
+    static pickDirectoryAsync = jest.fn();
     list() {
       need(this.exists, `No such folder: ${this.uri}`);
       const children = (uris) => [...uris].filter((uri) => parentOf(uri) === this.path);
@@ -115,7 +116,8 @@ jest.mock("expo-file-system", () => {
       [document, writesLeft, moves] = ["file:///app/documents-0", Infinity, 0];
       files.clear();
       folders.clear();
-      folders.add(CACHE).add(document);
+      folders.add(CACHE).add(CHOSEN).add(document);
+      Directory.pickDirectoryAsync.mockReset().mockResolvedValue(new Directory(CHOSEN));
     },
     failWrite: (nth) => void (writesLeft = nth),
     moveDocuments() {
@@ -132,6 +134,7 @@ jest.mock("expo-file-system", () => {
     },
     documents: () => namesUnder(document),
     cached: () => namesUnder(CACHE),
+    chosen: () => namesUnder(CHOSEN),
     read: (uri) => (files.has(uri) ? contents(uri) : null),
     putInCache(path, bytes) {
       const uri = `${CACHE}/${path}`;

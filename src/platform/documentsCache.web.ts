@@ -1,0 +1,2 @@
+/** The web build keeps no copies: exports go straight to the browser. */
+export function clearCache(): void {}
