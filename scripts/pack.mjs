@@ -3,13 +3,11 @@ import { realpathSync } from "node:fs";
 import { readJson, root } from "./setup/run.mjs";
 import { needWebBuild } from "./setup/steps.mjs";
 
-const { npm_command, npm_config_local_prefix = root, npm_config_global } = process.env;
-
 // npm also calls the hook after installing this checkout's own dependencies.
 const installingDependencies =
-  !["pack", "publish"].includes(npm_command) &&
-  npm_config_global !== "true" &&
-  realpathSync(npm_config_local_prefix) === realpathSync(root);
+  !["pack", "publish"].includes(process.env.npm_command) &&
+  process.env.npm_config_global !== "true" &&
+  realpathSync(process.env.npm_config_local_prefix ?? root) === realpathSync(root);
 
 if (!installingDependencies) {
   await needWebBuild();
