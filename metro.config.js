@@ -2,8 +2,8 @@ const { getDefaultConfig } = require("expo/metro-config");
 
 const config = getDefaultConfig(__dirname);
 
-// EXPO_PUBLIC_ values are written into cached modules, so a new value needs a new cache.
-config.cacheVersion = `gateway=${process.env.EXPO_PUBLIC_GATEWAY_URL ?? ""}`;
+// Both are written into cached modules, so a change to either needs a new cache.
+config.cacheVersion = JSON.stringify([process.env.EXPO_PUBLIC_GATEWAY_URL, require("./app.json")]);
 
 // A module runs when it is first used, not at start-up. `import "x"` still runs at once.
 config.transformer.getTransformOptions = async () => ({

@@ -12,7 +12,7 @@ export async function writeServiceWorker(folder) {
     // Workbox's default would skip fonts, which Expo exports under assets/node_modules.
     globIgnores: ["sw.js"],
     dontCacheBustURLsMatching: /^(_expo|assets)\//,
-    maximumFileSizeToCacheInBytes: Infinity,
+    maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
   });
   if (warnings.length > 0) throw new Error(warnings.join("\n"));
 
