@@ -1,14 +1,68 @@
+import type { BoardType } from "@/constants/boards";
 import { tidy } from "@/lib/text";
 
-/** Turns a typed or pasted list into step labels, in the user's own words. */
-export function splitSteps(text: string, language: string): string[] {
-  const joins = language.startsWith("en")
-    ? /\b(?:first|then|and|or)\b:?/i
-    : /\b(?:primero|luego|puis|erst|dann|depois)\b/i;
-  return text
-    .split(/[\n\r\t,;>]|[.!?](?:\s|$)/)
-    .flatMap((part) => part.split(joins))
-    .map(tidy)
-    .filter(Boolean)
-    .map((label) => label.charAt(0).toUpperCase() + label.slice(1));
+import { isHeading, isTitle, readSentences, settleRoles } from "./clauses";
+import { grammarFor } from "./grammar";
+import { hasContent, splitItems, type Item } from "./items";
+import { isShouted, toLabel } from "./label";
+import { trimJoins } from "./leadIns";
+import type { Reading } from "./reading";
+import { hasRole, toText, type Word } from "./words";
+
+type ReadItem = Item & { words: Word[] };
+
+/** One line or point of a laid-out list is one step as typed, unless it is a list itself. */
+function readItem(
+  { words: typed, isPoint }: ReadItem,
+  isLaidOut: boolean,
+  reading: Reading,
+): Word[][] {
+  const words = settleRoles(typed, isLaidOut, reading);
+  if (!isLaidOut) return readSentences(words, reading);
+  const marked = trimJoins(words);
+  const opensWithOrder = hasRole(marked.slice(0, 1), "first", "then");
+  const step = trimJoins(opensWithOrder ? marked.slice(1) : marked);
+  const isList = hasRole(step, "then") || (!isPoint && hasRole(step, "comma", "stop"));
+  return isList ? readSentences(words, reading) : [step];
+}
+
+function isHeadingItem(items: ReadItem[], index: number, { grammar }: Reading): boolean {
+  const [item, following] = [items[index], items[index + 1]];
+  if (!item || !following) return false;
+  if (item.words.at(-1)?.role === "colon") return isHeading(item.words, grammar);
+  const standsAbove = index === 0 && !item.isPoint && following.isPoint;
+  return standsAbove && isTitle(item.words, grammar);
+}
+
+/**
+ * Turns a typed or pasted list into step labels, in the user's own words. Labels are neither cut
+ * nor counted. `boardType` settles what the words leave open, such as "tea or milk" in mid-list.
+ */
+export function splitSteps(text: string, language: string, boardType?: BoardType): string[] {
+  const grammar = grammarFor(language);
+  const items = splitItems(text, grammar).map((item) => ({
+    ...item,
+    words: grammar.read(item.text),
+  }));
+  const words = items.flatMap((item) => item.words);
+  const hasFirst = hasRole(words, "first") && hasRole(words, "then", "next", "after");
+  const isSequence = hasFirst || hasRole(words, "then");
+  const isOffer =
+    boardType === "choice" || boardType === "calm" || (hasRole(words, "or") && !isSequence);
+  const isTextShouted = isShouted(text);
+
+  function read(keepsHalves: boolean): string[] {
+    const reading = { grammar, boardType, isSequence, hasFirst, isOffer, keepsHalves };
+    const body = items.filter((_, index) => !isHeadingItem(items, index, reading));
+    return body
+      .flatMap((item) => readItem(item, body.length > 1, reading))
+      .map((step) => toLabel(toText(step), isTextShouted))
+      .filter(hasContent);
+  }
+
+  const steps = read(false);
+  // Text made only of joining words, such as "Next", is still what the user wants on a card.
+  if (steps.length === 0) return hasContent(text) ? [toLabel(tidy(text), isTextShouted)] : [];
+  const halves = boardType === "firstThen" && steps.length > 2 ? read(true) : steps;
+  return halves.length === 2 ? halves : steps;
 }
