@@ -1,8 +1,14 @@
-import type { Likeness } from "@/constants/likeness";
+import { UNSET_LIKENESS, type Likeness } from "@/constants/likeness";
 import type { PictureStyle } from "@/constants/pictures";
 
-export const SCENE_KEYS: string[] = [];
-export const DRAWN_KEYS: string[] = [];
+import { makeStage } from "./figure/stage";
+import { DRAWINGS, GROUPS } from "./library";
+import { paintSvg } from "./paint/svg";
+
+export const DRAWN_KEYS: string[] = [...DRAWINGS.keys()];
+
+/** The drawings that show the child. */
+export const SCENE_KEYS: string[] = DRAWN_KEYS.filter((key) => !(key in GROUPS.objects));
 
 /** A whole square SVG on a transparent ground, or null for a key that we do not draw. */
 export function drawOwnPicture(
@@ -10,5 +16,6 @@ export function drawOwnPicture(
   style: PictureStyle,
   likeness: Likeness | null,
 ): string | null {
-  return null;
+  const drawing = DRAWINGS.get(key);
+  return drawing ? paintSvg(drawing(makeStage(style, likeness ?? UNSET_LIKENESS)), style) : null;
 }

@@ -1,3 +1,9 @@
-import type { Drawings } from "../kit";
+import { circle, COLOURS, mirrored, solid, towel, tube, type Drawings } from "../kit";
 
-export const OBJECTS: Drawings = {};
+export const OBJECTS: Drawings = {
+towel: () => [
+  tube(COLOURS.steel, 4.5, "M-40 0H40"),
+  mirrored(solid(COLOURS.grey, circle(41, 0, 5))),
+  towel(),
+],
+};

@@ -1,0 +1,91 @@
+import { mirrored, place } from "../paint/arrange";
+import { darker, INK, mix, PAPER } from "../paint/colours";
+import { box, circle, oval } from "../paint/paths";
+import type { Point } from "../paint/points";
+import { blank, faint, fine, glow, line, patch, restyle, shine, within, type Art } from "../paint/shapes";
+import type { Brows, Expression, Eyes } from "./expressions";
+import { skinShade, type Look } from "./looks";
+
+const LASH = "#2A1A1C";
+const FRAMES = "#D93A4A";
+
+export const eyeCentre = ({ style }: Look): Point => (style === "realistic" ? [11, 1.5] : [12.5, 3]);
+
+/** Eyes and brows are drawn for the right of the picture, with the nose towards -x. */
+const SHUT: Partial<Record<Eyes, string>> = {
+  closed: "M-4.8 0Q0 4.8 4.8 0",
+  smiling: "M-4.8 2Q0-4.6 4.8 2",
+  squeezed: "M4.5-3L-4 .6L4.5 3.4",
+};
+const BROWS: Record<Exclude<Brows, "uneven">, string> = {
+  level: "M-4-8.6Q.5-10.8 5-8.4",
+  raised: "M-4-10Q.5-13 5-9.8",
+  worried: "M-5.5-11Q-1-7.6 5.5-7",
+  cross: "M-6.5-4.6L5.5-10",
+};
+
+function simpleEye(look: Look, eyes: Eyes, [x, y]: Point): Art {
+  const pupil = (rx: number, ry: number): Art => [
+    patch(LASH, oval(x * 1.5, y * 1.5, rx, ry)),
+    fine(patch(PAPER, circle(x * 1.5 + rx * 0.3, y * 1.5 - ry * 0.38, rx * 0.36))),
+  ];
+  if (eyes === "wide") {
+    return [line(LASH, 1.2, oval(0, 0, 5.6, 6.3)), blank(patch(PAPER, oval(0, 0, 5.4, 6.1))), pupil(2.6, 2.9)];
+  }
+  const open = [look.deepSkin && blank(patch(PAPER, oval(0, 0, 5.1, 5.5))), pupil(3.4, 4.3)];
+  if (eyes !== "heavy") return open;
+  return [within(box(-7, -0.5, 14, 8), open), line(LASH, 1.9, "M-5-.8L5 0")];
+}
+
+function naturalEye(look: Look, eyes: Eyes, [x, y]: Point): Art {
+  const top = eyes === "wide" ? -6.2 : eyes === "heavy" ? -1.6 : -4.6;
+  const lid = `M-5.4 .8C-3.4 ${top} 3.4 ${top} 5.8 .4`;
+  const opening = `${lid}C3.6 ${eyes === "wide" ? "5 -3 5" : "3.8 -3 3.8"} -5.4 .8Z`;
+  const [irisX, irisY] = [x * 1.8, y * 1.1 - 0.2];
+  return [
+    patch("#FBF6F2", opening),
+    within(
+      opening,
+      patch("#6B4022", circle(irisX, irisY, 3.1)),
+      patch("#170E0C", circle(irisX, irisY, 1.7)),
+    ),
+    patch(PAPER, circle(irisX + 1.1, irisY - (eyes === "heavy" ? -0.6 : 1.1), 0.75)),
+    line(LASH, 1.1, `${lid}l.9-.7`),
+    line(skinShade(look), 0.55, "M-4.8-2.6Q0-6.8 5.4-2.8M-3.6 4Q.6 5.4 4.6 3.2"),
+  ];
+}
+
+export function drawEyes(look: Look, { eyes, brows, gaze = [0, 0] }: Expression): Art {
+  const natural = look.style === "realistic";
+  const [x, y] = eyeCentre(look);
+  const onSkin = (art: Art): Art => restyle(art, { print: look.featurePrint });
+  const browColour = look.deepSkin ? LASH : mix(darker(look.hair, 0.3), LASH, 0.25);
+  const resting = brows === "level" || (brows === "raised" && eyes !== "wide");
+
+  return [-1, 1].map((side) => {
+    const shut = SHUT[eyes];
+    const shape = brows === "uneven" ? (side > 0 ? BROWS.raised : "M-5-6.8L5-7.8") : BROWS[brows];
+    const brow = onSkin(line(browColour, natural ? 1.5 : 1.9, shape));
+    const eye = [
+      glow(skinShade(look), 0.4, oval(-0.5, -1.5, 9, 6.5)),
+      shut
+        ? onSkin(line(LASH, natural ? 1.3 : 2.2, shut))
+        : (natural ? naturalEye : simpleEye)(look, eyes, [gaze[0] * side, gaze[1]]),
+      place(resting ? fine(brow) : brow, [0, natural ? 1 : 0]),
+    ];
+    return place(eye, [x * side, y], { flip: side < 0 });
+  });
+}
+
+export function drawGlasses(look: Look): Art {
+  const [x, y] = eyeCentre(look);
+  const natural = look.style === "realistic";
+  const lens = natural ? box(x - 8.4, y - 6, 17, 13, 5) : circle(x, y, 9.2);
+  const half = natural ? 8.4 : 9.2;
+  const frame = [lens, `M0 ${y - 2.4}Q2 ${y - 2.4} ${x - half} ${y - 1}M${x + half} ${y - 1}L${natural ? 25.5 : 30} ${y - 3}`];
+  return mirrored([
+    faint(0.16, patch(PAPER, lens)),
+    shine(0.8, `M${x + 3} ${y + 5}l3-3.5`),
+    restyle(line(FRAMES, natural ? 1.4 : 2, ...frame), { print: look.deepSkin ? PAPER : INK }),
+  ]);
+}

@@ -1,0 +1,152 @@
+import { mirrored, place } from "../paint/arrange";
+import { brightness, COLOURS, darker, lighter, mix } from "../paint/colours";
+import { circle, oval, puff } from "../paint/paths";
+import { times, towards } from "../paint/points";
+import { blank, faint, fine, glow, line, restyle, rich, solid, type Art } from "../paint/shapes";
+import type { Look } from "./looks";
+
+/** Drawn round a face 60 wide, centred on the origin. */
+export type Hair = {
+  /** The top edge of the face, carrying on from (-30, 0) to (30, 0). */
+  hairline: string;
+  /** Behind the body. */
+  back?: Art;
+  /** Over the shoulders and behind the face. */
+  front?: Art;
+  hidesEars?: boolean;
+};
+
+const SCARF = "#B5559B";
+const CENTRE_PARTING = "C-27-9-9-11 0-23C9-11 27-9 30 0";
+const CAP = "M-31 8C-40-16-28-39 0-39S40-16 31 8Z";
+
+const mass = ({ hair, hairPrint }: Look, ...paths: string[]): Art =>
+  restyle(solid(hair, ...paths), { print: hairPrint });
+
+const gloss = ({ hair }: Look): string => mix(hair, "#FFE9D0", brightness(hair) < 0.4 ? 0.2 : 0.45);
+
+/** A few bold locks in both coloured styles, and many fine strands in the realistic one. */
+const strands = (look: Look, locks: string, threads: string): Art => [
+  glow(gloss(look), 0.8, oval(-10, -29, 19, 8)),
+  rich(line(darker(look.hair, 0.4), 0.7, threads)),
+  fine(line(gloss(look), look.style === "realistic" ? 0.9 : 2.2, locks)),
+  rich(faint(0.55, place(line(gloss(look), 0.55, threads), [1.3, -1]))),
+];
+
+function curls(look: Look, y: number, radius: number, spread: number, size: number): Art {
+  const ring = (count: number, reach: number): string[] =>
+    times(count, (index) => {
+      const at = towards([0, y], spread * ((2 * index) / (count - 1) - 1), reach);
+      const [from, to] = [towards(at, index * 67, size), towards(at, index * 67 + 190, size)];
+      return `M${from.join(" ")}A${size} ${size} 0 1 1 ${to.join(" ")}`;
+    });
+  return [
+    glow(gloss(look), 0.7, oval(-12, y - radius + 2, 22, 11)),
+    rich(line(darker(look.hair, 0.45), 0.9, ...ring(16, radius - 5), ...ring(19, radius + 4))),
+    fine(line(gloss(look), look.style === "realistic" ? 0.9 : 1.6, ...ring(11, radius))),
+  ];
+}
+
+function braid(look: Look): Art {
+  const links = times(5, (index) => oval(31 - index * 0.8, 15 + index * 8, 6.6 - index * 0.4, 6));
+  const weave = times(4, (index) => `M${27 - index * 0.6} ${17 + index * 8}q3 5 8 2`);
+  return [
+    mass(look, ...links, "M28 52C22 57 23 62 27 66C32 62 34 57 28 52Z"),
+    fine(line(gloss(look), 1.2, ...weave)),
+    solid(COLOURS.yellow, oval(27.8, 53, 4.6, 2.4)),
+  ];
+}
+
+const PARTED_THREADS =
+  "M-1-37Q-22-33-31-8M-1-32Q-16-27-27-11M-1-28Q-9-19-20-14M1-37Q22-33 31-8M1-32Q16-27 27-11M1-28Q9-19 20-14M0-38V-24";
+const PARTED_LOCKS = "M-8-32Q-19-29-25-19M9-32Q15-30 19-26";
+
+const STYLES: Record<Look["hairStyle"], (look: Look) => Hair> = {
+  tousled: (look) => ({
+    hairline: "Q-26-4-24-12Q-13-11-5-18Q-5-14-8-11Q5-10 13-19Q17-12 24-11Q26-4 30 0",
+    back: [
+      mass(
+        look,
+        "M-26 21Q-33 23-38 18Q-35 17-35 13C-42-4-38-22-28-31C-20-39-8-41 0-40Q1-45 7-46Q5-43 6-40Q10-43 15-42Q12-41 12-39C36-35 43-10 35 13Q35 17 38 18Q33 23 26 21Z",
+      ),
+      strands(
+        look,
+        "M-6-33Q-20-31-27-19M3-30Q-2-25-10-22",
+        "M5-37Q-24-36-34-6M4-34Q-12-26-24-16M7-35Q4-22-3-15M9-35Q12-28 11-21M11-35Q20-26 22-15M14-35Q33-26 35-4",
+      ),
+    ],
+  }),
+  short: (look) => ({
+    hairline: "L-27-2Q-26-11-22-18C-10-14 8-16 17-22Q25-16 27-2L30 0",
+    back: [
+      mass(look, "M-30 4C-36-10-35-25-26-31Q-28-34-27-38Q-23-36-19-37C-4-44 16-41 22-33C35-30 36-11 30 4Z"),
+      strands(
+        look,
+        "M10-32Q-4-36-17-29",
+        "M17-26Q0-41-22-33M16-25Q-4-31-26-26M14-23Q-4-22-21-21M20-27Q30-21 31-7M-27-22Q-31-14-30-5",
+      ),
+    ],
+  }),
+  long: (look) => ({
+    hairline: "C-22-4-1-10 9-23C14-12 24-8 30 0",
+    hidesEars: true,
+    back: [
+      mass(look, "M0-39C26-40 37-22 37-2C37 16 44 30 41 44Q38 55 24 54H-24Q-38 55-41 44C-44 30-37 16-37-2C-37-22-26-39 0-39Z"),
+      faint(0.5, solid(darker(look.hair, 0.5), "M-22 16H22L25 53H-25Z")),
+      strands(
+        look,
+        "M0-32Q-18-30-27-15M-35 18Q-38 30-36 40M35 18Q38 30 36 40",
+        "M8-36C-30-36-34-10-34 10S-41 36-38 48M7-31Q-8-19-28-9M7-27Q-4-16-18-10M11-35C34-28 33-6 34 10S41 36 38 48M11-29Q20-16 29-9M-30 16Q-33 34-30 50M30 16Q33 34 30 50",
+      ),
+    ],
+  }),
+  curly: (look) => ({
+    hairline: "Q-24-2-25-9Q-17-7-14-16Q-6-9 0-17Q7-9 14-16Q17-7 25-9Q24-2 30 0",
+    hidesEars: true,
+    back: [mass(look, puff(0, -4, 40, 37, 13)), curls(look, -2, 35.5, 118, 3.1)],
+  }),
+  coily: (look) => ({
+    hairline: "L-27-3C-27-15-18-20 0-20S27-15 27-3L30 0",
+    back: [mass(look, puff(0, -16, 41, 35, 26)), curls(look, -10, 32, 100, 1.5)],
+  }),
+  braids: (look) => ({
+    hairline: CENTRE_PARTING,
+    back: [mass(look, CAP), strands(look, PARTED_LOCKS, PARTED_THREADS)],
+    front: mirrored(braid(look)),
+  }),
+  ponytail: (look) => ({
+    hairline: "C-26-8-18-12-13-22C-3-13 22-13 30 0",
+    back: [
+      mass(look, "M-21-34C-28-51-53-46-53-21C-53-6-48 4-54 17C-38 16-33 0-34-18Z"),
+      fine(line(gloss(look), 1.4, "M-36-38Q-47-34-46-16")),
+      rich(line(darker(look.hair, 0.4), 0.7, "M-30-38C-48-38-38-4-49 13M-35-41C-56-36-45-6-50 6")),
+      solid(COLOURS.yellow, circle(-26, -31, 6.5)),
+      mass(look, CAP),
+      strands(
+        look,
+        "M-6-31Q12-32 23-20",
+        "M-14-33Q22-40 32-8M-13-28Q14-28 29-9M-11-24Q4-19 18-15M-17-29Q-29-20-31-6",
+      ),
+    ],
+  }),
+  bun: (look) => ({
+    hairline: CENTRE_PARTING,
+    back: [mass(look, CAP, circle(0, -43, 12)), strands(look, PARTED_LOCKS, PARTED_THREADS)],
+  }),
+  bald: () => ({ hairline: "C-32-22-19-34 0-34S32-22 30 0" }),
+  headscarf: (look) => ({
+    hairline: "C-28-12-16-18 0-18S28-12 30 0",
+    hidesEars: true,
+    front: [
+      solid(SCARF, "M0-39C25-39 38-22 38 0C38 14 35 24 30 31Q36 36 35 41C26 52 10 57-2 57S-28 50-35 41Q-36 36-30 31C-35 24-38 14-38 0C-38-22-25-39 0-39Z"),
+      line(darker(SCARF, 0.3), 1.5, "M30 30Q14 46-14 44"),
+      fine(line(darker(SCARF, 0.3), 1.2, "M28 40Q14 52-4 51M-29 31Q-22 38-12 39")),
+      rich(line(lighter(SCARF), 0.9, "M-33-8C-30-26-16-34 2-34M27 36Q12 49-10 47")),
+      look.style === "pictogram"
+        ? line(SCARF, 1.5, "M-30-6C-26-22-12-27 0-27S26-22 30-6")
+        : blank(solid(lighter(SCARF, 0.62), "M-30 0C-30-18-14-26 0-26S30-18 30 0Z")),
+    ],
+  }),
+};
+
+export const hairOf = (look: Look): Hair => STYLES[look.hairStyle](look);

@@ -1,0 +1,57 @@
+import { mirrored } from "../paint/arrange";
+import { COLOURS, darker, lighter } from "../paint/colours";
+import { box, circle, through } from "../paint/paths";
+import { times, towards } from "../paint/points";
+import { fine, inked, line, rich, shine, solid, tube, type Art } from "../paint/shapes";
+
+const FRAME = COLOURS.orange;
+const { charcoal, steel, china } = COLOURS;
+
+function wheel(x: number, radius: number): Art {
+  const spokes = (count: number): string[] =>
+    times(count, (index) => {
+      const angle = 15 + (index * 180) / count;
+      return through(towards([x, -radius], angle, radius - 4), towards([x, -radius], angle, 4 - radius));
+    });
+  return [
+    solid(charcoal, circle(x, -radius, radius)),
+    solid(china, circle(x, -radius, radius - 4.4)),
+    rich(line(steel, 0.6, ...spokes(12))),
+    line(COLOURS.grey, 1.1, ...spokes(4)),
+    fine(tube(steel, 2, circle(x, -radius, radius - 8))),
+    inked(solid(FRAME, circle(x, -radius, 4))),
+    shine(1, `M${x - radius * 0.8} ${-radius * 1.46}q4-7 11-10.5`),
+  ];
+}
+
+/** Three-quarters on and facing right, standing on the origin. `reach` is where the feet rest. */
+export function wheelchair(reach: number): { back: Art; front: Art } {
+  const fork = reach - 13;
+  return {
+    back: [
+      tube(FRAME, 4, "M-23-48L-27-94Q-27-99-32-99H-36"),
+      tube(charcoal, 5.6, "M-35-99H-44"),
+      solid(charcoal, box(-27, -92, 20, 46, 5), box(-24, -50, fork + 26, 8, 4)),
+      tube(darker(FRAME, 0.12), 4, `M-14-40H${fork - 8}Q${fork - 2}-40 ${fork - 1}-33L${fork + 2}-12M-8-24H${fork}`),
+      tube(charcoal, 3.6, `M${fork + 2}-11.5H${reach + 27}`),
+      solid(charcoal, circle(fork + 1, -6, 6)),
+      fine(solid(steel, circle(fork + 1, -6, 2.4))),
+    ],
+    front: wheel(-11, 28),
+  };
+}
+
+/** The backrest and push handles as they show behind a close-up, from the shoulder line down. */
+export function wheelchairBack(half: number, shoulder: number, base: number): Art {
+  const post = half + 11;
+  return [
+    solid(charcoal, box(-post, shoulder - 2, post * 2, base - shoulder + 12, 4)),
+    rich(line(lighter(charcoal, 0.25), 0.7, `M${-post} ${shoulder + 2}H${post}`)),
+    mirrored([
+      tube(FRAME, 4.4, `M${post} ${base + 8}V${shoulder - 7}q0-6 6-7`),
+      tube(charcoal, 6.4, `M${post + 6} ${shoulder - 14}l9-1.5`),
+      solid(charcoal, box(post + 3, base - 17, 9, 30, 4.5)),
+      fine(tube(steel, 2.2, `M${post + 15} ${base + 8}V${base - 10}q0-3-2.6-3`)),
+    ]),
+  ];
+}

@@ -1,0 +1,114 @@
+import svgpath from "svgpath";
+
+import { between, times, type Point } from "./points";
+
+export type Curve = readonly [from: Point, pull: Point, push: Point, to: Point];
+/** Every path is held as cubic curves, so that it can be moved, bent, cut and measured. */
+export type Contour = { curves: Curve[]; closed: boolean };
+export type Bounds = { left: number; top: number; right: number; bottom: number };
+
+const straight = (from: Point, to: Point): Curve => [from, from, to, to];
+
+export function readPath(data: string): Contour[] {
+  const parsed = svgpath(data);
+  const { err } = parsed as unknown as { err: string };
+  if (err) throw new Error(`${err} in "${data}"`);
+
+  const contours: Contour[] = [];
+  parsed
+    .abs()
+    .unarc()
+    .unshort()
+    .iterate((segment, _index, x, y) => {
+      const from: Point = [x, y];
+      if (segment[0] === "M") contours.push({ curves: [], closed: false });
+      const contour = contours[contours.length - 1]!;
+      const pair = (at: number): Point => [segment[at] as number, segment[at + 1] as number];
+      const add = (curve: Curve): void => void contour.curves.push(curve);
+      if (segment[0] === "Z") contour.closed = true;
+      if (segment[0] === "L") add(straight(from, pair(1)));
+      if (segment[0] === "H") add(straight(from, [segment[1], y]));
+      if (segment[0] === "V") add(straight(from, [x, segment[1]]));
+      if (segment[0] === "C") add([from, pair(1), pair(3), pair(5)]);
+      if (segment[0] === "Q") {
+        add([from, between(from, pair(1), 2 / 3), between(pair(3), pair(1), 2 / 3), pair(3)]);
+      }
+    });
+  return contours.filter(({ curves }) => curves.length > 0);
+}
+
+export const mapContours = (contours: Contour[], move: (point: Point) => Point): Contour[] =>
+  contours.map(({ curves, closed }) => ({
+    curves: curves.map(([a, b, c, d]) => [move(a), move(b), move(c), move(d)]),
+    closed,
+  }));
+
+function sample([a, b, c, d]: Curve, steps: number): Point[] {
+  return times(steps + 1, (step) => {
+    const t = step / steps;
+    const middle = between(b, c, t);
+    return between(between(between(a, b, t), middle, t), between(middle, between(c, d, t), t), t);
+  });
+}
+
+const outlinePoints = ({ curves }: Contour): Point[] => curves.flatMap((curve) => sample(curve, 4));
+
+export function measure(contours: Contour[]): Bounds {
+  const points = contours.flatMap(outlinePoints);
+  const [xs, ys] = [points.map(([x]) => x), points.map(([, y]) => y)];
+  return {
+    left: Math.min(...xs),
+    top: Math.min(...ys),
+    right: Math.max(...xs),
+    bottom: Math.max(...ys),
+  };
+}
+
+/** Overlapping contours merge only when they run the same way round; otherwise they leave holes. */
+export function clockwise(contour: Contour): Contour {
+  const points = outlinePoints(contour);
+  const area = points.reduce((sum, [x, y], index) => {
+    const [nextX, nextY] = points[(index + 1) % points.length]!;
+    return sum + x * nextY - nextX * y;
+  }, 0);
+  if (area >= 0) return contour;
+  const curves = contour.curves.map(([a, b, c, d]): Curve => [d, c, b, a]).reverse();
+  return { ...contour, curves };
+}
+
+/** Presses whatever lies below the level flat against it. */
+export function cutContours(contours: Contour[], level: number): Contour[] {
+  const lift = ([x, y]: Point): Point => [x, Math.min(y, level)];
+  const cut = (curve: Curve): Curve[] => {
+    if (curve.every(([, y]) => y <= level)) return [curve];
+    const points = sample(curve, 10);
+    return points.slice(1).flatMap((to, index) => {
+      const from = points[index]!;
+      if (from[1] > level && to[1] > level) return [];
+      if (from[1] <= level && to[1] <= level) return [straight(from, to)];
+      const crossing = lift(between(from, to, (level - from[1]) / (to[1] - from[1])));
+      return [from[1] > level ? straight(crossing, to) : straight(from, crossing)];
+    });
+  };
+  return contours
+    .map(({ curves, closed }) => ({ curves: curves.flatMap(cut), closed }))
+    .filter(({ curves }) => curves.length > 0);
+}
+
+const whole = ([x, y]: Point): string => `${Math.round(x)} ${Math.round(y)}`;
+
+export function writePath(contours: Contour[]): string {
+  const write = ({ curves, closed }: Contour): string => {
+    let pen = whole(curves[0]![0]);
+    let data = `M${pen}`;
+    for (const curve of curves) {
+      const [from, pull, push, to] = curve.map(whole);
+      if (from !== pen) data += `L${from}`;
+      if (from !== pull || push !== to) data += `C${pull} ${push} ${to}`;
+      else if (from !== to) data += `L${to}`;
+      pen = to!;
+    }
+    return closed ? `${data}Z` : data;
+  };
+  return contours.map(write).join("");
+}
