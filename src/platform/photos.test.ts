@@ -22,20 +22,20 @@ test.each(["camera", "library"] as const)(
     picker.next = await photo();
     expect((await describePhoto(picker.next.bytes)).hasMetadata).toBe(true);
 
-    expect(await stored(await pickPhoto(source, jest.fn()))).toEqual(UPRIGHT_SQUARE);
+    expect(await stored(await pickPhoto(source))).toEqual(UPRIGHT_SQUARE);
     expect(disk.cached()).toEqual([]);
   },
 );
 
 test("a small transparent drawing is neither enlarged nor blackened", async () => {
   picker.next = { bytes: await transparentDrawing(), mimeType: "image/png" };
-  const result = await stored(await pickPhoto("library", jest.fn()));
+  const result = await stored(await pickPhoto("library"));
   expect(result).toMatchObject({ width: 200, height: 200, top: "transparent" });
 });
 
 test("the caller is told before the camera opens with a square crop", async () => {
   const before = jest.fn(() => expect(launchCameraAsync).not.toHaveBeenCalled());
-  expect(await pickPhoto("camera", before)).toBeNull();
+  expect(await pickPhoto("camera", { onBeforeCamera: before })).toBeNull();
 
   expect(before).toHaveReturnedTimes(1);
   expect(launchCameraAsync).toHaveBeenCalledWith(
@@ -45,7 +45,7 @@ test("the caller is told before the camera opens with a square crop", async () =
 
 test("a denied camera never opens", async () => {
   picker.cameraAllowed = false;
-  expect(await pickPhoto("camera", jest.fn())).toEqual({ problem: "denied" });
+  expect(await pickPhoto("camera")).toEqual({ problem: "denied" });
   expect(launchCameraAsync).not.toHaveBeenCalled();
 });
 
@@ -55,19 +55,19 @@ test.each([
   ["camera", "ERR_MISSING_ACTIVITY_TO_HANDLE_INTENT", "noCamera"],
 ] as const)("the %s failing with %s is reported as %s", async (source, code, problem) => {
   picker.next = Object.assign(new Error(code), { code });
-  expect(await pickPhoto(source, jest.fn())).toEqual({ problem });
+  expect(await pickPhoto(source)).toEqual({ problem });
 });
 
 test("a file that is no image is refused and leaves nothing", async () => {
   picker.next = { bytes: Buffer.from("not a photo"), mimeType: "image/jpeg" };
-  expect(await pickPhoto("library", jest.fn())).toEqual({ problem: "unreadable" });
+  expect(await pickPhoto("library")).toEqual({ problem: "unreadable" });
   expect([...disk.cached(), ...disk.documents()]).toEqual([]);
 });
 
 test("a full disk is reported and leaves nothing", async () => {
   picker.next = await photo();
   disk.failWrite(1);
-  expect(await pickPhoto("library", jest.fn())).toEqual({ problem: "notSaved" });
+  expect(await pickPhoto("library")).toEqual({ problem: "notSaved" });
   expect([...disk.cached(), ...disk.documents()]).toEqual([]);
 });
 

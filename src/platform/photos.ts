@@ -20,14 +20,14 @@ const OPTIONS: ImagePicker.ImagePickerOptions = { allowsEditing: true, aspect: [
  */
 export async function pickPhoto(
   source: PhotoSource,
-  onBeforeCamera: () => void,
+  { onBeforeCamera, onPicked }: { onBeforeCamera?: () => void; onPicked?: () => void } = {},
 ): Promise<PhotoResult> {
   let picked: ImagePicker.ImagePickerResult;
   try {
     if (source === "camera") {
       const { granted } = await ImagePicker.requestCameraPermissionsAsync();
       if (!granted) return { problem: "denied" };
-      onBeforeCamera();
+      onBeforeCamera?.();
       picked = await ImagePicker.launchCameraAsync(OPTIONS);
     } else {
       // The system's library picker needs no permission.
@@ -37,6 +37,7 @@ export async function pickPhoto(
     if ((error as { code?: string }).code?.includes("PERMISSION")) return { problem: "denied" };
     return { problem: source === "camera" ? "noCamera" : "unreadable" };
   }
+  if (!picked.canceled) onPicked?.();
   return keep(picked.assets?.[0]);
 }
 

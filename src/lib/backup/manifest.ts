@@ -103,9 +103,3 @@ function checkReferences(data: SavedData): void {
     if (count < min || count > max) throw new InvalidBackup("stepCount", board.title);
   });
 }
-
-/** The picture files that `data` needs, each once: records may share a file. */
-export function filePaths(data: Pick<SavedData, "pictures">): string[] {
-  const stored = data.pictures.filter(({ kind }) => kind !== "builtin");
-  return [...new Set(stored.map(({ localPath }) => localPath))];
-}

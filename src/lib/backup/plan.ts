@@ -1,7 +1,8 @@
+import { filesOf } from "@/lib/boards/lookup";
 import type { Board, Profile, SavedData } from "@/lib/schema";
 
 import { BACKUP_LIMITS, type BackupLimits } from "./limits";
-import { encodeManifest, filePaths } from "./manifest";
+import { encodeManifest } from "./manifest";
 
 /** One profile's file. `number` counts from 1 to `total`, its profile's number of files. */
 export type BackupPart = { data: SavedData; profileName: string; number: number; total: number };
@@ -12,7 +13,7 @@ export function fitsOneFile(
   fileSizes: Map<string, number>,
   limits: BackupLimits = BACKUP_LIMITS,
 ): boolean {
-  const paths = filePaths(data);
+  const paths = [...filesOf(data.pictures)];
   const manifest = encodeManifest(data, new Date(0).toISOString());
   const bytes = paths.reduce((sum, path) => sum + (fileSizes.get(path) ?? 0), manifest.length);
   return paths.length + 1 <= limits.entries && bytes <= limits.bytes;

@@ -1,9 +1,10 @@
+import { filesOf } from "@/lib/boards/lookup";
 import { type ImageKind, imageKind } from "@/lib/imageKind";
 import type { SavedData } from "@/lib/schema";
 
 import { MANIFEST_NAME, openArchive } from "./archive";
 import { InvalidBackup } from "./InvalidBackup";
-import { decodeManifest, filePaths } from "./manifest";
+import { decodeManifest } from "./manifest";
 import type { ReportProgress } from "./zipStream";
 
 /** A backup that passed every check. Each `localPath` in `data` still names a zip entry. */
@@ -31,7 +32,7 @@ export async function readBackup(
     return { bytes: picture, kind };
   };
 
-  const entries = filePaths(data);
+  const entries = [...filesOf(data.pictures)];
   for (const [index, entry] of entries.entries()) {
     await readPicture(entry);
     await onProgress?.((index + 1) / entries.length);

@@ -1,7 +1,7 @@
+import { filesOf } from "@/lib/boards/lookup";
 import type { ImageKind } from "@/lib/imageKind";
 import type { SavedData } from "@/lib/schema";
 
-import { filePaths } from "./manifest";
 import type { CheckedBackup } from "./read";
 import type { ReportProgress } from "./zipStream";
 
@@ -20,14 +20,16 @@ export async function restoreBackup(
   },
 ): Promise<void> {
   const { writeFile, deleteFile, commit, onProgress } = options;
-  const entries = filePaths(backup.data);
+  const entries = [...filesOf(backup.data.pictures)];
   const written = new Map<string, string>();
   try {
     for (const entry of entries) {
+      await onProgress?.(written.size / entries.length);
       const { bytes, kind } = await backup.readPicture(entry);
       written.set(entry, await writeFile(bytes, kind));
-      await onProgress?.(written.size / entries.length);
     }
+    // The last chance for a caller to stop it.
+    await onProgress?.(1);
     const pictures = backup.data.pictures.map((picture) => ({
       ...picture,
       localPath: written.get(picture.localPath) ?? "",

@@ -3,6 +3,8 @@ import { randomUUID } from "node:crypto";
 import fc from "fast-check";
 import JSZip from "jszip";
 
+import { filesOf } from "@/lib/boards/lookup";
+
 import {
   anyDevice,
   asSeen,
@@ -13,7 +15,7 @@ import {
 } from "../../../test/backupData";
 import { mergeData, replaceData } from "./combine";
 import { BACKUP_LIMITS } from "./limits";
-import { decodeManifest, encodeManifest, filePaths } from "./manifest";
+import { decodeManifest, encodeManifest } from "./manifest";
 import { fitsOneFile, splitByProfile } from "./plan";
 import { readBackup } from "./read";
 import { restoreBackup } from "./restore";
@@ -50,7 +52,7 @@ async function restore(zip: Uint8Array, onto: Device, combine: typeof mergeData)
 
 const album = (count: number, bytes = JPEG): Device => {
   const data = photoAlbum(count);
-  return { data, files: new Map(filePaths(data).map((path) => [path, bytes])) };
+  return { data, files: new Map([...filesOf(data.pictures)].map((path) => [path, bytes])) };
 };
 
 test("a backup holds the spec's manifest and a pictures folder", async () => {
@@ -108,7 +110,7 @@ test.each([
 
 test("a missing or damaged picture file becomes a words-only card and is counted", async () => {
   const device = album(3);
-  const [gone, damaged] = filePaths(device.data);
+  const [gone, damaged] = [...filesOf(device.data.pictures)];
   device.files.delete(gone!);
   device.files.set(damaged!, new Uint8Array(9));
   const { zip, lostPictures } = await backUp(device);
@@ -132,7 +134,7 @@ test("a backup that a restore would refuse is never written", async () => {
 
 test("what fits one file counts the manifest's bytes and its entry", () => {
   const data = photoAlbum(2);
-  const sizes = new Map(filePaths(data).map((path) => [path, 100]));
+  const sizes = new Map([...filesOf(data.pictures)].map((path) => [path, 100]));
   const bytes = 200 + encodeManifest(data, MOMENT).length;
 
   expect(fitsOneFile(data, sizes, { bytes, entries: 3 })).toBe(true);

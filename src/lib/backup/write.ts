@@ -1,11 +1,12 @@
 import { WORDS_ONLY_KEY } from "@/constants/pictures";
+import { filesOf } from "@/lib/boards/lookup";
 import { imageKind } from "@/lib/imageKind";
 import type { Picture, SavedData } from "@/lib/schema";
 
 import { MANIFEST_NAME } from "./archive";
 import { InvalidBackup } from "./InvalidBackup";
 import { BACKUP_LIMITS } from "./limits";
-import { decodeManifest, encodeManifest, filePaths } from "./manifest";
+import { decodeManifest, encodeManifest } from "./manifest";
 import { drain, newZip, type ReportProgress } from "./zipStream";
 
 /**
@@ -24,7 +25,7 @@ export async function writeBackup(
 ): Promise<{ lostPictures: number }> {
   const { readFile, write, exportedAt, onProgress } = options;
   const zip = await newZip();
-  const paths = filePaths(saved);
+  const paths = [...filesOf(saved.pictures)];
   const lost = new Set<string>();
   let size = 0;
   const add = (name: string, bytes: Uint8Array): void => {

@@ -1,0 +1,110 @@
+export const settings = {
+  title: "Settings",
+  speech: {
+    heading: "Spoken labels",
+    voice: "Voice",
+    voiceDetail: "A speaker button in Use Mode reads a step aloud",
+    rate: "Speech rate",
+    rateValue: "{{rate}}×",
+    slower: "Slower",
+    faster: "Faster",
+  },
+  consent: {
+    heading: "AI suggestions",
+    remember: "Remember consent",
+    rememberDetail: "Hides the explanation. You still see what is sent and agree each time.",
+  },
+  data: {
+    heading: "Your data",
+    backUp: "Back up",
+    backUpDetail: "One file with every profile, board and photo",
+    restore: "Restore",
+    restoreDetail: "From a backup file",
+    deleteAll: "Delete all data",
+  },
+  tasks: {
+    packing: "Making the backup…",
+    checking: "Checking the file…",
+    restoring: "Restoring…",
+    erasing: "Deleting…",
+  },
+  outcomes: {
+    packed:
+      "Keep the backup file somewhere safe, away from this device. Anyone who has it can see the names and photos in it.",
+    packFailed: "Couldn't make the backup. Check that this device has free space, then try again.",
+    openFailed: "Couldn't open this file. Copy it to this device, then try again.",
+    replaced: "The backup is restored.",
+    merged: "The backup is added. Switch profile on the Boards screen to see its boards.",
+    restoreFailed:
+      "Couldn't save. Nothing was changed. Check that this device has free space, then try again.",
+    erased: "All data was deleted.",
+    eraseFailed: "Some data couldn't be deleted. Try again.",
+  },
+  lostPictures_one:
+    "{{count}} picture is missing or damaged on this device. The backup has words only in its place.",
+  lostPictures_other:
+    "{{count}} pictures are missing or damaged on this device. The backup has words only in their place.",
+  invalid: "This file isn't a valid backup. {{cause}} Nothing was changed.",
+  newer:
+    "This backup was made by a newer version of the app. Update the app, then try again. Nothing was changed.",
+  causes: {
+    notZip: "It is not a zip file, or it was cut short.",
+    tooLarge: "It holds more than {{megabytes}} MB.",
+    tooManyEntries: "It holds more than {{entries}} files.",
+    unsafeName: "“{{subject}}” points outside its folder.",
+    damaged: "“{{subject}}” is damaged.",
+    noManifest: "It has no manifest.json.",
+    severalManifests: "It holds more than one backup. Zip each one by itself.",
+    notJson: "Its manifest.json is not JSON saved as UTF-8.",
+    badField: "In manifest.json, {{subject}} is missing or not allowed.",
+    repeated: "In manifest.json, {{subject}} repeats an earlier one.",
+    brokenReference: "In manifest.json, {{subject}} refers to something that is not there.",
+    stepCount: "The board “{{subject}}” has too many or too few steps.",
+    pictureMissing: "The picture “{{subject}}” is missing.",
+    notPicture: "“{{subject}}” is not a PNG, JPEG or WebP picture.",
+  },
+  counts: {
+    profiles_one: "{{count}} profile",
+    profiles_other: "{{count}} profiles",
+    boards_one: "{{count}} board",
+    boards_other: "{{count}} boards",
+    photos_one: "{{count}} photo",
+    photos_other: "{{count}} photos",
+  },
+  restore: {
+    title: "Restore this backup?",
+    backup: "In the backup of {{date}}",
+    device: "On this device",
+    merge: "Merge",
+    mergeDetail: "Adds the backup and keeps everything on this device",
+    replace: "Replace",
+    replaceDetail: "Deletes everything on this device and puts the backup in its place",
+  },
+  parts: {
+    title: "Too large for one file",
+    message: "Save each of these files. To restore them all, choose Merge for each one.",
+    numbered: "{{name}}, file {{number}} of {{total}}",
+  },
+  deleteAll: {
+    title: "Delete all data?",
+    message:
+      "Everything on this device will be deleted: {{counts}}. This cannot be undone. Backup files that you saved elsewhere are not touched.",
+    word: "DELETE",
+    field: "Type {{word}} to confirm",
+  },
+  about: {
+    heading: "About",
+    notice: "This app is an organisational aid, not medical advice. It does not diagnose or treat.",
+    storage: "Boards, names and photos are stored on this device. There is no account.",
+  },
+  credits: {
+    heading: "Picture credits",
+    drawings: "The child and the other pictures were drawn for this app.",
+    realistic: "Built-in realistic pictures are drawings, not photographs.",
+    fluent: "Fluent Emoji © Microsoft Corporation, MIT licence",
+    noto: "Noto Emoji © Google, Apache 2.0 licence",
+    emojibase:
+      "Keywords from Emojibase © Miles Johnson, MIT licence, with data © Unicode, Inc., Unicode licence",
+    ionicons: "Ionicons © Ionic, MIT licence",
+  },
+};
