@@ -1,16 +1,14 @@
 // npm's `prepare` hook: builds what the package ships, for `npm pack` and installs from git.
-import { realpathSync } from "node:fs";
+import { existsSync, mkdirSync, realpathSync, unlinkSync } from "node:fs";
+import { basename, join } from "node:path";
 import { readJson, root } from "./setup/run.mjs";
 import { needWebBuild } from "./setup/steps.mjs";
 
-// npm also calls the hook after installing this checkout's own dependencies.
-const installingDependencies =
-  !["pack", "publish"].includes(process.env.npm_command) &&
-  process.env.npm_config_global !== "true" &&
-  realpathSync(process.env.npm_config_local_prefix ?? root) === realpathSync(root);
+const manifest = readJson(join(root, "package.json"));
+const isGlobal = process.env.npm_config_global === "true";
+const isRoot = (path) => existsSync(path) && realpathSync(path) === realpathSync(root);
 
-if (!installingDependencies) {
-  await needWebBuild();
+async function bundleGateway() {
   const { build } = await import("esbuild");
   await build({
     absWorkingDir: root,
@@ -20,6 +18,33 @@ if (!installingDependencies) {
     minify: true,
     platform: "node",
     target: "node20",
-    external: Object.keys(readJson(`${root}/package.json`).dependencies),
+    external: Object.keys(manifest.dependencies),
   });
+}
+
+/**
+ * With `-g`, npm links its temporary git clone into the global folder, unpacks our files
+ * through that link, then deletes the clone. A real folder in the link's place keeps them.
+ */
+function replaceLinkToTemporaryClone() {
+  const modules = process.platform === "win32" ? "node_modules" : "lib/node_modules";
+  const installed = join(process.env.npm_config_global_prefix, modules, manifest.name);
+  // npm sets _PACOTE_NO_PREPARE_ during the nested install that makes the link.
+  const linkIsDone = !process.env._PACOTE_NO_PREPARE_;
+  if (linkIsDone && basename(root).startsWith("git-clone") && isRoot(installed)) {
+    unlinkSync(installed);
+    mkdirSync(installed);
+  }
+}
+
+// npm also calls the hook after installing this checkout's own dependencies.
+const isOwnInstall =
+  !["pack", "publish"].includes(process.env.npm_command) &&
+  !isGlobal &&
+  isRoot(process.env.npm_config_local_prefix ?? root);
+
+if (!isOwnInstall) {
+  await needWebBuild();
+  await bundleGateway();
+  if (isGlobal) replaceLinkToTemporaryClone();
 }
