@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { BOARD_TYPES, STEP_LIMITS } from "../src/constants/boards";
 import { HAIR_STYLES, SKIN_TONES, UNSET_LIKENESS } from "../src/constants/likeness";

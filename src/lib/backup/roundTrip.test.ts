@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import fc from "fast-check";
+import * as fc from "fast-check";
 import JSZip from "jszip";
 
 import { filesOf } from "@/lib/boards/lookup";
@@ -30,8 +30,6 @@ async function backUp({ data, files }: Device) {
     readFile: async (path) => files.get(path) ?? null,
     write: (chunk) => chunks.push(chunk),
     exportedAt: MOMENT,
-    // Waiting at every chunk is the hardest case for the stream.
-    onProgress: async () => {},
   });
   return { zip: Buffer.concat(chunks), lostPictures };
 }
@@ -119,6 +117,15 @@ test("a missing or damaged picture file becomes a words-only card and is counted
   expect(lostPictures).toBe(2);
   expect(data.steps).toEqual(device.data.steps);
   expect(data.pictures.map((item) => item.builtinKey)).toEqual(["words-only", "words-only", null]);
+});
+
+test("a picture that goes while the backup is written fails it", async () => {
+  const device = album(2);
+  const readOnce = (path: string) => (device.files.delete(path) ? JPEG : null);
+  const options = { readFile: async (path: string) => readOnce(path), write() {} };
+  await expect(writeBackup(device.data, { ...options, exportedAt: MOMENT })).rejects.toThrow(
+    "deleted during the backup",
+  );
 });
 
 test("a backup that a restore would refuse is never written", async () => {

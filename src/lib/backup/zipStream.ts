@@ -11,7 +11,7 @@ export async function newZip(): Promise<JSZip> {
 /** Runs a jszip stream to its end. It stops when `onChunk` throws, and waits for a promise. */
 export function drain(
   stream: JSZip.JSZipStreamHelper<Uint8Array>,
-  onChunk: (chunk: Uint8Array, fraction: number) => void | Promise<void>,
+  onChunk: (chunk: Uint8Array, entry: string | null) => void | Promise<void>,
 ): Promise<void> {
   return new Promise((resolve, reject) => {
     let failed = false;
@@ -24,10 +24,10 @@ export function drain(
       if (!failed) stream.resume();
     };
     stream
-      .on("data", (chunk, { percent }) => {
+      .on("data", (chunk, { currentFile }) => {
         if (failed) return;
         try {
-          const waiting = onChunk(chunk, percent / 100);
+          const waiting = onChunk(chunk, currentFile);
           if (!waiting) return;
           stream.pause();
           waiting.then(carryOn, fail);
