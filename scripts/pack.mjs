@@ -1,7 +1,7 @@
 // npm's `prepare` hook: builds what the package ships, for `npm pack` and installs from git.
-import { existsSync, mkdirSync, realpathSync, unlinkSync } from "node:fs";
+import { existsSync, realpathSync } from "node:fs";
 import { basename, join } from "node:path";
-import { readJson, root } from "./setup/run.mjs";
+import { npm, readJson, root, runStep } from "./setup/run.mjs";
 import { needWebBuild } from "./setup/steps.mjs";
 
 const manifest = readJson(join(root, "package.json"));
@@ -24,16 +24,16 @@ async function bundleGateway() {
 
 /**
  * With `-g`, npm links its temporary git clone into the global folder, unpacks our files
- * through that link, then deletes the clone. A real folder in the link's place keeps them.
+ * through that link, then deletes the clone. A copy in the link's place keeps them.
  */
-function replaceLinkToTemporaryClone() {
+async function replaceLinkToTemporaryClone() {
   const modules = process.platform === "win32" ? "node_modules" : "lib/node_modules";
   const installed = join(process.env.npm_config_global_prefix, modules, manifest.name);
   // npm sets _PACOTE_NO_PREPARE_ during the nested install that makes the link.
   const linkIsDone = !process.env._PACOTE_NO_PREPARE_;
   if (linkIsDone && basename(root).startsWith("git-clone") && isRoot(installed)) {
-    unlinkSync(installed);
-    mkdirSync(installed);
+    const asCopy = ["install", "--global", "--install-links", "--ignore-scripts", root];
+    await runStep("Installing a copy", [...npm, ...asCopy], { _PACOTE_NO_PREPARE_: root });
   }
 }
 
@@ -46,5 +46,5 @@ const isOwnInstall =
 if (!isOwnInstall) {
   await needWebBuild();
   await bundleGateway();
-  if (isGlobal) replaceLinkToTemporaryClone();
+  if (isGlobal) await replaceLinkToTemporaryClone();
 }

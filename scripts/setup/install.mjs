@@ -1,6 +1,6 @@
 import { existsSync } from "node:fs";
 import { join } from "node:path";
-import { readJson, root, runStep } from "./run.mjs";
+import { npm, readJson, root, runStep } from "./run.mjs";
 
 /** True when every package that the lock file requires is there, at its version. */
 export function isInstalled(folder) {
@@ -18,8 +18,6 @@ export function isInstalled(folder) {
 export async function installPackages() {
   if (isInstalled(root)) return;
 
-  const cli = process.env.npm_execpath;
-  const npm = cli?.endsWith("npm-cli.js") ? [process.execPath, cli] : ["npm"];
   // `npm ci` starts by deleting node_modules, which a running server may be using.
   const action = existsSync(join(root, "node_modules")) ? ["install", "--no-save"] : ["ci"];
   await runStep("Installing packages", [

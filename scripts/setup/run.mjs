@@ -16,6 +16,9 @@ export function tool(packageName, program = packageName) {
   return [process.execPath, join(folder, typeof bin === "string" ? bin : bin[program])];
 }
 
+const npmCli = process.env.npm_execpath;
+export const npm = npmCli?.endsWith("npm-cli.js") ? [process.execPath, npmCli] : ["npm"];
+
 export const typeScript = (file) => [process.execPath, "--import", "tsx", join(root, file)];
 
 /** Without these, Expo's CLI contacts its makers and announces itself on the local network. */
