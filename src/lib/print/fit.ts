@@ -8,7 +8,7 @@ export const LINE_HEIGHT = 1.3;
 
 export type CardLayout = { columns: number; padding: number; picture: number; label: Box };
 
-/** The grid that gives `count` cards their largest pictures. `extra` is height used by a heading. */
+/** The grid that gives `count` cards the most room. `extra` is height used by a heading. */
 export function arrangeCards(count: number, area: Box, extra: number): CardLayout {
   const candidates = Array.from({ length: Math.max(count, 1) }, (_, index): CardLayout => {
     const columns = index + 1;
@@ -21,7 +21,9 @@ export function arrangeCards(count: number, area: Box, extra: number): CardLayou
     const labelWidth = Math.min(width - 2 * padding, picture * 1.5);
     return { columns, padding, picture, label: { width: labelWidth, height: labelHeight } };
   });
-  return candidates.reduce((best, next) => (next.picture > best.picture ? next : best));
+  const room = ({ picture, label }: CardLayout): number =>
+    picture > 0 ? picture * label.width : 0;
+  return candidates.reduce((best, next) => (room(next) > room(best) ? next : best));
 }
 
 /**
