@@ -1,3 +1,25 @@
 export const basics = `
-
+number-0 | Number zero | keycap-0 | !0, !zero
+number-1 | Number one | keycap-1 | !1, !one, !first
+number-2 | Number two | keycap-2 | !2, !two
+number-3 | Number three | keycap-3 | !3, !three
+number-4 | Number four | keycap-4 | !4, !four
+number-5 | Number five | keycap-5 | !5, !five
+number-6 | Number six | keycap-6 | !6, !six
+number-7 | Number seven | keycap-7 | !7, !seven
+number-8 | Number eight | keycap-8 | !8, !eight
+number-9 | Number nine | keycap-9 | !9, !nine
+number-10 | Number ten | keycap-10 | !10, !ten
+red | Red | red-circle | !red, red zone
+orange-colour | Orange colour | orange-circle | orange color
+yellow | Yellow | yellow-circle | !yellow, yellow zone
+green | Green | green-circle | !green, green zone
+blue | Blue | blue-circle | !blue, blue zone
+purple | Purple | purple-circle | !purple
+brown | Brown | brown-circle | !brown
+black | Black | black-circle | !black
+white | White | white-circle | !white
+multiply | Multiply | | multiplication
+divide | Divide | | division
+equals | Equals | heavy-equals-sign | !same
 `;

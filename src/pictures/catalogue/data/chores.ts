@@ -1,3 +1,31 @@
 export const chores = `
-
+tidy-toys | Tidy up toys | scene | =tidy, tidy/clean/clear up, cleanup, tidy/clean/clear toys/room/bedroom/playroom, toys/things/stuff/lego/blocks away, pick up toys/room, pack/put/tidy away, toy box, toybox, toys in box/bin/basket, declutter, =put back
+set-table | Set the table | scene | set/lay table, placemats, plates/cutlery/forks on table, plates/cutlery out
+clear-table | Clear plate from table | scene | clear table/plate/dishes/place/bowl, plate/bowl/dishes/cup away, plate/bowl/dish/dishes/cup in/to sink/kitchen, scrape plate, take plate, clear away
+wipe-table | Wipe the table | scene | wipe/clean/wash table/counter/surfaces/worktop/desk/sides, wipe down, clean kitchen, =dust, dusting, =polish
+wash-dishes | Wash the dishes | scene | dishes, washing/wash up, wash/rinse/dry/do dishes/pots/plates/plate/bowl/cup, drying up
+dishwasher | Dishwasher | object | load/unload/empty dishwasher, plate/dishes/bowl in dishwasher, dish washer
+laundry | Laundry basket | scene | laundry, hamper, dirty clothes/washing, wash/washing basket, clothes in basket/hamper/wash/laundry, =washing, do/sort washing, wash clothes, hang washing/clothes, pick up clothes
+washing-machine | Laundry washing machine | object | washing machine, washer, =dryer, tumble dryer/drier, wash/washing/load on, launderette, laundromat, detergent
+fold-clothes | Fold laundry clothes | scene | =fold, folding, fold clothes/laundry/washing/towels, clothes/laundry/washing away, clothes in drawer, pair/match/sort socks
+iron | Iron | object | ironing, iron clothes/shirt/uniform
+take-out-rubbish | Take out trash bin | scene | rubbish, trash, garbage, bins, bin/bins out, empty bin, bin day/bag/night, wheelie bin, take out rubbish/trash/garbage/bins
+bin | Rubbish bin | wastebasket | =bin, in bin/trash/garbage/rubbish, trash/garbage can, throw away/out, wastebasket, dustbin, litter picking
+recycling | Recycling | recycling-symbol | recycle, recycling bin, compost
+sweep | Sweep with a broom | scene | sweep, sweep/brush/clean floor, dustpan, rake, rake leaves
+broom | Broom | | ~chores, housework, ~jobs, =cleaning, =clean, clean house
+vacuum | Vacuum or hoover | scene | vacuum cleaner, vac, vacuum/hoover carpet/floor/room/rug
+mop | Mop bucket | bucket | mop, bucket, mop/wash floor, pail
+sponge | Cleaning sponge | | clean/scrub bathroom/toilet/sink/bath/shower/windows, wash windows
+plunger | Plunger | | plumber
+feed-pet | Feed the pet cat | scene | feed cat/pet/kitten/kitty/animals, cat/pet food, pet care, =feed, cat/pet bowl/breakfast/dinner/water
+walk-dog | Walk the dog | scene | walk dog/puppy, dog walk, walkies, take dog out, dog for walk, dog park
+water-plants | Water the plants | scene | water plants/flowers/garden/seeds, watering, watering can, gardening, weeding
+plant | Pot plant | potted-plant | =plant, houseplant
+basket | Basket | | ~basket, picnic
+tools | Tools | hammer-and-wrench | diy, =repair, woodwork, design technology, =dt, workshop
+hammer | Hammer | |
+screwdriver | Screwdriver | |
+toolbox | Toolbox | | tool box
+ladder | Ladder | |
 `;

@@ -1,3 +1,48 @@
 export const clothes = `
-shoes | Shoes | running-shoe |
+get-dressed | Get dressed in clothes | scene | dressed, =dressing, clothes, clothes on, get changed, =change, change clothes, outfit, dress myself/yourself/self, =get ready, choose/pick/lay clothes, clean/fresh clothes, get ready for school/work, wardrobe, closet
+get-undressed | Get undressed | scene | undress, undressed, clothes/pyjamas/pajamas/pjs/jammies/uniform off, take off clothes, remove clothes, =strip, strip off
+underwear | Underwear | object | underpants, undies, knickers, briefs, boxers, boxer shorts, panties, clean/fresh pants, bra, vest and pants
+t-shirt | T-shirt | | shirt, tshirt, tee shirt, =top, top on, polo shirt, =tee
+blouse | Blouse or shirt | womans-clothes | blouse, tunic
+vest | Vest or tank top | running-shirt | vest, undershirt, singlet, pe/gym/sports/football kit, gym clothes
+trousers | Trousers, pants or jeans | jeans | trousers, pants, jeans, leggings, joggers, sweatpants, tracksuit, slacks, =bottoms, dungarees, overalls
+shorts | Shorts | |
+skirt | Skirt | object |
+dress | Dress | | frock, pinafore, dress on
+sweater | Sweater or jumper | object | hoodie, hoody, sweatshirt, cardigan, pullover, fleece, jersey, cardi
+school-uniform | School uniform | object | uniform, blazer, school clothes, uniform on
+socks | Socks | | tights, socks on/off
+shoes-on | Put shoes on | scene | shoes/trainers/sneakers on, tie/fasten shoes/laces, laces, shoelaces, velcro
+shoes | Shoes or trainers | running-shoe | shoes, sneakers, trainers, shoes/trainers/sneakers off/away, running/tennis/gym/pe shoes, plimsolls, footwear, shoes on rack, cleats
+smart-shoes | Smart shoes | mans-shoe | school/work/dress shoes, polish shoes
+sandals | Sandals or flip-flops | thong-sandal | flip flops, flipflops, crocs, sliders
+boots | Boots | hiking-boot | walking/hiking/snow/winter boots
+rain-boots | Rain boots or wellies | object | wellingtons, wellington/welly boots, gumboots, galoshes, rainboots, puddles, puddle jumping
+slippers | Slippers | object | indoor/house shoes
+coat-on | Put coat on | scene | coat/jacket/raincoat on, zip coat/jacket, zip up, =zip, zipper, =buttons, wear coat/jacket
+hang-coat | Hang up coat | scene | hang coat/jacket, coat/jacket on peg/hook, coat/jacket off/away, =peg, =hook, =hang up, cloakroom, cubby
+coat | Coat or jacket | | raincoat, rain coat/jacket, anorak, parka, waterproofs, snowsuit, windbreaker
+cap | Cap or hat | billed-cap | hat, baseball cap, beanie, woolly/winter hat
+sun-hat | Sun hat | womans-hat | sunhat
+scarf | Scarf | | snood
+gloves | Gloves or mittens | | mitts
+pyjamas-on | Put pyjamas on | scene | pyjamas/pajamas/pjs/pj/jammies/jamas/nightie on, into pyjamas/pajamas/pjs/jammies, ready for bed, dressed/change/changed for bed
+pyjamas | Pyjamas or pajamas | object | pjs, pj, p j, jammies, jamas, jim jams, jimjams, nightie, nightgown, nightdress, nightwear, night clothes, onesie, sleepsuit
+robe | Dressing gown or robe | kimono | bathrobe, housecoat, kimono
+swimsuit | Swimsuit | one-piece-swimsuit | swimming/swim/bathing costume/suit/trunks/shorts/kit/things/stuff/bag, =trunks, swimmers, cossie, swimwear, togs
+glasses | Glasses | | spectacles, specs, eyeglasses, reading glasses, clean glasses
+sunglasses | Sunglasses | | sun glasses, =shades
+tie | Shirt and tie | necktie | =tie, necktie, tie on, school tie, =suit
+wristwatch | Wristwatch | watch | =watch on, wear watch, smartwatch, fitbit
+backpack | Backpack or school bag | | ~bag, bag on, rucksack, schoolbag, bookbag, book bag, knapsack, satchel, back pack, hang bag/backpack, unpack bag/backpack, =unpack, empty bag/backpack, bag/backpack away, bag/backpack on peg/hook, get/grab bag
+pack-bag | Pack school bag | scene | pack bag/backpack/rucksack/schoolbag/bookbag, =pack, pack up, pack for school, books/homework/folder in bag/backpack, bag ready, pack things/books
+handbag | Handbag | |
+umbrella | Umbrella | | brolly
+sari | Sari | | saree
+safety-vest | High-visibility vest | | hi vis/viz, high vis/viz
+lab-coat | Lab coat | |
+ring | Ring or jewellery | | =ring, jewelry
+bow | Hair bow or ribbon | ribbon | hair clip/band/bobble, headband, scrunchie
+crown | Crown | | tiara
+top-hat | Top hat | |
 `;

@@ -1,3 +1,20 @@
 export const feelings = `
-
+happy | Happy | scene | glad, smile, cheerful, joy, joyful, proud, feel good/great/fine, laugh, pleased, =silly, 😀, 😊, 🙂, 😃, 😄, 😁
+sad | Sad | scene | cry, unhappy, upset, tears, lonely, feel down/blue/bad, disappointed, 😢, 😭, ☹, 🙁, 😞
+angry | Angry or mad | scene | =cross, feel cross, furious, frustrated, annoyed, grumpy, anger, irritated, rage, 😠, 😡
+scared | Scared or afraid | scene | frightened, fear, scary, terrified, panic, 😨, 😱
+worried | Worried or anxious | scene | worry, nervous, anxiety, stressed, uneasy, overwhelmed, 😟, 😰
+tired | Tired or sleepy | scene | yawn, exhausted, worn out, low energy, drained, 🥱
+calm | Calm | scene | ~calm, calm down/body, relaxed, peaceful, =content, 😌
+excited | Excited | scene | exciting, thrilled, 🤩
+surprised | Surprised | scene | surprise, shocked, amazed, 😮, 😲
+confused | Confused | scene | puzzled, unsure, not sure, dont understand/know, do not understand/know, 😕
+too-loud | Too loud, cover ears | scene | loud, noisy, =noise, cover ears, hands over/on ears, too much noise, ears hurt, sensory overload
+feel-sick | Feel sick | scene | sick, ill, poorly, unwell, nausea, nauseous, tummy/stomach/belly ache/hurts, tummyache, stomachache, vomit, throw up, not/dont feel/feeling well, not well, 🤢, 🤒
+hurt | Hurt or in pain | scene | pain, ouch, ow, sore, owie, boo boo, ouchie, injured, painful, headache, ache, 🤕
+hungry | Hungry | scene | starving, hunger, peckish
+feel-hot | Feel hot | scene | =hot, too hot, sweaty, too warm, 🥵
+feel-cold | Feel cold | scene | =cold, too cold, chilly, freezing, shiver, 🥶
+love | Love heart | red-heart | =love, love you, =heart, kindness, be kind, valentine, valentines day, gratitude
+broken-heart | Broken heart | | heartbroken, grief
 `;

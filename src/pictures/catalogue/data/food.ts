@@ -1,3 +1,92 @@
 export const food = `
-
+apple | Apple | red-apple | ~fruit, apple slices, applesauce, apple sauce
+green-apple | Green apple | |
+banana | Banana | |
+orange | Orange | tangerine | =orange, satsuma, clementine, tangerine, mandarin, orange slices
+grapes | Grapes | | raisins
+strawberry | Strawberry | | ~berries
+blueberries | Blueberries | |
+cherries | Cherries | |
+pear | Pear | |
+peach | Peach | | nectarine, apricot
+watermelon | Watermelon | |
+melon | Melon | | cantaloupe
+pineapple | Pineapple | |
+mango | Mango | |
+kiwi | Kiwi fruit | kiwi-fruit |
+lemon | Lemon | |
+lime | Lime | |
+coconut | Coconut | |
+avocado | Avocado | | guacamole
+tomato | Tomato | | cherry tomatoes
+carrot | Carrot | | carrot sticks
+broccoli | Broccoli | | ~vegetables, ~veggies, ~veg
+cucumber | Cucumber | | pickle, gherkin
+corn | Corn or sweetcorn | ear-of-corn | corn on cob, sweet corn
+peas | Peas | pea-pod | green beans, edamame
+beans | Beans | | baked beans, lentils
+potato | Potato | | mash, mashed potato, jacket/baked potato, spuds
+sweet-potato | Sweet potato | roasted-sweet-potato | yam
+pepper | Bell pepper | bell-pepper | capsicum
+chilli | Chilli pepper | hot-pepper | chili, spicy
+lettuce | Lettuce or greens | leafy-green | spinach, cabbage, kale
+salad | Salad | green-salad |
+onion | Onion | |
+garlic | Garlic | |
+mushroom | Mushroom | brown-mushroom |
+aubergine | Aubergine or eggplant | eggplant |
+olives | Olives | olive |
+nuts | Nuts or peanuts | peanuts | peanut butter
+bread | Bread | | loaf, garlic bread, =bun
+baguette | Baguette | baguette-bread | bread roll, bakery
+bagel | Bagel | |
+croissant | Croissant | | pastry
+flatbread | Flatbread | | naan, pitta, pita, roti, chapati, tortilla
+pancakes | Pancakes | | crepe
+waffle | Waffle | |
+pretzel | Pretzel | |
+sandwich | Sandwich | | sarnie, butty, toastie, grilled cheese, pbj, pb j, peanut butter and jelly, panini
+wrap | Wrap or burrito | burrito | =wrap, fajitas, chicken wrap
+taco | Taco | | quesadilla, nachos
+kebab | Kebab or stuffed pitta | stuffed-flatbread | gyro, shawarma
+falafel | Falafel | | meatballs
+pizza | Pizza | |
+burger | Burger | hamburger | hamburger, cheeseburger, mcdonalds, happy meal, fast food, maccies, burger king
+hot-dog | Hot dog | | hotdog, sausage, frankfurter
+fries | Chips or fries | french-fries | french fries, wedges
+fish-fingers | Fish fingers | object | fish sticks, fish and chips, eat fish, fishcakes, fish for dinner/lunch/tea
+chicken | Chicken | poultry-leg | nuggets, chicken nuggets, drumstick, roast, roast dinner
+meat | Meat or steak | cut-of-meat | beef, pork, =ham, lamb chop, barbecue, bbq
+bacon | Bacon | |
+egg | Egg | | boiled egg, easter egg, egg hunt
+cheese | Cheese | cheese-wedge | cheese string/stick, babybel
+butter | Butter | | margarine
+pasta | Pasta or spaghetti | spaghetti | macaroni, mac and/n cheese, macaroni cheese, bolognese, spag bol, lasagne, lasagna
+noodles | Noodles | steaming-bowl | ramen, pho, stir fry
+rice | Rice | cooked-rice |
+curry | Curry | curry-rice | dal, dhal
+soup | Soup or stew | pot-of-food | casserole, broth
+paella | Paella | shallow-pan-of-food | risotto
+sushi | Sushi | |
+dumpling | Dumpling | | gyoza, pierogi, empanada
+prawn | Prawn or shrimp | fried-shrimp | scampi
+bento | Bento box | bento-box |
+rice-cake | Rice cake | rice-cracker |
+tinned-food | Tinned food | canned-food | canned food, =tin, =cans
+jar | Jar | | =jam
+honey | Honey | honey-pot | syrup
+salt | Salt | |
+popcorn | Popcorn | |
+cookie | Cookie or biscuit | | bickie, oreo
+cake | Cake | shortcake | ~dessert, cheesecake, brownie
+cupcake | Cupcake or muffin | | fairy cake
+doughnut | Doughnut or donut | |
+pie | Pie | | tart, crumble, quiche
+pudding | Pudding or custard | custard | flan
+chocolate | Chocolate | chocolate-bar | chocolate/candy bar, choc
+sweets | Sweets or candy | candy | ~treat, sweetie, gummies, haribo, gummy bears, jelly beans
+lollipop | Lollipop | | lolly
+ice-cream | Ice cream | soft-ice-cream | icecream, gelato, ice cream cone/van/truck, ice lolly, popsicle, ice pop
+sundae | Ice cream sundae | ice-cream | frozen yogurt
+snow-cone | Snow cone | shaved-ice | shaved ice, sorbet
 `;

@@ -1,3 +1,35 @@
 export const meals = `
-eat-breakfast | Eat breakfast | scene |
+eat-breakfast | Eat breakfast | scene | breakfast, brekkie, brekky, breaky, brunch, breakfast club, make breakfast
+eat-lunch | Eat lunch | scene | lunch, lunchtime, luncheon, lunch break, school dinner/dinners/lunch, cafeteria, canteen, lunch/dinner hall/room, lunchroom, hot lunch, midday meal
+eat-dinner | Eat dinner | scene | dinner, supper, dinnertime, suppertime, teatime, tea time, eat tea, evening/family meal, ~meal, mealtime, ~eat, ~food, din dins, =dine
+eat-snack | Eat a snack | scene | snack, snacktime, snack break, elevenses, morning tea, nibbles, fruit time/break
+drink-water | Drink water | scene | ~drink, =water, drink/sip/have/get water, glass/cup of water, thirsty, hydrate, water/drink break, =sip, cold drink, water fountain
+sit-at-table | Sit at the table | scene | sit at/to table, come/go to table, sit for dinner/lunch/breakfast, stay at table, sit at dinner table
+cook | Cook or bake | scene | cook, bake, cookery, make/cook/prepare/prep/start dinner/lunch/supper/meal/food, help with dinner, help in kitchen, meal prep, =stir, =mix, ~kitchen, food tech, recipe, bake/make cake/cookies/biscuits/cupcakes, =whisk, ingredients
+lunchbox | Lunchbox | object | lunch box/bag, packed lunch, pack lunch, lunch in bag/backpack, snack box
+water-bottle | Water bottle | object | drink/drinks bottle, =bottle, fill/refill bottle, fill water bottle, flask, thermos
+plate | Plate and cutlery | fork-and-knife-with-plate | ~plate, =dish, =serve, cutlery, fork, knife and fork, silverware, utensils
+restaurant | Restaurant or cafe | fork-and-knife | eat out, eating out, out for dinner/lunch/meal/tea, meal/dinner/lunch out, diner, coffee shop, starbucks, costa, food court, nandos, =menu
+spoon | Spoon | | teaspoon
+chopsticks | Chopsticks | |
+cup | Drink cup with straw | cup-with-straw | ~cup, =straw, sippy cup, beaker, soda, fizzy drink/pop, =pop, cola, coke, lemonade, milkshake, smoothie, soft drink, slushie
+milk | Glass of milk | glass-of-milk | milk, warm/chocolate/oat milk, pour milk
+juice | Juice | beverage-box | juice box/carton, orange/apple juice, =squash, oj, cordial
+hot-drink | Tea, coffee or cocoa | hot-beverage | coffee, =tea, cup of tea, cuppa, drink/make/herbal tea, hot chocolate/cocoa, cocoa, latte, =mug, coffee/tea break
+teapot | Teapot | | kettle, boil kettle/water, tea party
+green-tea | Green tea | teacup-without-handle | matcha
+bubble-tea | Bubble tea | | boba
+baby-bottle | Baby bottle | | formula, bottle feed, milk bottle, bedtime bottle
+pour | Pour a drink | pouring-liquid | =pour, =spill
+ice-cube | Ice cube | ice | =ice, ice pack
+cereal | Bowl of cereal | bowl-with-spoon | cereal, ~bowl, cornflakes, corn flakes, cheerios, weetabix, granola, muesli, rice krispies, coco pops, shreddies
+porridge | Porridge or oatmeal | object | oats, ready brek
+toast | Toast | object | toaster, french toast, crumpet
+yogurt | Yogurt | object | yoghurt, yoghourt, fromage frais, yoplait
+crackers | Crackers | object | goldfish crackers, breadsticks, oatcakes
+fridge | Fridge | object | refrigerator, freezer
+microwave | Microwave | object | reheat, heat up
+oven | Oven | object | stove, cooker, hob, preheat, air fryer
+frying-pan | Fried egg in pan | cooking | =pan, =fry, fried egg, omelette, omelet, scrambled eggs
+takeaway | Takeaway or takeout | takeout-box | take away/out food, chinese food/takeaway, order food, leftovers
 `;

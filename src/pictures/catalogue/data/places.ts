@@ -1,3 +1,37 @@
 export const places = `
-
+park | Park | object | local park
+garden | House and garden | house-with-garden | ~garden, backyard, back yard, ~yard, play in garden/yard/backyard
+neighbourhood | Neighbours' houses | houses | neighbour, neighbor, neighborhood, friend/cousin house
+go-shopping | Shopping at the store | scene | shopping, supermarket, grocery, groceries, grocery store/shop/shopping, food/big/weekly shop, shops, =shop, ~store, tesco, asda, aldi, lidl, sainsburys, morrisons, walmart, costco, kroger, go to target, =market, ~buy, errands
+trolley | Shopping trolley or cart | shopping-cart | trolley, =cart, shopping cart
+corner-shop | Corner shop or store | convenience-store | corner shop/store, convenience store, newsagent
+mall | Shopping mall | department-store | mall, shopping centre/center, department store, ikea
+shopping-bags | Shopping bags | | clothes/shoe shopping, unpack shopping/groceries, shopping/groceries away
+beach | Beach | beach-with-umbrella | seaside, =holiday, vacation, =coast
+sea | Sea wave | water-wave | =sea, ocean, waves, surfing
+forest | Forest or woods | evergreen-tree | forest school, woodland, pine tree
+countryside | Countryside | national-park | national park, =lake, =river, =nature
+mountain | Mountain | | =hill, climbing, rock climbing
+camping | Camping | | =camp, campsite, summer camp, scouts, cubs, =brownies
+tent | Tent | |
+farm | Farm tractor | tractor | farm, tractor, petting zoo
+zoo | Zoo giraffe | giraffe | zoo, giraffe, safari, safari/wildlife park
+aquarium | Aquarium fish | tropical-fish | aquarium, sea life, fish tank
+museum | Museum | classical-building | exhibition
+cinema | Cinema or movies | film-projector | movies, movie theater/theatre, =pictures, projector
+funfair | Funfair wheel | ferris-wheel | funfair, =fair, fairground, carnival, ferris/big wheel
+theme-park | Theme park ride | roller-coaster | theme/amusement park, roller coaster, rollercoaster, disneyland, legoland, disney world
+carousel | Carousel | carousel-horse | merry go round
+circus | Circus | circus-tent |
+stadium | Stadium | | arena
+castle | Castle | | palace
+hotel | Hotel | | motel
+town | Town or city | cityscape | downtown, town centre, high street, =community, community outing
+fountain | Fountain | |
+island | Island | desert-island |
+desert | Desert | |
+volcano | Volcano | |
+building-site | Building site | building-construction | construction site, =crane
+factory | Factory | | warehouse
+map | Map | world-map | =trip, field/school/day trip, outing, day out, excursion, directions
 `;

@@ -1,3 +1,64 @@
 export const play = `
-watch-tv | Watch TV | scene |
+play-toys | Play with toys | scene | =play, ~toys, play toys, free play/time/choice, choice/choosing/golden time, playroom, play inside, indoor play, toy time, independent/quiet play, dolls, dollhouse, barbie, action figures, pretend play, play time with toys
+play-together | Play with a friend | scene | play together, playdate, play date, play with friend/mum/mom/dad/mummy/mommy/daddy/brother/sister, ~friend, ~buddy, social skills/group, hang out
+teddy | Teddy bear toy | teddy-bear | teddy bear, teddy, stuffed animal/toy, soft/cuddly toy, stuffie, stuffy, plushie, plush, lovey
+build-blocks | Build with blocks | scene | blocks, lego, duplo, bricks, =build, building blocks, build tower, magnatiles, magna/magnet/magnetic tiles, construction, jenga, stacking
+puzzle | Jigsaw puzzle | puzzle-piece | jigsaw, shape sorter, crossword, sudoku
+play-dough | Play dough | scene | playdough, playdoh, play doh/doo, dough, clay, plasticine, slime, putty, theraputty, dough disco, pottery
+blow-bubbles | Blow bubbles | scene | bubbles, bubble wand/machine, pop bubbles
+sand-play | Sand play | scene | sand, sandpit, sandbox, sand pit/box/tray/castle, sandcastle, kinetic sand, messy play, =dig, sensory bin/tray, tuff tray
+water-play | Water play | sweat-droplets | water table/tray, =splash, splash pad/park, sprinkler, play with/in water
+play-ball | Play ball | scene | ~ball, play/throw/kick/roll/bounce/catch ball, play catch, =catch, ball games, ball pit/pool
+swing | Swing | scene | swings, swingset, swing set, hammock
+trampoline | Jump on trampoline | scene | trampoline, trampolining, =bounce, trampette, rebound, bouncy castle, bounce house, trampoline park
+dance | Dance | scene | dancing, dance party, zumba, boogie, just dance, 💃, 🕺
+use-tablet | Tablet or iPad time | scene | tablet/ipad/screen time, screentime, play/watch tablet/ipad, =screens, youtube, you tube, electronics, =device, games on tablet/ipad, tablet/ipad games
+tablet | Tablet or iPad | object | i pad, kindle fire, fire tablet
+watch-tv | Watch TV | scene | tv, t v, telly, watch television/telly/show/video/programme/program/episode, =watch, cartoons, netflix, cbeebies, bluey, peppa, peppa pig, paw patrol, cocomelon, disney, =video, =episode, tv show, numberblocks
+television | Television | | tv/telly/television off, =remote
+film | Film or movie | clapper-board | movie/film night, watch movie/film, dvd
+video-game | Video game | | gaming, xbox, playstation, ps4, ps5, nintendo, =switch, play switch, minecraft, roblox, fortnite, mario, mario kart, computer game, console, controller, wii, videogame
+arcade | Arcade joystick | joystick | arcade, joystick
+board-game | Board game dice | game-die | board game, ~game, dice, boardgame, game night, monopoly, snakes and ladders, ludo, bingo, dominoes, scrabble, connect four/4, family game
+cards | Card game | joker | cards, playing cards, uno, =snap, pokemon, pokemon cards, go fish, top trumps
+chess | Chess | chess-pawn | checkers, draughts
+toy-cars | Racing car | racing-car | toy car/cars, play cars, hot wheels, race car, go kart, karting
+toy-train | Steam train | locomotive | toy train, train set/track, play trains, brio, thomas tank
+robot | Robot | | robotics
+dinosaur | Dinosaur | sauropod | dino
+t-rex | T. rex | | trex, tyrannosaurus
+unicorn | Unicorn | |
+dragon | Dragon | |
+rocket | Space rocket | | =space, spaceship
+magic | Magic wand | magic-wand | magician, magic trick/show
+dress-up | Dressing-up superhero | man-superhero | dress/dressing up, costume, fancy dress, superhero
+nesting-dolls | Nesting dolls | | russian dolls
+balloon | Balloon | |
+kite | Kite | | fly kite
+yo-yo | Yo-yo | | yoyo
+frisbee | Frisbee | flying-disc |
+scooter | Scooter | kick-scooter | scoot, scooting, ride scooter
+skateboard | Skateboard | | skateboarding, skate park
+roller-skates | Roller skates | roller-skate | roller skating, rollerblades, rollerblading, rollerskating
+piano | Piano keyboard | musical-keyboard | piano, =keyboard
+guitar | Guitar | | ukulele
+drum | Drum | | drumming, percussion
+violin | Violin | | cello, viola, fiddle
+trumpet | Trumpet | | cornet, trombone
+saxophone | Saxophone | | sax
+flute | Flute or recorder | | clarinet
+maracas | Maracas or shakers | |
+accordion | Accordion | |
+banjo | Banjo | |
+bongo | Hand drum | long-drum | bongo, djembe
+microphone | Microphone | | karaoke, mic
+sheet-music | Sheet music | musical-score | music theory
+camera | Camera | | photo, photography, take picture/photo, picture day, selfie, school photos
+video-camera | Video camera | | filming, make/record video
+knitting | Knitting wool | yarn | knit, knitting, crochet, yarn, wool
+sewing | Sewing | sewing-needle | sew, embroidery, textiles, cross stitch
+thread | Thread | |
+telescope | Telescope | | stargazing, astronomy, planetarium
+fishing | Fishing | fishing-pole | fishing rod
+ticket | Ticket | | bus/train ticket/pass
 `;

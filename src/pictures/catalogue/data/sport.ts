@@ -1,3 +1,42 @@
 export const sport = `
-swim | Swimming | scene |
+swim | Swimming | scene | swim, swim/swimming lesson/class/club, hydrotherapy, hydro, aqua, paddle, 🏊
+swimming-pool | Swimming pool | object | pool, paddling pool, leisure centre, water park, waterpark, swimming baths, lido
+goggles | Goggles | | swimming/swim goggles
+snorkel | Snorkel and mask | diving-mask | snorkelling, snorkeling, diving
+float | Swim ring | ring-buoy | rubber ring, armbands, floaties, life jacket, lifeguard
+ride-bike | Ride a bike | scene | bike/bicycle ride, ride bicycle/trike, cycling, =cycle, biking, bike, trike, tricycle, 🚴
+bicycle | Bicycle | |
+bike-helmet | Bike helmet | object | helmet
+run | Running | scene | =run, running, go for run, jog, =race, run around/laps, daily mile, athletics, parkrun, =tag, =chase, treadmill, cross country, 🏃
+football | Football or soccer ball | soccer-ball | football, soccer, footy, footie, kickabout
+goal | Goal | goal-net | =goal
+basketball | Basketball | | netball, shoot hoops
+baseball | Baseball | | t ball, tee ball, rounders, little league
+softball | Softball | |
+american-football | American football | | flag football
+rugby | Rugby | rugby-football |
+tennis | Tennis | | pickleball, padel
+table-tennis | Table tennis | ping-pong | ping pong
+badminton | Badminton | |
+volleyball | Volleyball | | dodgeball
+cricket | Cricket | cricket-game |
+hockey | Hockey | field-hockey | field hockey
+ice-hockey | Ice hockey | |
+lacrosse | Lacrosse | |
+golf | Golf | flag-in-hole | mini/crazy golf
+bowling | Bowling | | bowling alley, skittles, boccia
+snooker | Snooker or pool ball | pool-8-ball | snooker, billiards, play pool, pool table
+target | Target | bullseye | =target, darts
+martial-arts | Karate or martial arts | martial-arts-uniform | judo, taekwondo, tae kwon do, jiu jitsu, kung fu
+boxing | Boxing glove | boxing-glove | kickboxing
+ballet | Ballet shoes | ballet-shoes | dance shoes
+ice-skating | Ice skating | ice-skate | skating, =skate, ice skates/rink
+skiing | Skiing | skis | ski, snowboarding
+sledge | Sledge or sled | sled | sledging, sledding, toboggan
+canoe | Canoe or kayak | | canoeing, kayaking, rowing
+strength | Strong arm | flexed-biceps | weights, lift weights, weightlifting, weight/strength training, push ups, pushups, press ups, heavy work, =strong, wall pushes, muscles
+medal | Medal | sports-medal | sports/field day
+trophy | Trophy | | =win, winner, award, competition, tournament
+first-place | First place medal | 1st-place-medal | gold medal, first place
+finish-flag | Finish flag | chequered-flag | finish line
 `;

@@ -1,3 +1,33 @@
 export const work = `
-
+work | Work briefcase | briefcase | go/leave/travel/back/off to/for work, =start work, =at work, =job, =shift, work experience, interview, briefcase, volunteering, clock in/out
+office | Office | office-building | ~office, workplace
+desktop | Desktop computer | desktop-computer | =monitor, log on/in/off, login
+typing | Computer keyboard | keyboard | touch typing
+computer-mouse | Computer mouse | |
+printer | Printer | | =print, printing, photocopy, photocopying
+email | Email | e-mail | e mail, inbox, check/answer/send/read/write emails
+letter | Letter or mail | envelope | =letter, =mail, =post, envelope, open/check/get/collect mail/post, birthday/christmas card
+postbox | Postbox or mailbox | | post/mail letter, letterbox, post box
+post-office | Post office | |
+parcel | Parcel or package | package | delivery, =box, cardboard box
+calendar | Calendar | spiral-calendar | ~appointment, planner, =date, days of week, =weekend, plan day/week, =today, =tomorrow
+checklist | Checklist or schedule | clipboard | ~list, to do list, todo, timetable, clipboard, check schedule, shopping/grocery list, agenda, =plan, meal plan
+notepad | Notepad | spiral-notepad | take notes
+reminder | Reminder pin | pushpin | ~reminder, noticeboard, bulletin board
+paperclip | Paperclip | | stationery
+filing-cabinet | Filing cabinet | file-cabinet | =admin
+presentation | Chart or presentation | bar-chart | presentation, graph, spreadsheet, =report
+newspaper | Newspaper | | =news, read news/newspaper/paper, paper round
+money | Money | dollar-banknote | cash, pocket money, allowance, budget, budgeting, wages, payday
+coin | Coin | | piggy bank
+bank-card | Pay by card | credit-card | ~pay, credit/debit/bank card, checkout, check out, =till, cashier
+bill | Bill or receipt | receipt | =bill, bills, pay bills/rent, invoice, taxes, =rent
+wallet | Purse or wallet | purse |
+bank | Bank | | banking
+cash-machine | Cash machine or ATM | atm-sign | cashpoint
+id-card | ID card | identification-card | =id, lanyard, id badge
+stopwatch | Stopwatch | | pomodoro
+wifi | Wi-Fi | wireless | wifi
+vote | Vote | ballot-box-with-ballot | voting, election, school council
+fire-drill | Fire drill extinguisher | fire-extinguisher | fire drill/alarm/extinguisher/safety, smoke alarm
 `;
