@@ -33,3 +33,6 @@ export const UNSET_LIKENESS: Likeness = {
   glasses: null,
   mobilityAid: null,
 };
+
+/** A set value as a word. */
+export type LikenessWord = `${NonNullable<Likeness[keyof Likeness]>}`;

@@ -1,0 +1,1 @@
+export { NewBoardRoute as default } from "@/screens/routes";

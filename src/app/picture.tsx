@@ -1,0 +1,1 @@
+export { PickerRoute as default } from "@/screens/routes";

@@ -1,0 +1,1 @@
+export { SuggestRoute as default } from "@/screens/routes";

@@ -1,0 +1,1 @@
+export { UseModeRoute as default } from "@/screens/routes";

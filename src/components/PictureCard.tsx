@@ -1,0 +1,64 @@
+import { Image } from "expo-image";
+import { memo, type ReactElement } from "react";
+import { StyleSheet, Text, View } from "react-native";
+
+import type { Likeness } from "@/constants/likeness";
+import { type PictureContent, usePictureContent } from "@/hooks/usePictureContent";
+import type { PictureSource } from "@/lib/schema";
+import { palette, radius } from "@/styles/theme";
+
+import { Drawing } from "./Drawing";
+
+/** Fills its square parent with a drawing or a photo. */
+export function PictureArt({ content }: { content: PictureContent }): ReactElement | null {
+  if (content.kind === "drawing") return <Drawing markup={content.markup} />;
+  if (content.kind !== "file") return null;
+  return <Image source={content.uri} alt="" cachePolicy="memory" style={styles.photo} />;
+}
+
+/** A picture on its light card. It is decoration: the control around it carries the name. */
+export const PictureCard = memo(function PictureCard({
+  picture,
+  label,
+  likeness,
+  size,
+  round = false,
+}: {
+  picture: PictureSource;
+  label: string;
+  likeness: Likeness | null;
+  size: number;
+  round?: boolean;
+}): ReactElement {
+  const content = usePictureContent(picture, likeness);
+  const padding = content.kind === "file" || round ? 0 : size * 0.05;
+  return (
+    <View
+      aria-hidden
+      style={[styles.card, round && styles.round, { width: size, height: size, padding }]}
+    >
+      <PictureArt content={content} />
+      {content.kind === "words" && (
+        <Text
+          allowFontScaling={false}
+          numberOfLines={3}
+          style={[styles.words, { fontSize: size / 5.5 }]}
+        >
+          {label}
+        </Text>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    backgroundColor: palette.pictureCard,
+    borderRadius: radius.tile,
+    justifyContent: "center",
+    overflow: "hidden",
+  },
+  round: { borderRadius: radius.round },
+  photo: { width: "100%", height: "100%" },
+  words: { color: palette.onPictureCard, fontWeight: "700", textAlign: "center" },
+});

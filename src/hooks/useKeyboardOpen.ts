@@ -1,0 +1,16 @@
+import { useEffect, useState } from "react";
+import { Keyboard } from "react-native";
+
+/** Lets a screen put away lesser controls, which on a small phone would leave no room to type. */
+export function useKeyboardOpen(): boolean {
+  const [open, setOpen] = useState(false);
+  useEffect(() => {
+    const shown = Keyboard.addListener("keyboardDidShow", () => setOpen(true));
+    const hidden = Keyboard.addListener("keyboardDidHide", () => setOpen(false));
+    return () => {
+      shown.remove();
+      hidden.remove();
+    };
+  }, []);
+  return open;
+}

@@ -1,0 +1,30 @@
+export const home = {
+  title: "Boards",
+  newBoard: "New board",
+  settings: "Settings",
+  switchProfile: "Switch profile",
+  profiles: "Profiles",
+  addProfile: "Add profile",
+  editProfile: "Edit profile",
+  empty: "No boards yet",
+  emptyHint: "Type a few steps and each one gets a picture.",
+  create: "Create",
+  editedToday: "Edited today",
+  editedYesterday: "Edited yesterday",
+  editedOn: "Edited {{date}}",
+  boardName: "{{title}}, {{type}}, {{edited}}",
+  more: "More for {{title}}",
+  edit: "Edit",
+  duplicate: "Duplicate",
+  duplicateFor: "Duplicate for whom?",
+  copySuffix: " (copy)",
+  export: "Export",
+  deleteTitle: "Delete this board?",
+  deleteMessage: "“{{title}}” and its steps will be deleted. This cannot be undone.",
+};
+
+export const newBoard = {
+  title: "New board",
+  buildMyself: "Build myself",
+  suggest: "Suggest from a sentence",
+};

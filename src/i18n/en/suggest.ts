@@ -1,0 +1,52 @@
+export const suggest = {
+  title: "Suggest a board",
+  sentence: "Sentence",
+  sentenceHint: "First homework then TV, or getting ready for bed",
+  tooShort: "Type at least 3 characters.",
+  onlyNames: "Names are not sent. Add what the steps are.",
+  options: "Options",
+  suggest: "Suggest",
+  offline: "Suggestions need a connection. You can build the board yourself.",
+  noGateway:
+    "Suggestions are not set up in this copy of the app. You can build the board yourself.",
+  buildMyself: "Build myself",
+  findingSteps: "Finding the steps",
+  progress: "{{ready}} of {{total}} pictures",
+  retry: "Retry",
+  choosePicture: "Choose picture",
+  useBuiltIn: "Use built-in pictures",
+  editDraft: "Edit draft",
+  dropped_one: "{{count}} more step was left out, because this board holds {{max}}.",
+  dropped_other: "{{count}} more steps were left out, because this board holds {{max}}.",
+  picturesFailed: "Some pictures didn't arrive. You can still edit and save the board.",
+  labelsFailure: {
+    offline: "The suggestion service couldn't be reached. Try again, or build the board yourself.",
+    timeout: "The suggestion took too long. Try again, or build the board yourself.",
+    refused: "No steps could be suggested for that. List the steps, or name a routine.",
+    busy: "The suggestion service is busy. Try again later, or build the board yourself.",
+    unavailable: "The suggestion service isn't working. Try again, or build the board yourself.",
+  },
+  pictureFailure: {
+    offline: "The service couldn't be reached.",
+    timeout: "The picture took too long.",
+    refused: "No picture could be made for this.",
+    busy: "The service is busy.",
+    unavailable: "The service isn't working.",
+    storage: "Couldn't save the picture.",
+  },
+};
+
+export const consent = {
+  title: "Share this with AI services?",
+  explanation:
+    "What is listed under Sent goes through our gateway, which may pass it to outside AI services. Nothing is sent until you agree.",
+  sent: "Sent",
+  quoted: "“{{text}}”",
+  labels: "The step labels it suggests",
+  removed: "Removed before sending: {{words}}",
+  neverSent: "Never sent",
+  neverSentList: "Profile names, photos, your other boards",
+  remember: "Remember",
+  rememberHint: "Hide the explanation. You are still asked each time.",
+  confirm: "Share and generate",
+};

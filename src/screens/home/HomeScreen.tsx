@@ -1,0 +1,101 @@
+import { router } from "expo-router";
+import { type ComponentType, type ReactElement, useCallback, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet, Text } from "react-native";
+
+import { Avatar } from "@/components/Avatar";
+import { Button, IconButton } from "@/components/Button";
+import { Icon } from "@/components/Icon";
+import { ScreenFrame } from "@/components/ScreenFrame";
+import { Touchable } from "@/components/Touchable";
+import { currentProfile, newestFirst } from "@/lib/boards/lookup";
+import { useSaved } from "@/store/saved";
+import { palette, radius, size, space, type } from "@/styles/theme";
+
+import { BoardCard } from "./BoardCard";
+import type { HomeSheetsProps, OpenSheet } from "./HomeSheets";
+import { NoBoards } from "./NoBoards";
+
+const newBoard = (): void => router.navigate("/new");
+
+export function HomeScreen({ Sheets }: { Sheets: ComponentType<HomeSheetsProps> }): ReactElement {
+  const { t } = useTranslation();
+  const profile = useSaved(({ data }) => currentProfile(data));
+  const allBoards = useSaved(({ data }) => data.boards);
+  const boards = useMemo(
+    () => newestFirst(allBoards.filter(({ profileId }) => profileId === profile.id)),
+    [allBoards, profile.id],
+  );
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const openMenu = useCallback((boardId: string) => setSheet({ kind: "board", boardId }), []);
+
+  return (
+    <>
+      <ScreenFrame
+        title={t("home.title")}
+        leading={
+          <Touchable
+            aria-label={t("home.switchProfile")}
+            accessibilityHint={profile.name}
+            onPress={() => setSheet({ kind: "profiles" })}
+            style={styles.profile}
+          >
+            <Avatar likeness={profile.likeness} />
+            <Text numberOfLines={1} maxFontSizeMultiplier={1.6} style={styles.name}>
+              {profile.name}
+            </Text>
+            <Icon name="chevron-down" size={18} />
+          </Touchable>
+        }
+        trailing={
+          <IconButton
+            filled
+            label={t("home.settings")}
+            icon="settings-outline"
+            onPress={() => router.navigate("/settings")}
+          />
+        }
+        footer={[<Button key="new" icon="add" label={t("home.newBoard")} onPress={newBoard} />]}
+      >
+        {({ contentStyle, contentWidth, onOffset }) => (
+          <FlatList
+            key={profile.id}
+            data={boards}
+            renderItem={({ item }) => (
+              <BoardCard
+                board={item}
+                likeness={profile.likeness}
+                width={contentWidth}
+                onMenu={openMenu}
+              />
+            )}
+            ListEmptyComponent={<NoBoards likeness={profile.likeness} onCreate={newBoard} />}
+            initialNumToRender={6}
+            maxToRenderPerBatch={2}
+            windowSize={3}
+            scrollEventThrottle={32}
+            onScroll={(event) => onOffset(event.nativeEvent.contentOffset.y)}
+            contentContainerStyle={[contentStyle, styles.list]}
+          />
+        )}
+      </ScreenFrame>
+      {sheet && <Sheets open={sheet} onClose={() => setSheet(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  profile: {
+    flexShrink: 1,
+    minHeight: size.target,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    paddingLeft: 6,
+    paddingRight: space.lg,
+    borderRadius: radius.round,
+    backgroundColor: palette.surface,
+  },
+  name: { ...type.strong, flexShrink: 1 },
+  list: { flexGrow: 1 },
+});

@@ -1,0 +1,3 @@
+export function UseModeScreen(): null {
+  return null;
+}
