@@ -6,10 +6,16 @@ const GAP = 8;
 const LABEL_HEIGHT = 18;
 const CARD = "#FAF8F0";
 
-const escape = (text: string): string => text.replace(/[&<>]/g, (sign) => `&#${sign.charCodeAt(0)};`);
+const escape = (text: string): string =>
+  text.replace(/[&<>]/g, (sign) => `&#${sign.charCodeAt(0)};`);
 
 /** Writes tiles in rows, each on the app's card colour with its label underneath. */
-export async function writeSheet(file: string, tiles: Tile[], size: number, columns: number): Promise<void> {
+export async function writeSheet(
+  file: string,
+  tiles: Tile[],
+  size: number,
+  columns: number,
+): Promise<void> {
   const padding = Math.round(size * 0.04);
   const card = size + 2 * padding;
   const corner = (index: number): { left: number; top: number } => ({

@@ -1,4 +1,10 @@
-import { HAIR_COLOURS, HAIR_STYLES, SKIN_TONES, UNSET_LIKENESS, type Likeness } from "@/constants/likeness";
+import {
+  HAIR_COLOURS,
+  HAIR_STYLES,
+  SKIN_TONES,
+  UNSET_LIKENESS,
+  type Likeness,
+} from "@/constants/likeness";
 
 const DETAILS = new Map<string, Partial<Likeness>>([
   ...HAIR_COLOURS.map((hairColour) => [`${hairColour}-hair`, { hairColour }] as const),
@@ -12,7 +18,8 @@ const DETAILS = new Map<string, Partial<Likeness>>([
 export function readLikeness(words: string): Likeness {
   return words.split(",").reduce((likeness, word) => {
     const detail = DETAILS.get(word);
-    if (!detail) throw new Error(`Unknown likeness "${word}". Use ${[...DETAILS.keys()].join(", ")}.`);
+    if (!detail)
+      throw new Error(`Unknown likeness "${word}". Use ${[...DETAILS.keys()].join(", ")}.`);
     return { ...likeness, ...detail };
   }, UNSET_LIKENESS);
 }

@@ -46,7 +46,10 @@ async function writePages(name: string, tiles: Tile[], across: number): Promise<
 /** Each picture in its three styles, side by side. */
 async function writeNamed(name: string, keys: string[], draw: Draw): Promise<void> {
   const tiles = keys.flatMap((key) =>
-    PICTURE_STYLES.map(async (style) => ({ svg: await draw(key, style), label: style === "illustration" ? key : "" })),
+    PICTURE_STYLES.map(async (style) => ({
+      svg: await draw(key, style),
+      label: style === "illustration" ? key : "",
+    })),
   );
   await writePages(name, await Promise.all(tiles), Math.max(3, columns - (columns % 3)));
 }
@@ -56,9 +59,15 @@ async function writeUnnamed(name: string, keys: string[], draw: Draw): Promise<v
   for (const style of PICTURE_STYLES) {
     const left = [...keys];
     const order = keys.flatMap(() => left.splice(randomInt(left.length), 1));
-    const tiles = order.map(async (key, index) => ({ svg: await draw(key, style), label: `${index + 1}` }));
+    const tiles = order.map(async (key, index) => ({
+      svg: await draw(key, style),
+      label: `${index + 1}`,
+    }));
     await writePages(`${name}-${style}`, await Promise.all(tiles), columns);
-    writeFileSync(file(`${name}-${style}-answers.txt`), order.map((key, index) => `${index + 1}\t${key}\n`).join(""));
+    writeFileSync(
+      file(`${name}-${style}-answers.txt`),
+      order.map((key, index) => `${index + 1}\t${key}\n`).join(""),
+    );
   }
 }
 
@@ -85,7 +94,8 @@ function chosenKeys(): string[] | undefined {
 }
 
 async function main(): Promise<void> {
-  if (!Number.isInteger(size) || size < 16) throw new Error("--size takes pixels, such as 64, 256 or 512.");
+  if (!Number.isInteger(size) || size < 16)
+    throw new Error("--size takes pixels, such as 64, 256 or 512.");
   mkdirSync(options.out, { recursive: true });
   const write = options.unnamed ? writeUnnamed : writeNamed;
   const keys = chosenKeys();
@@ -93,14 +103,18 @@ async function main(): Promise<void> {
     const unknown = keys.filter((key) => !drawOwnPicture(key, "pictogram", null));
     if (unknown.length > 0) throw new Error(`We draw no picture called ${unknown.join(", ")}.`);
     if (options.likenesses) return writeLikenesses(keys);
-    return write(options.group ?? "keys", keys, (key, style) => drawOwnPicture(key, style, likeness));
+    return write(options.group?.replaceAll(",", "-") ?? "keys", keys, (key, style) =>
+      drawOwnPicture(key, style, likeness),
+    );
   }
 
   // Loaded late, so that working on a drawing needs neither the catalogue nor its generated art.
   const { CONCEPTS } = await import("@/pictures/catalogue");
   const { loadPicture } = await import("@/pictures/draw");
   for (const category of new Set(CONCEPTS.map((concept) => concept.category))) {
-    const members = CONCEPTS.filter((concept) => concept.category === category).map(({ key }) => key);
+    const members = CONCEPTS.filter((concept) => concept.category === category).map(
+      ({ key }) => key,
+    );
     await write(category, members, (key, style) => loadPicture({ key, style, likeness }));
   }
   await writeLikenesses(["portrait", "portrait-full", "brush-teeth"]);

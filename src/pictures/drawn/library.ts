@@ -13,7 +13,18 @@ import { SCHOOL } from "./scenes/school";
 import { THERAPY } from "./scenes/therapy";
 
 export const GROUPS = {
-  hygiene: HYGIENE, dressing: DRESSING, home: HOME, chores: CHORES, school: SCHOOL, therapy: THERAPY, outings: OUTINGS, play: PLAY, calm: CALM, feelings: FEELINGS, portraits: PORTRAITS, objects: OBJECTS,
+  hygiene: HYGIENE,
+  dressing: DRESSING,
+  home: HOME,
+  chores: CHORES,
+  school: SCHOOL,
+  therapy: THERAPY,
+  outings: OUTINGS,
+  play: PLAY,
+  calm: CALM,
+  feelings: FEELINGS,
+  portraits: PORTRAITS,
+  objects: OBJECTS,
 } satisfies Record<string, Drawings>;
 
 export const DRAWINGS = new Map(Object.values(GROUPS).flatMap((group) => Object.entries(group)));

@@ -6,7 +6,7 @@ import { bearing, between, clamp, distance, rotate, towards, type Point } from "
 import { faint, line, restyle, rich, solid, type Art } from "../paint/shapes";
 import type { Build } from "./builds";
 import { hasLongSleeves, type Outfit } from "./clothes";
-import { handCreases, HANDS, PALM_REACH, type HandName } from "./hands";
+import { handCreases, HANDS, PALM_REACH, PALM_RIM, type HandName } from "./hands";
 import { skinShape, type Look } from "./looks";
 
 export type Arm = {
@@ -19,7 +19,7 @@ export type Arm = {
   elbow?: "down" | "out" | "up" | "in" | Point;
   /** Puts the thumb on the other side. By default it is upwards or towards the body. */
   flipThumb?: boolean;
-  /** Drawn just under this hand, in the scene's own coordinates. */
+  /** Drawn over both arms and under this hand, in the scene's own coordinates. */
   holds?: Art;
   /** Puts the arm behind the body. */
   behind?: boolean;
@@ -30,7 +30,8 @@ export function joints(root: Point, end: Point, first: number, second: number): 
   const span = Math.max(distance(root, end), 0.01);
   const stretch = Math.max(1, span / (first + second));
   const [a, b] = [first * stretch, second * stretch];
-  const bend = (Math.acos(clamp((a * a + span * span - b * b) / (2 * a * span), -1, 1)) * 180) / Math.PI;
+  const bend =
+    (Math.acos(clamp((a * a + span * span - b * b) / (2 * a * span), -1, 1)) * 180) / Math.PI;
   const heading = bearing(root, end);
   return [towards(root, heading + bend, a), towards(root, heading - bend, a)];
 }
@@ -38,7 +39,12 @@ export function joints(root: Point, end: Point, first: number, second: number): 
 const ELBOW_PULL = { down: [0.55, 1], out: [1, 0], up: [0.3, -1], in: [-1, 0.4] } as const;
 
 /** `side` is -1 for the arm on the left of the picture and 1 for the right. */
-export function solveArm(build: Build, shoulder: Point, side: number, arm: Arm): { elbow: Point; wrist: Point; angle: number } {
+export function solveArm(
+  build: Build,
+  shoulder: Point,
+  side: number,
+  arm: Arm,
+): { elbow: Point; wrist: Point; angle: number } {
   const { to, angle, elbow: bend = "down" } = arm;
   const palm = PALM_REACH * build.hand;
   const end = angle === undefined ? to : towards(to, angle, -palm);
@@ -46,8 +52,14 @@ export function solveArm(build: Build, shoulder: Point, side: number, arm: Arm):
   const length = build.arm * clamp(0.72 + (0.3 * distance(shoulder, end)) / build.arm, 0.85, 1);
   let elbow: Point;
   if (typeof bend === "string") {
-    const [a, b] = joints(shoulder, end, length * 0.52, length * 0.48 + (angle === undefined ? palm : 0));
-    const pull = ([x, y]: Point): number => x * side * ELBOW_PULL[bend][0] + y * ELBOW_PULL[bend][1];
+    const [a, b] = joints(
+      shoulder,
+      end,
+      length * 0.52,
+      length * 0.48 + (angle === undefined ? palm : 0),
+    );
+    const pull = ([x, y]: Point): number =>
+      x * side * ELBOW_PULL[bend][0] + y * ELBOW_PULL[bend][1];
     elbow = pull(a) > pull(b) ? a : b;
   } else {
     elbow = bend;
@@ -56,47 +68,106 @@ export function solveArm(build: Build, shoulder: Point, side: number, arm: Arm):
   return { elbow, wrist: towards(to, pointing, -palm), angle: pointing };
 }
 
-/** `root` goes behind the torso, and gives the shoulder its outline without a line across the chest. */
-export function drawArm(look: Look, build: Build, outfit: Outfit, shoulder: Point, side: number, arm: Arm): { root: Art; limb: Art } {
+/**
+ * `root` goes behind the torso, and gives the shoulder its outline without a line across the chest.
+ * `grasp` is the hand again, to go over what it holds.
+ */
+export function drawArm(
+  look: Look,
+  build: Build,
+  outfit: Outfit,
+  shoulder: Point,
+  side: number,
+  arm: Arm,
+): { root: Art; limb: Art; grasp: Art } {
   const { elbow, wrist, angle } = solveArm(build, shoulder, side, arm);
   const { limb } = build;
   const natural = look.style === "realistic";
-  const long = hasLongSleeves(outfit);
-  const wristRadius = limb * (natural ? 0.6 : 0.7);
-  const elbowRadius = limb * 0.88;
+  const long = hasLongSleeves(outfit, look);
+  const wristRadius = limb * (natural ? 0.6 : 0.72);
+  const elbowRadius = limb * 0.86;
   const [top, loose] = [limb + 1, limb + (long ? 0.3 : 0.8)];
   const cuff = long ? between(wrist, elbow, 0.08) : between(shoulder, elbow, 0.6);
   const armpit = between(shoulder, elbow, 0.3);
-  const flatEnd = (from: Point, fromRadius: number, radius: number): string => finger(cuff, from, radius, fromRadius) + "Z";
-  const across = (at: Point, heading: number, radius: number): [Point, Point] => [towards(at, heading - 90, radius), towards(at, heading + 90, radius)];
+  const flatEnd = (from: Point, fromRadius: number, radius: number): string =>
+    finger(cuff, from, radius, fromRadius) + "Z";
+  const across = (at: Point, heading: number, radius: number): [Point, Point] => [
+    towards(at, heading - 90, radius),
+    towards(at, heading + 90, radius),
+  ];
 
   const upper = bearing(shoulder, elbow);
   const [pitLeft, pitRight] = across(armpit, upper, top - 0.2);
   const [hemLeft, hemRight] = across(cuff, upper, loose);
   const forearm = flatEnd(elbow, loose, wristRadius + 1.3);
-  const sleeve = long ? [capsule(shoulder, elbow, top, loose), forearm] : [flatEnd(shoulder, top, loose)];
-  const rim = long ? finger(armpit, elbow, top - 0.2, loose) + forearm : through(pitLeft, hemLeft, hemRight, pitRight);
-  const cloth = look.style === "illustration" ? darker(outfit.top, 0.1) : outfit.top;
+  const sleeve = long
+    ? [capsule(shoulder, elbow, top, loose), forearm]
+    : [flatEnd(shoulder, top, loose)];
+  const rim = long
+    ? finger(armpit, elbow, top - 0.2, loose) + forearm
+    : through(pitLeft, hemLeft, hemRight, pitRight);
+  const cloth = outfit.top;
 
   const thumb = rotate([-1, 0], angle);
   const flip = thumb[0] * -side * 0.8 - thumb[1] < 0 !== Boolean(arm.flipThumb);
   const { hand = "relaxed" } = arm;
-  const atPalm = (art: Art): ReturnType<typeof place> => place(art, arm.to, { angle, flip, scale: build.hand });
+  const atPalm = (art: Art): ReturnType<typeof place> =>
+    place(art, arm.to, { angle, flip, scale: build.hand });
+  const { parts } = HANDS[hand];
+  const creases = atPalm(handCreases(look, hand));
   const bare = long
     ? [finger(cuff, arm.to, wristRadius)]
-    : [finger(cuff, elbow, limb * 0.92, elbowRadius), capsule(elbow, wrist, elbowRadius, wristRadius)];
+    : [
+        finger(cuff, elbow, limb * 0.92, elbowRadius),
+        capsule(elbow, wrist, elbowRadius, wristRadius),
+      ];
   const [skin] = skinShape(look, ...bare);
-  const contours = [...skin!.contours, ...atPalm(skinShape(look, ...HANDS[hand].parts))[0]!.contours].map(clockwise);
+  const contours = [...skin!.contours, ...atPalm(skinShape(look, ...parts))[0]!.contours].map(
+    clockwise,
+  );
 
   return {
     root: solid(cloth, sleeve[0]!),
     limb: [
-      arm.holds,
-      restyle(solid(cloth, ...sleeve), { rim: readPath(rim), smooth: true, edged: long }),
-      rich(faint(0.4, line(darker(cloth, 0.5), 0.8, through(...across(between(cuff, long ? elbow : shoulder, 0.14), long ? bearing(elbow, wrist) : upper, long ? wristRadius + 1 : loose - 0.4))))),
+      restyle(solid(cloth, ...sleeve), { rim: readPath(rim), smooth: true, edged: true }),
+      rich(
+        faint(
+          0.4,
+          line(
+            darker(cloth, 0.5),
+            0.8,
+            through(
+              ...across(
+                between(cuff, long ? elbow : shoulder, 0.14),
+                long ? bearing(elbow, wrist) : upper,
+                long ? wristRadius + 1 : loose - 0.4,
+              ),
+            ),
+          ),
+        ),
+      ),
       { ...skin!, contours, edged: true },
-      !long && rich(faint(0.22, line(lighter(look.skin, 0.6), limb * 0.45, through(between(elbow, wrist, 0.1), between(elbow, wrist, 0.8))))),
-      atPalm(handCreases(look, hand)),
+      !long &&
+        rich(
+          faint(
+            0.22,
+            line(
+              lighter(look.skin, 0.6),
+              limb * 0.45,
+              through(between(elbow, wrist, 0.1), between(elbow, wrist, 0.8)),
+            ),
+          ),
+        ),
+      !arm.holds && creases,
+    ],
+    grasp: Boolean(arm.holds) && [
+      atPalm(
+        restyle(skinShape(look, ...parts), {
+          edged: true,
+          rim: readPath(PALM_RIM + parts.slice(1).join("")),
+        }),
+      ),
+      creases,
     ],
   };
 }

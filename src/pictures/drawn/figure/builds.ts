@@ -12,8 +12,8 @@ export type Build = {
 
 export const BUILDS = {
   child: {
-    rounded: { head: 1, neck: 2, torso: 53, chest: 21, arm: 52, leg: 58, limb: 6.2, hand: 1.15 },
-    natural: { head: 0.74, neck: 6, torso: 59, chest: 20, arm: 58, leg: 76, limb: 5.6, hand: 1.02 },
+    rounded: { head: 1, neck: 2, torso: 53, chest: 22, arm: 50, leg: 58, limb: 6, hand: 1.1 },
+    natural: { head: 0.77, neck: 5, torso: 57, chest: 20, arm: 56, leg: 74, limb: 5.4, hand: 1.02 },
   },
   adult: {
     rounded: { head: 0.95, neck: 5, torso: 72, chest: 25, arm: 72, leg: 94, limb: 7, hand: 1.25 },

@@ -22,25 +22,52 @@ export const OUTFITS = {
   swim: { cut: "swim", top: COLOURS.red, trousers: COLOURS.navy, shoes: null },
 } satisfies Record<string, Outfit>;
 
-export const hasLongSleeves = ({ cut }: Outfit): boolean => cut !== "t-shirt" && cut !== "swim";
+/** A child who wears a headscarf has covered arms in every outfit. */
+export const hasLongSleeves = ({ cut }: Outfit, { hairStyle }: Look): boolean =>
+  hairStyle === "headscarf" || (cut !== "t-shirt" && cut !== "swim");
 
-function trimmings({ cut, top }: Outfit, body: string, half: number, neck: number, hem: number): Art {
+function trimmings(
+  { cut, top }: Outfit,
+  body: string,
+  half: number,
+  neck: number,
+  hem: number,
+): Art {
   const seam = darker(top, 0.28);
   const buttons = times(3, (index) => circle(3.6, neck + 18 + index * 11, 1.7));
   const band = (y: number, height: number): string => box(-40, y, 80, height);
   switch (cut) {
     case "t-shirt":
-      return fine(within(body, patch(lighter(top, 0.75), band(neck + 23, 5)), patch(COLOURS.yellow, band(neck + 30.5, 3))));
+      return fine(
+        within(
+          body,
+          patch(lighter(top, 0.75), band(neck + 23, 5)),
+          patch(COLOURS.yellow, band(neck + 30.5, 3)),
+        ),
+      );
     case "swim":
       return fine(within(body, patch(COLOURS.white, band(neck + 17, 4), band(neck + 27, 4))));
     case "jumper":
-      return within(body, line(seam, 1.2, `M-40 ${hem - 6}H40`), rich(line(seam, 0.6, ...times(13, (index) => `M${index * 4 - 24} ${hem - 6}v7`))));
+      return within(
+        body,
+        line(seam, 1.2, `M-40 ${hem - 6}H40`),
+        rich(line(seam, 0.6, ...times(13, (index) => `M${index * 4 - 24} ${hem - 6}v7`))),
+      );
     case "pyjamas":
       return [
-        fine(patch(COLOURS.cream, star(-11, neck + 22, 3.6), star(12, neck + 30, 3.6), star(-9, neck + 42, 3.6))),
+        fine(
+          patch(
+            COLOURS.cream,
+            star(-11, neck + 22, 3.6),
+            star(12, neck + 30, 3.6),
+            star(-9, neck + 42, 3.6),
+          ),
+        ),
         line(seam, 1.1, `M0 ${neck + 8}V${hem - 1}`),
         patch(COLOURS.white, ...buttons),
-        mirrored(solid(COLOURS.white, `M0 ${neck + 9}L8 ${neck - 1}L13 ${neck + 2}L9 ${neck + 13}Z`)),
+        mirrored(
+          solid(COLOURS.white, `M0 ${neck + 9}L8 ${neck - 1}L13 ${neck + 2}L9 ${neck + 13}Z`),
+        ),
       ];
     case "coat":
       return [
@@ -48,7 +75,10 @@ function trimmings({ cut, top }: Outfit, body: string, half: number, neck: numbe
         patch(COLOURS.navy, ...buttons),
         mirrored([
           line(seam, 1.4, `M${half - 12} ${hem - 19}l6 7`),
-          solid(darker(top, 0.12), `M0 ${neck + 10}L8 ${neck - 4}Q18 ${neck - 4} 17 ${neck + 4}Q10 ${neck + 12} 0 ${neck + 10}Z`),
+          solid(
+            darker(top, 0.12),
+            `M0 ${neck + 10}L8 ${neck - 4}Q18 ${neck - 4} 17 ${neck + 4}Q10 ${neck + 12} 0 ${neck + 10}Z`,
+          ),
         ]),
       ];
   }
@@ -61,7 +91,7 @@ export function drawTorso(look: Look, build: Build, outfit: Outfit, half: number
   const hem = outfit.cut === "coat" ? 8 : 1;
   const waist = half - (natural ? 2.5 : 1) + (outfit.cut === "coat" ? 3 : 0);
   const throat = natural ? 6.2 : 7;
-  const body = `M${-throat} ${neck}L${-half + 4} ${neck + 4}Q${-half} ${neck + 6} ${-half} ${neck + 14}Q${-waist + 2} ${neck / 2} ${-waist} ${hem - 4}Q${-waist} ${hem} ${-waist + 4} ${hem}Q0 ${hem + 2} ${waist - 4} ${hem}Q${waist} ${hem} ${waist} ${hem - 4}Q${waist - 2} ${neck / 2} ${half} ${neck + 14}Q${half} ${neck + 6} ${half - 4} ${neck + 4}L${throat} ${neck}Z`;
+  const body = `M${-throat} ${neck}L${-half + 3} ${neck + 4.4}Q${-half} ${neck + 6} ${-half} ${neck + 14}Q${-waist + 2} ${neck / 2} ${-waist} ${hem - 4}Q${-waist} ${hem} ${-waist + 4} ${hem}Q0 ${hem + 2} ${waist - 4} ${hem}Q${waist} ${hem} ${waist} ${hem - 4}Q${waist - 2} ${neck / 2} ${half} ${neck + 14}Q${half} ${neck + 6} ${half - 3} ${neck + 4.4}L${throat} ${neck}Z`;
   const neckline = `M${-throat} ${neck + 1}C${-throat} ${neck + 8.5} ${throat} ${neck + 8.5} ${throat} ${neck + 1}`;
   const throatShape = `${neckline}V${neck - build.neck - 8}H${-throat}Z`;
   const folds = `M${-half + 4} ${neck + 20}q4 9 3 18M${half - 4} ${neck + 22}q-5 8-4 17M${-waist + 5} ${hem - 9}q8 4 16 2M${waist - 4} ${hem - 13}q-5 5-12 6`;
@@ -69,7 +99,12 @@ export function drawTorso(look: Look, build: Build, outfit: Outfit, half: number
     solid(outfit.top, body),
     fine(line(darker(outfit.top, 0.22), 4.6, neckline)),
     skinShape(look, throatShape),
-    within(throatShape, natural ? glow(skinShade(look, 0.5), 0.9, oval(1, neck - build.neck + 1, 13, 9)) : fine(patch(skinShade(look, 0.16), oval(0, neck - build.neck - 1, 12, 5.5)))),
+    within(
+      throatShape,
+      natural
+        ? glow(skinShade(look, 0.5), 0.9, oval(1, neck - build.neck + 1, 13, 9))
+        : fine(patch(skinShade(look, 0.16), oval(0, neck - build.neck - 1, 12, 5.5))),
+    ),
     trimmings(outfit, body, half, neck, hem),
     rich(faint(0.4, line(darker(outfit.top, 0.5), 0.9, folds))),
   ];

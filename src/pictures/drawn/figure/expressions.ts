@@ -33,7 +33,7 @@ export const FACES = {
   content: { eyes: "open", brows: "level", mouth: "soft" },
   happy: { eyes: "open", brows: "raised", mouth: "laugh" },
   excited: { eyes: "smiling", brows: "raised", mouth: "laugh" },
-  teeth: { eyes: "open", brows: "raised", mouth: "teeth" },
+  teeth: { eyes: "open", brows: "level", mouth: "teeth" },
   talking: { eyes: "open", brows: "level", mouth: "talk" },
   singing: { eyes: "smiling", brows: "raised", mouth: "round" },
   "open-wide": { eyes: "open", brows: "raised", mouth: "wide" },

@@ -1,15 +1,17 @@
 import { mirrored, place } from "../paint/arrange";
-import { darker, INK, mix, PAPER } from "../paint/colours";
+import { darker, mix, PAPER } from "../paint/colours";
 import { box, circle, oval } from "../paint/paths";
 import type { Point } from "../paint/points";
-import { blank, faint, fine, glow, line, patch, restyle, shine, within, type Art } from "../paint/shapes";
+import { blank, fine, glow, line, patch, restyle, shine, within, type Art } from "../paint/shapes";
 import type { Brows, Expression, Eyes } from "./expressions";
 import { skinShade, type Look } from "./looks";
 
-const LASH = "#2A1A1C";
+const LASH = "#1E1012";
 const FRAMES = "#D93A4A";
+const GOLD_FRAMES = "#F2B63C";
 
-export const eyeCentre = ({ style }: Look): Point => (style === "realistic" ? [11, 1.5] : [12.5, 3]);
+export const eyeCentre = ({ style }: Look): Point =>
+  style === "realistic" ? [11.6, 3] : [12.5, 3];
 
 /** Eyes and brows are drawn for the right of the picture, with the nose towards -x. */
 const SHUT: Partial<Record<Eyes, string>> = {
@@ -17,9 +19,10 @@ const SHUT: Partial<Record<Eyes, string>> = {
   smiling: "M-4.8 2Q0-4.6 4.8 2",
   squeezed: "M4.5-3L-4 .6L4.5 3.4",
 };
+const SCREWED_UP = "M-5 1.6Q0-1.6 5.4 .6M-3 3.4Q1 2 4.6 3M5.6-1.4l1.6-1";
 const BROWS: Record<Exclude<Brows, "uneven">, string> = {
-  level: "M-4-8.6Q.5-10.8 5-8.4",
-  raised: "M-4-10Q.5-13 5-9.8",
+  level: "M-3.6-9.2Q.8-11 4.8-8.4",
+  raised: "M-3.6-11Q1.2-12.8 5-9.4",
   worried: "M-5.5-11Q-1-7.6 5.5-7",
   cross: "M-6.5-4.6L5.5-10",
 };
@@ -30,28 +33,42 @@ function simpleEye(look: Look, eyes: Eyes, [x, y]: Point): Art {
     fine(patch(PAPER, circle(x * 1.5 + rx * 0.3, y * 1.5 - ry * 0.38, rx * 0.36))),
   ];
   if (eyes === "wide") {
-    return [line(LASH, 1.2, oval(0, 0, 5.6, 6.3)), blank(patch(PAPER, oval(0, 0, 5.4, 6.1))), pupil(2.6, 2.9)];
+    return [
+      line(LASH, 1.2, oval(0, 0, 5.6, 6.3)),
+      blank(patch(PAPER, oval(0, 0, 5.4, 6.1))),
+      pupil(2.6, 2.9),
+    ];
   }
-  const open = [look.deepSkin && blank(patch(PAPER, oval(0, 0, 5.1, 5.5))), pupil(3.4, 4.3)];
+  // Dark skin needs the whites to show. A lid that touches the iris keeps the look gentle.
+  const lid = "M-5.6 1.6C-5.4-5.6 5.4-5.6 5.6 1.6";
+  const white = `${lid}C4 5 -4 5 -5.6 1.6Z`;
+  const open = look.deepSkin
+    ? [blank(patch(PAPER, white)), within(white, pupil(3.6, 4.3)), line(LASH, 1.3, lid)]
+    : pupil(3.4, 4.3);
   if (eyes !== "heavy") return open;
-  return [within(box(-7, -0.5, 14, 8), open), line(LASH, 1.9, "M-5-.8L5 0")];
+  const lowered = "M-5.4-.6L5.4 0C4 5.4-4 5.4-5.4-.6Z";
+  return [
+    look.deepSkin && blank(patch(PAPER, lowered)),
+    within(lowered, patch(LASH, oval(x, 0, 3.4, 4.3))),
+    line(LASH, 1.9, "M-5.2-.8L5.2 0"),
+  ];
 }
 
 function naturalEye(look: Look, eyes: Eyes, [x, y]: Point): Art {
-  const top = eyes === "wide" ? -6.2 : eyes === "heavy" ? -1.6 : -4.6;
+  const top = eyes === "wide" ? -6.2 : eyes === "heavy" ? -1.6 : -5 + Math.max(0, y) * 1.8;
   const lid = `M-5.4 .8C-3.4 ${top} 3.4 ${top} 5.8 .4`;
   const opening = `${lid}C3.6 ${eyes === "wide" ? "5 -3 5" : "3.8 -3 3.8"} -5.4 .8Z`;
-  const [irisX, irisY] = [x * 1.8, y * 1.1 - 0.2];
+  const [irisX, irisY] = [x * 1.8, y * 1.3 - 0.2];
   return [
     patch("#FBF6F2", opening),
     within(
       opening,
-      patch("#6B4022", circle(irisX, irisY, 3.1)),
-      patch("#170E0C", circle(irisX, irisY, 1.7)),
+      patch("#6B4022", circle(irisX, irisY, 3.4)),
+      patch("#170E0C", circle(irisX, irisY, 1.9)),
     ),
     patch(PAPER, circle(irisX + 1.1, irisY - (eyes === "heavy" ? -0.6 : 1.1), 0.75)),
-    line(LASH, 1.1, `${lid}l.9-.7`),
-    line(skinShade(look), 0.55, "M-4.8-2.6Q0-6.8 5.4-2.8M-3.6 4Q.6 5.4 4.6 3.2"),
+    line(LASH, 1, lid),
+    line(skinShade(look, 0.22), 0.55, "M-4.4-3.2Q0-6.6 4.8-3.2"),
   ];
 }
 
@@ -65,11 +82,13 @@ export function drawEyes(look: Look, { eyes, brows, gaze = [0, 0] }: Expression)
   return [-1, 1].map((side) => {
     const shut = SHUT[eyes];
     const shape = brows === "uneven" ? (side > 0 ? BROWS.raised : "M-5-6.8L5-7.8") : BROWS[brows];
-    const brow = onSkin(line(browColour, natural ? 1.5 : 1.9, shape));
+    const brow = onSkin(line(browColour, natural ? 1.4 : 1.8, shape));
     const eye = [
-      glow(skinShade(look), 0.4, oval(-0.5, -1.5, 9, 6.5)),
+      glow(skinShade(look), 0.26, oval(-0.5, -1.5, 9, 6.5)),
       shut
-        ? onSkin(line(LASH, natural ? 1.3 : 2.2, shut))
+        ? onSkin(
+            line(LASH, natural ? 1.2 : 2.2, natural && eyes === "squeezed" ? SCREWED_UP : shut),
+          )
         : (natural ? naturalEye : simpleEye)(look, eyes, [gaze[0] * side, gaze[1]]),
       place(resting ? fine(brow) : brow, [0, natural ? 1 : 0]),
     ];
@@ -82,10 +101,14 @@ export function drawGlasses(look: Look): Art {
   const natural = look.style === "realistic";
   const lens = natural ? box(x - 8.4, y - 6, 17, 13, 5) : circle(x, y, 9.2);
   const half = natural ? 8.4 : 9.2;
-  const frame = [lens, `M0 ${y - 2.4}Q2 ${y - 2.4} ${x - half} ${y - 1}M${x + half} ${y - 1}L${natural ? 25.5 : 30} ${y - 3}`];
+  const frame = [
+    lens,
+    `M0 ${y - 2.4}Q2 ${y - 2.4} ${x - half} ${y - 1}M${x + half} ${y - 1}L${natural ? 27 : 30} ${y - 3}`,
+  ];
   return mirrored([
-    faint(0.16, patch(PAPER, lens)),
     shine(0.8, `M${x + 3} ${y + 5}l3-3.5`),
-    restyle(line(FRAMES, natural ? 1.4 : 2, ...frame), { print: look.deepSkin ? PAPER : INK }),
+    restyle(line(look.deepSkin ? GOLD_FRAMES : FRAMES, natural ? 1.4 : 2, ...frame), {
+      print: look.featurePrint,
+    }),
   ]);
 }

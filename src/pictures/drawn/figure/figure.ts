@@ -20,11 +20,15 @@ export type Stance = {
   face?: FaceName | Expression;
   gaze?: Point;
   outfit?: keyof typeof OUTFITS | Outfit;
+  /** For sleeping, swimming and washing the face. */
+  glassesOff?: boolean;
   /** Turns the head, from -1 (to the left) to 1 (to the right). */
   turn?: number;
   /** Degrees clockwise: the head on the neck, and the body on the hips. */
   tilt?: number;
   lean?: number;
+  /** Mirrors the whole stance, so that a side pose faces left. */
+  flip?: boolean;
   /** Where the two ankles go, for pedals and the like. A wheelchair ignores it. */
   feet?: [Point, Point];
   /** The scene draws what a sitting pose sits on. A wheelchair still takes its place. */
@@ -45,7 +49,13 @@ export type Action = {
   between?: Art;
 };
 
-type BodyLandmark = "neck" | "chest" | "tummy" | "hips" | "lap" | `${"left" | "right"}${"Shoulder" | "Knee" | "Foot"}`;
+type BodyLandmark =
+  | "neck"
+  | "chest"
+  | "tummy"
+  | "hips"
+  | "lap"
+  | `${"left" | "right"}${"Shoulder" | "Knee" | "Foot"}`;
 
 export type Figure = Record<HeadLandmark | BodyLandmark, Point> & {
   /** The pose as drawn, which is "wheelchair" when that replaced the one asked for. */
@@ -62,15 +72,22 @@ export type Figure = Record<HeadLandmark | BodyLandmark, Point> & {
 
 export type Person = { look: Look; build: Build; outfit: Outfit; usesWheelchair: boolean };
 
-const HANGING: [Point, Point] = [[-10, 56], [10, 56]];
+const HANGING: [Point, Point] = [
+  [-12, 56],
+  [12, 56],
+];
 const POSE_ARM = 52;
 
 export function makeFigure(person: Person, stance: Stance): Figure {
-  const { look, build } = person;
+  const { build } = person;
+  const look = stance.glassesOff ? { ...person.look, glasses: false } : person.look;
   const { at = [0, 0], face = "smile", tilt = 0, outfit: dress = person.outfit } = stance;
   const outfit = typeof dress === "string" ? OUTFITS[dress] : dress;
   const asked = POSES[stance.pose];
-  const inWheelchair = person.usesWheelchair && !stance.transferred && stance.pose !== "bed" && stance.pose !== "water";
+  const transferred =
+    stance.transferred === true && asked.seat !== undefined && stance.pose !== "kneel";
+  const outOfChair = transferred || stance.pose === "bed" || stance.pose === "water";
+  const inWheelchair = person.usesWheelchair && !outOfChair;
   const wheeled = inWheelchair && asked.legs !== undefined;
   const poseName = wheeled ? "wheelchair" : stance.pose;
   const pose = POSES[poseName];
@@ -81,10 +98,17 @@ export function makeFigure(person: Person, stance: Stance): Figure {
   const { hips, legs } = placeLegs(build, pose, at, wheeled ? undefined : stance.feet);
   const onBody = frame(hips, lean);
   const half = build.chest * (pose.side ? 0.88 : 1);
-  const shoulders = [-1, 1].map((side) => onBody([side * (half - 3), 10.5 - build.torso])) as [Point, Point];
+  const shoulders = [-1, 1].map((side) => onBody([side * (half - 3.5), 11.5 - build.torso])) as [
+    Point,
+    Point,
+  ];
   const neck = onBody([0, -build.torso]);
-  const headCentre = frame(onBody([turn, -build.torso - build.neck]), lean + tilt)([0, -27 * build.head]);
-  const onHead = (art: Art): Art => place(art, headCentre, { angle: lean + tilt, scale: build.head });
+  const headCentre = frame(
+    onBody([turn, -build.torso - build.neck]),
+    lean + tilt,
+  )([0, -27 * build.head]);
+  const onHead = (art: Art): Art =>
+    place(art, headCentre, { angle: lean + tilt, scale: build.head });
   const toScene = frame(headCentre, lean + tilt, build.head);
   const headPoints = Object.fromEntries(
     Object.entries(headLandmarks(look, turn)).map(([name, point]) => [name, toScene(point)]),
@@ -98,7 +122,7 @@ export function makeFigure(person: Person, stance: Stance): Figure {
       return { back: place(back, at), front: place(front, at) };
     }
     if (inWheelchair) return { back: place(wheelchairBack(half, neck[1] + 6, cut!), [at[0], 0]) };
-    if (stance.ownSeat || stance.transferred) return {};
+    if (stance.ownSeat || transferred) return {};
     if (poseName === "sit") return { back: place(chair(), at) };
     return poseName === "sit-side" ? { back: place(chairSide(), at) } : {};
   }
@@ -116,28 +140,36 @@ export function makeFigure(person: Person, stance: Stance): Figure {
         hand: poseName === "run" ? "fist" : poseName === "jump" ? "open" : "relaxed",
         elbow: pose.side && index === 1 ? "in" : "out",
       };
-      const { root, limb } = drawArm(look, build, outfit, shoulders[index]!, index ? 1 : -1, arm);
-      return { root, limb, behind: arm.behind, idle: !given };
+      const parts = drawArm(look, build, outfit, shoulders[index]!, index ? 1 : -1, arm);
+      return { ...parts, holds: arm.holds, behind: arm.behind, idle: !given };
     });
     const limbs = (wantedArm: (arm: (typeof arms)[number]) => boolean | undefined): Art =>
       arms.filter(wantedArm).map(({ limb, idle }) => (idle ? trim(limb) : limb));
     const { back, front } = seat();
-    const grounded = pose.legs && !stance.transferred && (wheeled || !stance.ownSeat);
-    const lowerBody = pose.legs && drawLegs(build, outfit, hips, legs, pose.side === true, poseName === "floor");
+    const grounded = pose.legs && !transferred && (wheeled || !stance.ownSeat);
+    const crossed = poseName === "floor";
+    const lowerBody = pose.legs && drawLegs(build, outfit, hips, legs, pose.side === true, crossed);
     return [
-      grounded && groundShadow(at[0] + (pose.side && pose.seat ? 12 : 0), pose.seat ? 96 : 72, at[1]),
+      grounded &&
+        groundShadow(at[0] + (pose.side && pose.seat ? 12 : 0), pose.seat ? 96 : 72, at[1]),
       trim(back),
       action.behind,
       trim(onHead(head.back)),
       limbs(({ behind }) => behind),
-      lowerBody,
-      trim(arms.map(({ root }) => root), place(drawTorso(look, build, outfit, half), hips, { angle: lean })),
+      !crossed && lowerBody,
+      trim(
+        arms.map(({ root }) => root),
+        place(drawTorso(look, build, outfit, half), hips, { angle: lean }),
+      ),
+      crossed && lowerBody,
       front,
       limbs(({ idle, behind }) => idle && !behind),
       action.worn,
       onHead(head.front),
       action.between,
       limbs(({ idle, behind }) => !idle && !behind),
+      arms.map(({ holds }) => holds),
+      arms.map(({ grasp }) => grasp),
     ];
   }
 
@@ -148,7 +180,10 @@ export function makeFigure(person: Person, stance: Stance): Figure {
     hips,
     chest: onBody([0, -build.torso * 0.62]),
     tummy: onBody([0, -build.torso * 0.26]),
-    lap: left && right && pose.seat ? shift(between(hips, between(left.knee, right.knee), 0.6), 0, -9) : shift(hips, 0, -6),
+    lap:
+      left && right && pose.seat
+        ? shift(between(hips, between(left.knee, right.knee), 0.6), 0, -9)
+        : shift(hips, 0, -6),
     leftShoulder: shoulders[0],
     rightShoulder: shoulders[1],
     leftKnee: left?.knee ?? hips,

@@ -21,13 +21,13 @@ const CENTRE_PARTING = "C-27-9-9-11 0-23C9-11 27-9 30 0";
 const CAP = "M-31 8C-40-16-28-39 0-39S40-16 31 8Z";
 
 const mass = ({ hair, hairPrint }: Look, ...paths: string[]): Art =>
-  restyle(solid(hair, ...paths), { print: hairPrint });
+  restyle(solid(hair, ...paths), { print: hairPrint, trueColour: true });
 
 const gloss = ({ hair }: Look): string => mix(hair, "#FFE9D0", brightness(hair) < 0.4 ? 0.2 : 0.45);
 
 /** A few bold locks in both coloured styles, and many fine strands in the realistic one. */
 const strands = (look: Look, locks: string, threads: string): Art => [
-  glow(gloss(look), 0.8, oval(-10, -29, 19, 8)),
+  glow(gloss(look), 0.8, oval(-7, -27, 17, 8)),
   rich(line(darker(look.hair, 0.4), 0.7, threads)),
   fine(line(gloss(look), look.style === "realistic" ? 0.9 : 2.2, locks)),
   rich(faint(0.55, place(line(gloss(look), 0.55, threads), [1.3, -1]))),
@@ -41,7 +41,7 @@ function curls(look: Look, y: number, radius: number, spread: number, size: numb
       return `M${from.join(" ")}A${size} ${size} 0 1 1 ${to.join(" ")}`;
     });
   return [
-    glow(gloss(look), 0.7, oval(-12, y - radius + 2, 22, 11)),
+    glow(gloss(look), 0.7, oval(-7, y - radius + 5, 19, 9)),
     rich(line(darker(look.hair, 0.45), 0.9, ...ring(16, radius - 5), ...ring(19, radius + 4))),
     fine(line(gloss(look), look.style === "realistic" ? 0.9 : 1.6, ...ring(11, radius))),
   ];
@@ -67,7 +67,7 @@ const STYLES: Record<Look["hairStyle"], (look: Look) => Hair> = {
     back: [
       mass(
         look,
-        "M-26 21Q-33 23-38 18Q-35 17-35 13C-42-4-38-22-28-31C-20-39-8-41 0-40Q1-45 7-46Q5-43 6-40Q10-43 15-42Q12-41 12-39C36-35 43-10 35 13Q35 17 38 18Q33 23 26 21Z",
+        "M-21 25Q-27 26-31 22C-39 15-39 4-38-6C-37-28-22-41 0-40Q1-45 7-46Q5-43 6-40Q10-43 15-42Q12-41 12-39C29-36 38-23 38-6C39 4 39 15 31 22Q27 26 21 25Z",
       ),
       strands(
         look,
@@ -79,7 +79,10 @@ const STYLES: Record<Look["hairStyle"], (look: Look) => Hair> = {
   short: (look) => ({
     hairline: "L-27-2Q-26-11-22-18C-10-14 8-16 17-22Q25-16 27-2L30 0",
     back: [
-      mass(look, "M-30 4C-36-10-35-25-26-31Q-28-34-27-38Q-23-36-19-37C-4-44 16-41 22-33C35-30 36-11 30 4Z"),
+      mass(
+        look,
+        "M-30 4C-36-10-35-25-26-31Q-28-34-27-38Q-23-36-19-37C-4-44 16-41 22-33C35-30 36-11 30 4Z",
+      ),
       strands(
         look,
         "M10-32Q-4-36-17-29",
@@ -91,7 +94,10 @@ const STYLES: Record<Look["hairStyle"], (look: Look) => Hair> = {
     hairline: "C-22-4-1-10 9-23C14-12 24-8 30 0",
     hidesEars: true,
     back: [
-      mass(look, "M0-39C26-40 37-22 37-2C37 16 44 30 41 44Q38 55 24 54H-24Q-38 55-41 44C-44 30-37 16-37-2C-37-22-26-39 0-39Z"),
+      mass(
+        look,
+        "M0-39C26-40 37-22 37-2C37 16 44 30 41 44Q38 55 24 54H-24Q-38 55-41 44C-44 30-37 16-37-2C-37-22-26-39 0-39Z",
+      ),
       faint(0.5, solid(darker(look.hair, 0.5), "M-22 16H22L25 53H-25Z")),
       strands(
         look,
@@ -103,7 +109,7 @@ const STYLES: Record<Look["hairStyle"], (look: Look) => Hair> = {
   curly: (look) => ({
     hairline: "Q-24-2-25-9Q-17-7-14-16Q-6-9 0-17Q7-9 14-16Q17-7 25-9Q24-2 30 0",
     hidesEars: true,
-    back: [mass(look, puff(0, -4, 40, 37, 13)), curls(look, -2, 35.5, 118, 3.1)],
+    back: [mass(look, puff(0, -4, 40, 37, 13)), curls(look, -3, 33.5, 108, 2.8)],
   }),
   coily: (look) => ({
     hairline: "L-27-3C-27-15-18-20 0-20S27-15 27-3L30 0",
@@ -120,7 +126,7 @@ const STYLES: Record<Look["hairStyle"], (look: Look) => Hair> = {
       mass(look, "M-21-34C-28-51-53-46-53-21C-53-6-48 4-54 17C-38 16-33 0-34-18Z"),
       fine(line(gloss(look), 1.4, "M-36-38Q-47-34-46-16")),
       rich(line(darker(look.hair, 0.4), 0.7, "M-30-38C-48-38-38-4-49 13M-35-41C-56-36-45-6-50 6")),
-      solid(COLOURS.yellow, circle(-26, -31, 6.5)),
+      solid(COLOURS.pink, circle(-26, -31, 6.5)),
       mass(look, CAP),
       strands(
         look,
@@ -138,10 +144,13 @@ const STYLES: Record<Look["hairStyle"], (look: Look) => Hair> = {
     hairline: "C-28-12-16-18 0-18S28-12 30 0",
     hidesEars: true,
     front: [
-      solid(SCARF, "M0-39C25-39 38-22 38 0C38 14 35 24 30 31Q36 36 35 41C26 52 10 57-2 57S-28 50-35 41Q-36 36-30 31C-35 24-38 14-38 0C-38-22-25-39 0-39Z"),
-      line(darker(SCARF, 0.3), 1.5, "M30 30Q14 46-14 44"),
-      fine(line(darker(SCARF, 0.3), 1.2, "M28 40Q14 52-4 51M-29 31Q-22 38-12 39")),
-      rich(line(lighter(SCARF), 0.9, "M-33-8C-30-26-16-34 2-34M27 36Q12 49-10 47")),
+      solid(
+        SCARF,
+        "M0-39C25-39 38-22 38 0C38 15 33 26 22 33C16 38 12 52 0 54C-12 52-16 38-22 33C-33 26-38 15-38 0C-38-22-25-39 0-39Z",
+      ),
+      line(darker(SCARF, 0.3), 1.5, "M26 27Q12 42-12 42"),
+      fine(line(darker(SCARF, 0.3), 1.2, "M11 42Q5 48-5 48M-27 26Q-20 34-9 36")),
+      rich(line(lighter(SCARF), 0.9, "M-33-8C-30-26-16-34 2-34M17 36Q7 45-9 45")),
       look.style === "pictogram"
         ? line(SCARF, 1.5, "M-30-6C-26-22-12-27 0-27S26-22 30-6")
         : blank(solid(lighter(SCARF, 0.62), "M-30 0C-30-18-14-26 0-26S30-18 30 0Z")),

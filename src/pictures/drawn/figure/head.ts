@@ -10,12 +10,19 @@ import { skinShade, skinShape, type Look } from "./looks";
 import { drawMouth } from "./mouths";
 
 const ROUND_JAW = "C31 19 17 30 0 30S-31 19-30 0Z";
-const NATURAL_JAW = "C30 9 28 15 24 21C19 28 9 33 0 33S-19 28-24 21C-28 15-30 9-30 0Z";
+const NATURAL_JAW = "C30 9 29 15 25 21C20 28 10 32 0 32S-20 28-25 21C-29 15-30 9-30 0Z";
 /** A natural head is narrower than it is tall. */
-const NATURAL_WIDTH = 0.85;
+const NATURAL_WIDTH = 0.9;
 const CHEEKS = { hot: "#F03A2E", cold: "#5AA9F0", queasy: "#74B83C" };
 
-export type HeadLandmark = "face" | "crown" | "forehead" | "nose" | "mouth" | "chin" | `${"left" | "right"}${"Ear" | "Eye" | "Cheek"}`;
+export type HeadLandmark =
+  | "face"
+  | "crown"
+  | "forehead"
+  | "nose"
+  | "mouth"
+  | "chin"
+  | `${"left" | "right"}${"Ear" | "Eye" | "Cheek"}`;
 
 /** Slides a point across the face as if round a ball, which turns the head. */
 const turned =
@@ -33,7 +40,7 @@ export function headLandmarks(look: Look, turn: number): Record<HeadLandmark, Po
     forehead: on([0, -12]),
     nose: on([0, 10]),
     mouth: on([0, natural ? 21 : 18]),
-    chin: on([0, natural ? 33 : 30]),
+    chin: on([0, natural ? 32 : 30]),
     leftEar: [-half - 1, 5],
     rightEar: [half + 1, 5],
     leftEye: on([-eyeX, eyeY]),
@@ -53,17 +60,20 @@ function features(look: Look, expression: Expression): Art {
       ? [
           glow(lighter(look.skin, 0.4), 0.5, oval(-4, -9, 14, 6)),
           mirrored(glow(blush, cheeks ? 0.7 : 0.26, oval(15, 13, 9, 7.5))),
-          glow(shade, 0.6, oval(3, 8, 3, 8)),
-          glow(shade, 0.6, oval(0.5, 14.4, 6, 2.6)),
-          glow(lighter(look.skin, 0.5), 0.75, oval(-0.5, 9.5, 2.6, 4.5)),
-          line(skinShade(look, 0.45), 0.8, "M-3.8 10.6Q-5.4 13.4-2.6 13.4Q0 15 2.6 13.4Q5.4 13.4 3.8 10.6"),
-          glow(shade, 0.45, oval(0, 27.5, 6, 2)),
+          glow(shade, 0.35, oval(3.2, 9.5, 3, 6)),
+          glow(shade, 0.45, oval(0.5, 14.6, 6, 2.4)),
+          glow(lighter(look.skin, 0.5), 0.5, oval(-0.5, 10.6, 3, 3.4)),
+          line(skinShade(look, 0.38), 0.75, "M-4 12Q-4.4 14-2.4 13.7Q0 15 2.4 13.7Q4.4 14 4 12"),
+          glow(shade, 0.3, oval(0, 27.5, 6, 2)),
         ]
       : [
-          faint(cheeks ? 0.55 : 0.28, mirrored(patch(blush, oval(19.5, 14, cheeks ? 6.5 : 5.2, cheeks ? 5 : 3.8)))),
+          faint(
+            cheeks ? 0.55 : look.deepSkin ? 0.16 : 0.28,
+            mirrored(patch(blush, oval(19.5, 14, cheeks ? 6.5 : 5.2, cheeks ? 5 : 3.8))),
+          ),
           fine(line(shade, 1.7, "M-2.4 9.8Q0 12 2.4 9.8")),
         ],
-    place(drawMouth(look, mouth), [0, natural ? 20.5 : 17.5], { scale: natural ? 0.9 : 1 }),
+    place(drawMouth(look, mouth), [0, natural ? 20.5 : 17.5], { scale: natural ? 0.95 : 1 }),
     drawEyes(look, expression),
     tears && mirrored(solid(COLOURS.water, drop(natural ? 14 : 17, 16, 3))),
     look.glasses && drawGlasses(look),
@@ -71,7 +81,11 @@ function features(look: Look, expression: Expression): Art {
 }
 
 /** The head about its centre, in the layer behind the body and the layer in front of it. */
-export function drawHead(look: Look, expression: Expression, turn: number): { back: Art; front: Art } {
+export function drawHead(
+  look: Look,
+  expression: Expression,
+  turn: number,
+): { back: Art; front: Art } {
   const natural = look.style === "realistic";
   const width = natural ? NATURAL_WIDTH : 1;
   const narrow = (art: Art, dx = 0): Art => warp(art, ([x, y]) => [(x + dx) * width, y]);

@@ -23,7 +23,14 @@ function foot({ shoes }: Outfit, toe: number): Art {
 }
 
 /** Legs from back to front. Seen from the front, they are one pair of trousers. */
-export function drawLegs(build: Build, outfit: Outfit, hips: Point, legs: PlacedLeg[], side: boolean, crossed: boolean): Art {
+export function drawLegs(
+  build: Build,
+  outfit: Outfit,
+  hips: Point,
+  legs: PlacedLeg[],
+  side: boolean,
+  crossed: boolean,
+): Art {
   const [thigh, calf, cuff] = [build.limb + 3.8, build.limb + 2.2, build.limb + 0.4];
   const cloth = ({ hip, knee, ankle }: PlacedLeg): string[] => [
     capsule(hip, knee, thigh, calf),
@@ -33,18 +40,37 @@ export function drawLegs(build: Build, outfit: Outfit, hips: Point, legs: Placed
     place(foot(outfit, side ? 16 : 12.5), ankle, { angle, flip: toeLeft });
   const seams = ({ hip, knee, ankle }: PlacedLeg): Art =>
     rich(
-      faint(0.45, line(darker(outfit.trousers, 0.6), 0.8, through(shift(knee, -4, 1), shift(knee, 1, 3), shift(knee, 4, 1.5)))),
-      faint(0.16, line(COLOURS.white, 3.5, through(shift(between(hip, knee, 0.4), -2, -1), shift(knee, -2, -1), shift(between(knee, ankle, 0.7), -2, 0)))),
+      faint(
+        0.45,
+        line(
+          darker(outfit.trousers, 0.6),
+          0.8,
+          through(shift(knee, -4, 1), shift(knee, 1, 3), shift(knee, 4, 1.5)),
+        ),
+      ),
+      faint(
+        0.16,
+        line(
+          COLOURS.white,
+          3.5,
+          through(
+            shift(between(hip, knee, 0.4), -2, -1),
+            shift(knee, -2, -1),
+            shift(between(knee, ankle, 0.7), -2, 0),
+          ),
+        ),
+      ),
     );
 
   if (!side && !crossed) {
     const seat = capsule(shift(hips, -8, 0), shift(hips, 8, 0), thigh);
     return [legs.map(shoe), solid(outfit.trousers, seat, ...legs.flatMap(cloth)), legs.map(seams)];
   }
-  return [...legs].reverse().map((leg, index) => [
-    !crossed && shoe(leg),
-    restyle(solid(darker(outfit.trousers, index ? 0 : 0.16), ...cloth(leg)), { edged: crossed }),
-    seams(leg),
-    crossed && index === 1 && legs.map((each) => shoe({ ...each, toeLeft: !each.toeLeft })),
-  ]);
+  return [...legs]
+    .reverse()
+    .map((leg, index) => [
+      shoe(crossed ? { ...leg, toeLeft: !leg.toeLeft } : leg),
+      restyle(solid(darker(outfit.trousers, index ? 0 : 0.16), ...cloth(leg)), { edged: crossed }),
+      seams(leg),
+    ]);
 }

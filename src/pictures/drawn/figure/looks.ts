@@ -10,12 +10,12 @@ const SKINS: Record<SkinTone, string> = {
   medium: "#DFA675",
   tan: "#C48650",
   brown: "#9A603A",
-  dark: "#6E432D",
+  dark: "#774A33",
 };
 const HAIRS: Record<HairColour, string> = {
   black: "#2A2228",
   brown: "#6A4029",
-  blonde: "#EDBE55",
+  blonde: "#E6B040",
   red: "#CF5A26",
   grey: "#9A9BA5",
   white: "#EEEDF0",
@@ -40,21 +40,22 @@ export type Look = {
 export function lookOf(likeness: Likeness, style: PictureStyle): Look {
   const skin = likeness.skinTone && SKINS[likeness.skinTone];
   const hair = likeness.hairColour && HAIRS[likeness.hairColour];
+  const deepSkin = brightness(skin ?? UNSET_SKIN) < 0.5;
   return {
     style,
     skin: skin ?? UNSET_SKIN,
     skinPrint: skin ?? PAPER,
-    hair: hair ?? UNSET_HAIR,
+    hair: hair ?? (deepSkin ? darker(UNSET_HAIR, 0.55) : UNSET_HAIR),
     hairPrint: hair ?? INK,
     hairStyle: likeness.hairStyle ?? "tousled",
     glasses: likeness.glasses === true,
     featurePrint: likeness.skinTone === "dark" ? PAPER : INK,
-    deepSkin: brightness(skin ?? UNSET_SKIN) < 0.5,
+    deepSkin,
   };
 }
 
 export const skinShape = (look: Look, ...paths: string[]): Shape[] =>
-  restyle(solid(look.skin, ...paths), { print: look.skinPrint, smooth: true });
+  restyle(solid(look.skin, ...paths), { print: look.skinPrint, smooth: true, trueColour: true });
 
 /** The colour of creases and shadows on the skin. */
 export const skinShade = ({ skin, deepSkin }: Look, share = 0.3): string =>

@@ -22,8 +22,14 @@ const pair = ({ knee, ankle, shoe = 0 }: Leg): [Leg, Leg] => [
   { knee: [-knee[0], knee[1]], ankle: [-ankle[0], ankle[1]], shoe: -shoe },
   { knee, ankle, shoe },
 ];
-const LAP_FRONT: [Point, Point] = [[5, 44], [-5, 44]];
-const LAP_SIDE: [Point, Point] = [[22, 38], [16, 36]];
+const LAP_FRONT: [Point, Point] = [
+  [0, 49],
+  [0, 49],
+];
+const LAP_SIDE: [Point, Point] = [
+  [22, 38],
+  [16, 36],
+];
 
 const poses = {
   "close-up": { seat: SEAT },
@@ -33,55 +39,91 @@ const poses = {
   stand: { legs: pair({ knee: [11, 30], ankle: [12, 60] }) },
   "stand-side": {
     side: true,
-    legs: [{ knee: [-6, 30], ankle: [-9, 60] }, { knee: [10, 30], ankle: [10, 60] }],
+    legs: [
+      { knee: [-6, 30], ankle: [-9, 60] },
+      { knee: [10, 30], ankle: [10, 60] },
+    ],
   },
   walk: {
     side: true,
     lean: 3,
-    legs: [{ knee: [-11, 29], ankle: [-28, 51], shoe: 28 }, { knee: [18, 27], ankle: [25, 56], shoe: -10 }],
-    hands: [[-20, 48], [26, 42]],
+    legs: [
+      { knee: [-11, 29], ankle: [-28, 51], shoe: 28 },
+      { knee: [18, 27], ankle: [25, 56], shoe: -10 },
+    ],
+    hands: [
+      [-20, 48],
+      [26, 42],
+    ],
   },
   run: {
     side: true,
     lean: 12,
     lift: 7,
-    legs: [{ knee: [-14, 27], ankle: [-43, 24], shoe: 85 }, { knee: [31, 14], ankle: [30, 45], shoe: -5 }],
-    hands: [[-30, 26], [36, 4]],
+    legs: [
+      { knee: [-14, 27], ankle: [-43, 24], shoe: 85 },
+      { knee: [31, 14], ankle: [30, 45], shoe: -5 },
+    ],
+    hands: [
+      [-30, 26],
+      [36, 4],
+    ],
   },
   jump: {
     lift: 14,
     legs: pair({ knee: [21, 27], ankle: [36, 52], shoe: 12 }),
-    hands: [[-42, -38], [42, -38]],
+    hands: [
+      [-42, -38],
+      [42, -38],
+    ],
   },
-  sit: { seat: SEAT, legs: pair({ knee: [13, 10], ankle: [12, 42] }), hands: LAP_FRONT },
+  sit: { seat: SEAT, legs: pair({ knee: [14, 11], ankle: [12, 42] }), hands: LAP_FRONT },
   "sit-side": {
     seat: SEAT,
     side: true,
-    legs: [{ knee: [28, 3], ankle: [27, 42] }, { knee: [37, 1], ankle: [40, 41] }],
+    legs: [
+      { knee: [28, 3], ankle: [27, 42] },
+      { knee: [37, 1], ankle: [40, 41] },
+    ],
     hands: LAP_SIDE,
   },
   floor: {
-    seat: 17,
-    legs: pair({ knee: [33, 3], ankle: [-6, 9], shoe: -12 }),
-    hands: [[-10, 44], [10, 44]],
+    seat: 20,
+    legs: pair({ knee: [36, 3], ankle: [-9, 12], shoe: 0 }),
+    hands: [
+      [-17, 44],
+      [17, 44],
+    ],
   },
   "floor-side": {
     seat: 11,
     side: true,
-    legs: [{ knee: [27, 0], ankle: [52, 4], shoe: -65 }, { knee: [30, -17], ankle: [52, 3] }],
+    legs: [
+      { knee: [27, 0], ankle: [52, 4], shoe: -65 },
+      { knee: [30, -17], ankle: [52, 3] },
+    ],
     hands: LAP_SIDE,
   },
   kneel: {
     seat: 28,
     side: true,
-    legs: [{ knee: [20, 19], ankle: [-16, 22], shoe: 150 }, { knee: [31, 18], ankle: [-4, 22], shoe: 150 }],
+    legs: [
+      { knee: [20, 19], ankle: [-16, 22], shoe: 150 },
+      { knee: [31, 18], ankle: [-4, 22], shoe: 150 },
+    ],
     hands: LAP_SIDE,
   },
   wheelchair: {
     seat: 56,
     side: true,
-    legs: [{ knee: [30, 2], ankle: [34, 35] }, { knee: [38, -1], ankle: [45, 34] }],
-    hands: [[2, 47], [16, 36]],
+    legs: [
+      { knee: [30, 2], ankle: [34, 35] },
+      { knee: [38, -1], ankle: [45, 34] },
+    ],
+    hands: [
+      [-1, 46],
+      [16, 36],
+    ],
   },
 } satisfies Record<string, Pose>;
 

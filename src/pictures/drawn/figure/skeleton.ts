@@ -8,10 +8,16 @@ import type { Pose } from "./poses";
 const POSE_LEG = 60;
 
 /** Where the hips and legs are for a pose at `x`. `feet` overrides the ankles. */
-export function placeLegs(build: Build, pose: Pose, [x, floor]: Point, feet?: [Point, Point]): { hips: Point; legs: PlacedLeg[] } {
+export function placeLegs(
+  build: Build,
+  pose: Pose,
+  [x, floor]: Point,
+  feet?: [Point, Point],
+): { hips: Point; legs: PlacedLeg[] } {
   const ratio = build.leg / POSE_LEG;
   // Seats are one height in every style, so a longer leg only reaches further forward.
-  const [wide, tall] = pose.seat === undefined ? [pose.side ? ratio : Math.sqrt(ratio), ratio] : [Math.sqrt(ratio), 1];
+  const [wide, tall] =
+    pose.seat === undefined ? [pose.side ? ratio : Math.sqrt(ratio), ratio] : [Math.sqrt(ratio), 1];
   const drop = Math.max(0, ...(pose.legs ?? []).map(({ ankle }) => ankle[1] * tall));
   const hips: Point = [x, floor - (pose.seat ?? drop + FOOT_HEIGHT + (pose.lift ?? 0))];
   const legs = (pose.legs ?? []).map(({ knee, ankle, shoe = 0 }, index): PlacedLeg => {

@@ -6,6 +6,7 @@ import type { Art } from "../paint/shapes";
 import { BUILDS } from "./builds";
 import { OUTFITS, type Outfit } from "./clothes";
 import { makeFigure, type Figure, type Stance } from "./figure";
+import { makeFlippedFigure } from "./flipped";
 import { lookOf, type Look } from "./looks";
 
 /** What a drawing is given. */
@@ -22,8 +23,18 @@ export type Stage = {
 
 export type Drawings = Record<string, (stage: Stage) => Art>;
 
-const ADULT_OUTFIT: Outfit = { cut: "jumper", top: COLOURS.purple, trousers: "#566079", shoes: COLOURS.brown };
-const FRIEND_OUTFIT: Outfit = { cut: "t-shirt", top: COLOURS.orange, trousers: "#3F8F62", shoes: COLOURS.blue };
+const ADULT_OUTFIT: Outfit = {
+  cut: "jumper",
+  top: COLOURS.purple,
+  trousers: "#566079",
+  shoes: COLOURS.brown,
+};
+const FRIEND_OUTFIT: Outfit = {
+  cut: "t-shirt",
+  top: COLOURS.orange,
+  trousers: "#3F8F62",
+  shoes: COLOURS.blue,
+};
 
 export function makeStage(style: PictureStyle, likeness: Likeness): Stage {
   const proportions = style === "realistic" ? "natural" : "rounded";
@@ -38,14 +49,25 @@ export function makeStage(style: PictureStyle, likeness: Likeness): Stage {
   const cast =
     (looks: Look, age: keyof typeof BUILDS, outfit: Outfit, usesWheelchair = false) =>
     (stance: Stance): Figure =>
-      makeFigure({ look: looks, build: BUILDS[age][proportions], outfit, usesWheelchair }, stance);
+      (stance.flip ? makeFlippedFigure : makeFigure)(
+        { look: looks, build: BUILDS[age][proportions], outfit, usesWheelchair },
+        stance,
+      );
 
   return {
     style,
     wheelchair,
     look,
     child: cast(look, "child", OUTFITS.day, wheelchair),
-    adult: cast({ ...companion({ skinTone: "medium", hairColour: "brown" }), hairStyle: "bun" }, "adult", ADULT_OUTFIT),
-    friend: cast(companion({ skinTone: "tan", hairColour: "black", hairStyle: "short" }), "child", FRIEND_OUTFIT),
+    adult: cast(
+      { ...companion({ skinTone: "medium", hairColour: "brown" }), hairStyle: "bun" },
+      "adult",
+      ADULT_OUTFIT,
+    ),
+    friend: cast(
+      companion({ skinTone: "tan", hairColour: "black", hairStyle: "short" }),
+      "child",
+      FRIEND_OUTFIT,
+    ),
   };
 }

@@ -11,7 +11,10 @@ function wheel(x: number, radius: number): Art {
   const spokes = (count: number): string[] =>
     times(count, (index) => {
       const angle = 15 + (index * 180) / count;
-      return through(towards([x, -radius], angle, radius - 4), towards([x, -radius], angle, 4 - radius));
+      return through(
+        towards([x, -radius], angle, radius - 4),
+        towards([x, -radius], angle, 4 - radius),
+      );
     });
   return [
     solid(charcoal, circle(x, -radius, radius)),
@@ -29,10 +32,14 @@ export function wheelchair(reach: number): { back: Art; front: Art } {
   const fork = reach - 13;
   return {
     back: [
-      tube(FRAME, 4, "M-23-48L-27-94Q-27-99-32-99H-36"),
-      tube(charcoal, 5.6, "M-35-99H-44"),
-      solid(charcoal, box(-27, -92, 20, 46, 5), box(-24, -50, fork + 26, 8, 4)),
-      tube(darker(FRAME, 0.12), 4, `M-14-40H${fork - 8}Q${fork - 2}-40 ${fork - 1}-33L${fork + 2}-12M-8-24H${fork}`),
+      tube(FRAME, 4, "M-23-46L-29-93Q-30-98-35-98H-40"),
+      tube(charcoal, 5.6, "M-39-98H-49"),
+      solid(charcoal, "M-29-88q0-4 4-4H-8V-46H-24Z", box(-24, -50, fork + 26, 8, 4)),
+      tube(
+        darker(FRAME, 0.12),
+        4,
+        `M-14-40H${fork - 8}Q${fork - 2}-40 ${fork - 1}-33L${fork + 2}-12M-8-24H${fork}`,
+      ),
       tube(charcoal, 3.6, `M${fork + 2}-11.5H${reach + 27}`),
       solid(charcoal, circle(fork + 1, -6, 6)),
       fine(solid(steel, circle(fork + 1, -6, 2.4))),
@@ -43,14 +50,14 @@ export function wheelchair(reach: number): { back: Art; front: Art } {
 
 /** The backrest and push handles as they show behind a close-up, from the shoulder line down. */
 export function wheelchairBack(half: number, shoulder: number, base: number): Art {
-  const post = half + 11;
+  const post = half + 12;
   return [
-    solid(charcoal, box(-post, shoulder - 2, post * 2, base - shoulder + 12, 4)),
-    rich(line(lighter(charcoal, 0.25), 0.7, `M${-post} ${shoulder + 2}H${post}`)),
+    solid(charcoal, box(-post, shoulder + 1, post * 2, base - shoulder + 9, 4)),
+    rich(line(lighter(charcoal, 0.25), 0.7, `M${-post} ${shoulder + 5}H${post}`)),
     mirrored([
-      tube(FRAME, 4.4, `M${post} ${base + 8}V${shoulder - 7}q0-6 6-7`),
-      tube(charcoal, 6.4, `M${post + 6} ${shoulder - 14}l9-1.5`),
-      solid(charcoal, box(post + 3, base - 17, 9, 30, 4.5)),
+      tube(FRAME, 4.4, `M${post} ${base + 8}V${shoulder - 3}q0-6 6-7`),
+      tube(charcoal, 6.4, `M${post + 6} ${shoulder - 10}l8-1`),
+      solid(charcoal, box(post + 3, base - 16, 9, 30, 4.5)),
       fine(tube(steel, 2.2, `M${post + 15} ${base + 8}V${base - 10}q0-3-2.6-3`)),
     ]),
   ];

@@ -1,5 +1,5 @@
 import { cutContours, mapContours, type Contour } from "./contours";
-import { bearing, rotate, shift, type Point } from "./points";
+import { bearing, rotate, type Point } from "./points";
 import { flatten, type Art, type Shape } from "./shapes";
 
 export type Placing = { scale?: number; angle?: number; flip?: boolean };
@@ -20,8 +20,12 @@ export const warp = (art: Art, move: (point: Point) => Point, scale = 1): Shape[
 
 /** Flips, scales and turns a drawing about its origin, then puts that origin at a point. */
 export function place(art: Art, at: Point, { scale = 1, angle = 0, flip }: Placing = {}): Shape[] {
-  const move = ([x, y]: Point): Point =>
-    shift(at, ...rotate([(flip ? -x : x) * scale, y * scale], angle));
+  const [cos, sin] = rotate([scale, 0], angle);
+  const sign = flip ? -1 : 1;
+  const move = (point: Point): Point => [
+    at[0] + sign * point[0] * cos - point[1] * sin,
+    at[1] + sign * point[0] * sin + point[1] * cos,
+  ];
   return warp(art, move, scale);
 }
 

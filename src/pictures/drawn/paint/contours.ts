@@ -39,37 +39,44 @@ export function readPath(data: string): Contour[] {
 
 export const mapContours = (contours: Contour[], move: (point: Point) => Point): Contour[] =>
   contours.map(({ curves, closed }) => ({
-    curves: curves.map(([a, b, c, d]) => [move(a), move(b), move(c), move(d)]),
+    curves: curves.map((curve) => [move(curve[0]), move(curve[1]), move(curve[2]), move(curve[3])]),
     closed,
   }));
 
-function sample([a, b, c, d]: Curve, steps: number): Point[] {
-  return times(steps + 1, (step) => {
-    const t = step / steps;
-    const middle = between(b, c, t);
-    return between(between(between(a, b, t), middle, t), between(middle, between(c, d, t), t), t);
-  });
+/** One coordinate of the point that lies a share `t` along a curve. */
+function along([a, b, c, d]: Curve, axis: 0 | 1, t: number): number {
+  const u = 1 - t;
+  return u * u * (u * a[axis] + 3 * t * b[axis]) + t * t * (3 * u * c[axis] + t * d[axis]);
 }
 
-const outlinePoints = ({ curves }: Contour): Point[] => curves.flatMap((curve) => sample(curve, 4));
+const sample = (curve: Curve, steps: number): Point[] =>
+  times(steps + 1, (step) => [along(curve, 0, step / steps), along(curve, 1, step / steps)]);
 
+// Plain loops, because this runs over every curve of every picture.
 export function measure(contours: Contour[]): Bounds {
-  const points = contours.flatMap(outlinePoints);
-  const [xs, ys] = [points.map(([x]) => x), points.map(([, y]) => y)];
-  return {
-    left: Math.min(...xs),
-    top: Math.min(...ys),
-    right: Math.max(...xs),
-    bottom: Math.max(...ys),
-  };
+  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const { curves } of contours) {
+    for (const curve of curves) {
+      for (let t = 0; t <= 1; t += 0.25) {
+        const x = along(curve, 0, t);
+        const y = along(curve, 1, t);
+        if (x < left) left = x;
+        if (x > right) right = x;
+        if (y < top) top = y;
+        if (y > bottom) bottom = y;
+      }
+    }
+  }
+  return { left, top, right, bottom };
 }
+
+const cross = (a: Point, b: Point): number => a[0] * b[1] - b[0] * a[1];
 
 /** Overlapping contours merge only when they run the same way round; otherwise they leave holes. */
 export function clockwise(contour: Contour): Contour {
-  const points = outlinePoints(contour);
-  const area = points.reduce((sum, [x, y], index) => {
-    const [nextX, nextY] = points[(index + 1) % points.length]!;
-    return sum + x * nextY - nextX * y;
+  const area = contour.curves.reduce((sum, [a, b, c, d], index, all) => {
+    const next = all[(index + 1) % all.length]![0];
+    return sum + cross(a, b) + cross(b, c) + cross(c, d) + cross(d, next);
   }, 0);
   if (area >= 0) return contour;
   const curves = contour.curves.map(([a, b, c, d]): Curve => [d, c, b, a]).reverse();
@@ -95,7 +102,8 @@ export function cutContours(contours: Contour[], level: number): Contour[] {
     .filter(({ curves }) => curves.length > 0);
 }
 
-const whole = ([x, y]: Point): string => `${Math.round(x)} ${Math.round(y)}`;
+const { round } = Math;
+const whole = (point: Point): string => `${round(point[0])} ${round(point[1])}`;
 
 export function writePath(contours: Contour[]): string {
   const write = ({ curves, closed }: Contour): string => {

@@ -11,16 +11,22 @@ const PALE = 0.88;
 const DEEP = 0.3;
 
 const illustration: Painter = (shape, { zoom }) => {
-  const needsEdge = hasBody(shape) && (shape.edged || brightness(shape.colour) > PALE);
-  const edge = needsEdge ? outline(shape, darker(shape.colour, 0.24), clamp(zoom, 5, 9)) : "";
+  const pale = brightness(shape.colour) > PALE;
+  const weight = clamp(zoom * 0.8, 4.5, 8) * (pale && !shape.trueColour ? 1.5 : 1);
+  const needsEdge = hasBody(shape) && (shape.edged || pale);
+  const edge = needsEdge ? outline(shape, darker(shape.colour, pale ? 0.27 : 0.22), weight) : "";
   return edge + plain(shape, shape.colour);
 };
 
 const pictogram: Painter = (shape, { zoom }) => {
-  const weight = clamp(zoom * 3, 15, 28);
+  const weight = clamp(zoom * 2.3, 15, 26);
   if (shape.kind === "patch") return plain(shape, shape.print ?? INK);
   if (shape.kind === "line") {
-    return stroke(shape.contours, shape.print ?? INK, Math.max(shape.width, weight * (shape.thin ? 0.3 : 0.55)));
+    return stroke(
+      shape.contours,
+      shape.print ?? INK,
+      Math.max(shape.width, weight * (shape.thin ? 0.3 : 0.55)),
+    );
   }
   const inside = shape.print ?? (brightness(shape.colour) < DEEP ? INK : PAPER);
   // A white core thinner than its outline only reads as a smudge.
@@ -37,37 +43,39 @@ const stop = (offset: number, colour: string, opacity = 1): string =>
 const realistic: Painter = (shape, sheet) => {
   const { colour, contours, kind, width } = shape;
   if (kind === "glow") {
-    const fade = stop(0, colour, 0.99) + stop(0.5, colour, 0.55) + stop(1, colour, 0);
+    const fade = stop(0, colour) + stop(0.5, colour, 0.55) + stop(1, colour, 0);
     return plain(shape, sheet.define("radialGradient", "", fade));
   }
   if (!hasBody(shape)) return plain(shape, colour);
 
   const level = brightness(colour);
-  const base = shape.smooth || level > PALE || level < DEEP ? colour : mix(colour, "#6F6A68", 0.14);
-  const edge = outline(shape, darker(base, level > PALE ? 0.34 : 0.45), 3);
+  // Skin and the extremes are true already; the palette's bright colours are toned down.
+  const isTrue = shape.trueColour || level > PALE || level < DEEP;
+  const base = isTrue ? colour : mix(colour, "#77706C", level > 0.7 ? 0.05 : 0.13);
+  const edge = outline(shape, darker(base, level > PALE ? 0.4 : 0.45), level > PALE ? 5 : 3);
   if (kind === "tube") {
-    const lit = mapContours(contours, (point) => shift(point, -width * 0.14, -width * 0.14));
+    const ridge = mapContours(contours, (point) => shift(point, -width * 0.14, -width * 0.14));
     return (
       edge +
       plain(shape, darker(base, 0.2)) +
-      stroke(lit, base, width * 0.58) +
-      stroke(lit, lighter(base, 0.35), width * 0.18)
+      stroke(ridge, base, width * 0.58) +
+      stroke(ridge, lighter(base, 0.35), width * 0.18)
     );
   }
 
   const light = lighter(base, 0.06 + level * 0.2);
-  const tones = stop(0, light) + stop(0.5, base) + stop(1, darker(base, level > PALE ? 0.12 : 0.24));
-  const form = plain(shape, sheet.define("radialGradient", ' cx=".36" cy=".28" r=".85"', tones));
+  const tones =
+    stop(0, light) + stop(0.5, base) + stop(1, darker(base, level > PALE ? 0.12 : 0.24));
+  const lit = sheet.define("radialGradient", ' cx="36%" cy="28%" r="85%"', tones);
   const { left, right, top, bottom } = measure(contours);
   const girth = Math.min(right - left, bottom - top);
-  if (shape.smooth || girth < 70) return edge + form;
+  if (shape.smooth || girth < 70) return edge + plain(shape, lit);
 
   // The shape less a copy of itself nudged towards the light leaves the shadow side.
   const depth = clamp(girth * 0.09, 8, 24);
   const nudged = mapContours(contours, (point) => shift(point, -depth, -depth * 0.6));
   const shadowSide = fill(contours, darker(base, level > PALE ? 0.17 : 0.3));
-  const litSide = fill(nudged, sheet.define("radialGradient", ' cx=".4" cy=".3" r=".85"', tones));
-  return edge + shadowSide + clipped(contours, litSide, sheet);
+  return edge + shadowSide + clipped(contours, fill(nudged, lit), sheet);
 };
 
 export const PAINTERS: Record<PictureStyle, Painter> = { illustration, pictogram, realistic };

@@ -18,6 +18,8 @@ export type Shape = {
   edged?: boolean;
   /** Has no hard shadow side in the realistic style. */
   smooth?: boolean;
+  /** Keeps its exact colour in the realistic style. */
+  trueColour?: boolean;
   /** A line that keeps its own width in the pictogram, where others are made bold. */
   thin?: boolean;
   /** Is outlined along these instead of all round. */

@@ -2,7 +2,19 @@ import { mirrored } from "../paint/arrange";
 import { COLOURS, darker, lighter } from "../paint/colours";
 import { box, capsule, circle, oval } from "../paint/paths";
 import { times } from "../paint/points";
-import { faint, fine, inked, line, patch, rich, shine, solid, tube, within, type Art } from "../paint/shapes";
+import {
+  faint,
+  fine,
+  inked,
+  line,
+  patch,
+  rich,
+  shine,
+  solid,
+  tube,
+  within,
+  type Art,
+} from "../paint/shapes";
 
 const { white, steel, red, blue, yellow, brown, cream, charcoal } = COLOURS;
 
@@ -23,7 +35,10 @@ export const bowl = (colour: string = blue, contents?: Art): Art => [
 ];
 
 /** Lying on a table, centred on the origin. */
-export const plate = (): Art => [solid(white, oval(0, 0, 27, 8.5)), line(steel, 0.9, oval(0, 0, 19, 5.2))];
+export const plate = (): Art => [
+  solid(white, oval(0, 0, 27, 8.5)),
+  line(steel, 0.9, oval(0, 0, 19, 5.2)),
+];
 
 /** Held at the origin, with its bowl 24 above. */
 export const spoon = (): Art => [
@@ -45,23 +60,42 @@ export const book = (colour: string = red): Art => [
   solid(white, "M0-14Q-12-23-27-21V10H27V-21Q12-23 0-14Z"),
   solid(colour, "M0-11L-30-17V16L0 22L30 16V-17Z"),
   line(darker(colour, 0.3), 1.6, "M0-11V21"),
-  fine(patch(yellow, circle(15, -1, 5)), line(lighter(colour, 0.7), 1.6, "M8 11L23 8M-23-6L-8-3M-23 1L-12 3")),
+  fine(
+    patch(yellow, circle(15, -1, 5)),
+    line(lighter(colour, 0.7), 1.6, "M8 11L23 8M-23-6L-8-3M-23 1L-12 3"),
+  ),
 ];
 
 /** Centred on the origin. */
 export function ball(radius = 16): Art {
   const round = circle(0, 0, radius);
   const band = oval(0, 0, radius * 0.5, radius);
-  return [solid(red, round), solid(yellow, band), inked(solid(blue, oval(0, 0, radius * 0.16, radius))), shine(radius / 8, `M${-radius * 0.75} ${-radius * 0.2}q1 ${-radius * 0.35} ${radius * 0.3} ${-radius * 0.5}`)];
+  return [
+    solid(red, round),
+    solid(yellow, band),
+    inked(solid(blue, oval(0, 0, radius * 0.16, radius))),
+    shine(
+      radius / 8,
+      `M${-radius * 0.75} ${-radius * 0.2}q1 ${-radius * 0.35} ${radius * 0.3} ${-radius * 0.5}`,
+    ),
+  ];
 }
 
 /** Sitting on the origin, 46 tall. */
 export function teddy(): Art {
   const fur = lighter(brown, 0.22);
   return [
-    solid(fur, oval(0, -13, 11, 13), capsule([-8, -20], [-15, -12], 4), capsule([8, -20], [15, -12], 4)),
+    solid(
+      fur,
+      oval(0, -13, 11, 13),
+      capsule([-8, -20], [-15, -12], 4),
+      capsule([8, -20], [15, -12], 4),
+    ),
     fine(patch(cream, oval(0, -11, 6, 7))),
-    mirrored([solid(darker(fur, 0.1), circle(10, -5, 5.4), circle(9.5, -42, 4.6)), fine(patch(cream, circle(10, -5, 2.6)))]),
+    mirrored([
+      solid(darker(fur, 0.1), circle(10, -5, 5.4), circle(9.5, -42, 4.6)),
+      fine(patch(cream, circle(10, -5, 2.6))),
+    ]),
     solid(fur, oval(0, -33, 12.5, 11)),
     fine(patch(cream, oval(0, -29.5, 5.4, 4.2))),
     patch(charcoal, circle(-5, -35, 1.4), circle(5, -35, 1.4), oval(0, -31, 2.1, 1.5)),
@@ -79,18 +113,21 @@ export const backpack = (colour: string = red): Art => [
 
 /** Held at the origin, with its bristles 34 above and facing -x. */
 export const toothbrush = (colour: string = red): Art => [
-  solid(white, box(-9, -41, 8, 14, 1.5)),
-  fine(line(COLOURS.water, 1.1, "M-8.4-37.5h6M-8.4-34h6M-8.4-30.5h6")),
-  inked(solid(colour, capsule([0, 15], [0, -14], 3, 2.5), capsule([0, -14], [0, -40], 1.8, 2.1))),
+  solid(COLOURS.sky, box(-7, -40, 6, 12, 1.2)),
+  { ...line(blue, 0.8, "M-6.6-36h5M-6.6-32h5"), thin: true },
+  solid(colour, capsule([0, 17], [0, -14], 2.8, 2.3), capsule([0, -14], [0, -39.5], 1.6, 1.8)),
   shine(0.9, "M-.8-10V-24"),
 ];
 
-/** Held at the origin, with its bristles 27 above and facing -x. */
+/** Held at the origin, with the middle of its head 27 above. */
 export const hairbrush = (colour: string = COLOURS.pink): Art => [
-  line(charcoal, 1.5, ...times(6, (index) => `M-3 ${-38 + index * 4.2}h-9`)),
-  fine(patch(colour, ...times(6, (index) => circle(-12, -38 + index * 4.2, 1.25)))),
-  solid(colour, capsule([0, 14], [0, -14], 3.4, 2.6), box(-5, -42, 11.5, 30, 5.6)),
-  shine(1.4, "M-1-37V-20"),
+  solid(colour, capsule([0, 15], [0, -14], 3.4, 2.6), box(-10, -43, 20, 31, 9.6)),
+  fine(patch(cream, box(-7, -40, 14, 25, 7))),
+  patch(
+    charcoal,
+    ...times(12, (index) => circle((index % 3) * 4 - 4, Math.floor(index / 3) * 5 - 35, 1.15)),
+  ),
+  shine(1, "M-.8-10V-6"),
 ];
 
 /** Hanging from the origin, 56 wide and 70 long. */
@@ -102,6 +139,15 @@ export function towel(colour: string = blue): Art {
     solid(colour, front),
     within(front, patch(white, box(-30, 41, 60, 5), box(-30, 49.5, 60, 2.4))),
     rich(faint(0.3, line(darker(colour, 0.5), 1.6, "M-13-2Q-16 18-13 38M8-2Q11 14 9 32"))),
-    rich(faint(0.45, line(lighter(colour, 0.5), 0.6, ...times(40, (index) => `M${-24 + ((index * 17) % 45)} ${1 + index * 0.95}q1-1.6 2 0`)))),
+    rich(
+      faint(
+        0.45,
+        line(
+          lighter(colour, 0.5),
+          0.6,
+          ...times(40, (index) => `M${-24 + ((index * 17) % 45)} ${1 + index * 0.95}q1-1.6 2 0`),
+        ),
+      ),
+    ),
   ];
 }
