@@ -135,7 +135,7 @@ export function waves(crests: number, depth: number): Art {
       2.2,
       ...times(
         crests - 3,
-        (index) => `M${-half + 14 + index * 44} ${depth * (index % 2 ? 0.68 : 0.5)}q5 4 10 0t10 0`,
+        (index) => `M${-half + 12 + index * 40} ${depth * (index % 2 ? 0.68 : 0.5)}q5 4 10 0t10 0`,
       ).slice(0, Math.ceil(crests / 2)),
     ),
   ];
