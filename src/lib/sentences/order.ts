@@ -1,7 +1,8 @@
 import { splitConjunctions } from "./conjunctions";
 import { bareStep, leadInAt, trimJoins } from "./leadIns";
+import { phraseAt } from "./phrases";
 import type { Reading } from "./reading";
-import { splitWhere, type Word } from "./words";
+import { splitWhere, type Role, type Word } from "./words";
 
 /** The words between two commas. `endsList` when a "then" or a full stop comes next. */
 export type Piece = { words: Word[]; endsList: boolean };
@@ -10,12 +11,13 @@ const mentions = (words: readonly Word[], keys: Set<string>): boolean =>
   words.some((word) => keys.has(word.key));
 
 /** Where the main part starts in "(before) dinner wash hands", which has no comma to say so. */
-function mainPartAt(words: Word[], isLast: boolean, reading: Reading): number {
+function mainPartAt(words: Word[], role: Role, isLast: boolean, reading: Reading): number {
   const { grammar } = reading;
   const opening = leadInAt(words, 0, reading).reach;
   const isFree = (index: number): boolean => {
     const previous = words[index - 1];
     if (index <= opening || !previous || previous.role) return false;
+    if (phraseAt(grammar.subjects, words, index - 1).length > 0) return false;
     if (grammar.particles.has(previous.key) && index > opening + 1) return true;
     return !grammar.articles.has(previous.key) && !grammar.links.has(previous.key);
   };
@@ -27,7 +29,7 @@ function mainPartAt(words: Word[], isLast: boolean, reading: Reading): number {
     (word, index) =>
       grammar.verbLast
         ? index === 1 && (isLast || words.length > 2)
-        : grammar.isVerb(word) &&
+        : (role === "when" ? grammar.verbs.has(word.key) : grammar.isVerb(word)) &&
           !grammar.finished.has(word.key) &&
           (isLast || index < words.length - 1),
     (word, index) =>
@@ -99,7 +101,7 @@ export function orderSteps(pieces: Piece[], reading: Reading): Word[][] {
     }
 
     const isLast = index === pieces.length - 1;
-    const cut = mainPartAt(rest, isLast, reading);
+    const cut = mainPartAt(rest, role, isLast, reading);
     const [anchor, main] = [toSteps(rest.slice(0, cut), true), toSteps(rest.slice(cut))];
     const trails = isLast && main.length === 0;
     const previous = groups.at(-1)?.at(-1) ?? [];
