@@ -4,7 +4,7 @@ import { icons as noto } from "@iconify-json/noto";
 
 import { PICTURE_STYLES, type PictureStyle } from "@/constants/pictures";
 
-import { cleanSvg } from "./clean";
+import { cleanSvg, INK } from "./clean";
 import { ENTRIES, isOwnArt } from "./entries";
 import { dataModule, type Files } from "./output";
 
@@ -15,17 +15,20 @@ const MARGIN = 1 / 16;
 /** Drawn by src/pictures/drawn for the Profile Editor, and not offered in the picker. */
 const PORTRAITS = ["portrait", "portrait-full"];
 
+const RING = `<circle cx="16" cy="16" r="14" fill="none" stroke="${INK}" stroke-width="2"/>`;
+
 function setPicture(art: string, style: PictureStyle): string {
-  const set = SETS[style];
+  // The pictogram set hatches its colours, and nobody can tell red from blue by that.
+  const isOutlinedColour = style === "pictogram" && art.endsWith("-circle");
+  const set = isOutlinedColour ? flat : SETS[style];
   const icon = set.icons[set.aliases?.[art]?.parent ?? art];
   if (!icon) throw new Error(`${set.prefix} has no picture named "${art}"`);
   const width = icon.width ?? set.width ?? 0;
   const height = icon.height ?? set.height ?? 0;
   const side = Math.max(width, height) * (1 + 2 * MARGIN);
+  const body = icon.body + (isOutlinedColour ? RING : "");
   const viewBox = [(width - side) / 2, (height - side) / 2, side, side].join(" ");
-  return cleanSvg(
-    `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">${icon.body}</svg>`,
-  );
+  return cleanSvg(`<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">${body}</svg>`);
 }
 
 /** The shards, cut in browse order so that a screenful needs few, and the table that finds them. */

@@ -4,6 +4,7 @@ import { CATEGORIES } from "@/pictures/catalogue/types";
 
 import { artworkFiles } from "./artwork";
 import { ENTRIES } from "./entries";
+import { lexiconFiles } from "./lexicon";
 import { dataModule, writeFolder } from "./output";
 
 const rows = Object.fromEntries(
@@ -21,5 +22,5 @@ const concepts = dataModule(
 
 writeFolder(
   join(__dirname, "../../src/pictures/generated"),
-  new Map([...artworkFiles(), ["concepts.ts", concepts]]),
+  new Map([...artworkFiles(), ...lexiconFiles(), ["concepts.ts", concepts]]),
 );

@@ -59,7 +59,6 @@ beaver | Beaver | |
 bat | Bat | | =bat
 frog | Frog | | toad, tadpole
 snake | Snake | |
-lizard | Lizard | | gecko, reptile
 crocodile | Crocodile | | alligator
 whale | Whale | spouting-whale |
 dolphin | Dolphin | |

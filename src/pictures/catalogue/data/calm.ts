@@ -3,7 +3,7 @@ deep-breaths | Take deep breaths | scene | breath, breathe, breathing, deep/big/
 count-to-ten | Count to ten | scene | count, countdown, count backwards/down, 5 4 3 2 1, 54321
 wear-headphones | Ear defenders or headphones | scene | ear defenders/muffs/protectors/plugs, earmuffs, earplugs, defenders, headphones on, wear headphones, noise cancelling/canceling, noise cancelling/canceling headphones, =loops
 headphones | Headphones | headphone | earphones, earbuds, airpods, headset
-squeeze-ball | Squeeze a stress ball | scene | ~squeeze, squeeze/stress/squishy ball, squishy, squish, squeeze toy/hands/fists, stressball
+squeeze-ball | Squeeze a stress ball | scene | ~squeeze, squeeze/stress/squishy ball, squishy, squish, squeeze hands/fists, stressball
 fidget-toy | Fidget toy | object | fidget, spinner, fidget spinner/cube, pop it, popit, sensory/stim toy, =stim, =tangle, fiddle toy
 weighted-blanket | Weighted blanket | scene | blanket, blankie, blanky, heavy blanket, lap pad, deep pressure, wrap up in blanket, burrito blanket, =weighted
 quiet-corner | Quiet corner tent | scene | quiet/calm/calming/cosy/cozy/safe/peace/chill corner/space/place/spot/area/room/zone, calm down corner/space/spot/area/room, quiet/alone time, =den, calm/sensory/dark/quiet tent/den, be alone, need space, =hide, somewhere quiet, go in tent

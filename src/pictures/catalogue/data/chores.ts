@@ -3,7 +3,7 @@ tidy-toys | Tidy up toys | scene | =tidy, tidy/clean/clear up, cleanup, tidy/cle
 set-table | Set the table | scene | set/lay table, placemats, plates/cutlery/forks on table, plates/cutlery out
 clear-table | Clear plate from table | scene | clear table/plate/dishes/place/bowl, plate/bowl/dishes/cup away, plate/bowl/dish/dishes/cup in/to sink/kitchen, scrape plate, take plate, clear away
 wipe-table | Wipe the table | scene | wipe/clean/wash table/counter/surfaces/worktop/desk/sides, wipe down, clean kitchen, =dust, dusting, =polish
-wash-dishes | Wash the dishes | scene | dishes, washing/wash up, wash/rinse/dry/do dishes/pots/plates/plate/bowl/cup, drying up
+wash-dishes | Wash the dishes | scene | dishes, washing/wash up, do washing up, wash/rinse/dry/do dishes/pots/plates/plate/bowl/cup, drying up
 dishwasher | Dishwasher | object | load/unload/empty dishwasher, plate/dishes/bowl in dishwasher, dish washer
 laundry | Laundry basket | scene | laundry, hamper, dirty clothes/washing, wash/washing basket, clothes in basket/hamper/wash/laundry, =washing, do/sort washing, wash clothes, hang washing/clothes, pick up clothes
 washing-machine | Laundry washing machine | object | washing machine, washer, =dryer, tumble dryer/drier, wash/washing/load on, launderette, laundromat, detergent

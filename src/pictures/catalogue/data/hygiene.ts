@@ -5,7 +5,7 @@ pants-down | Pull pants down | object | pants/trousers/underwear/knickers/undies
 wipe | Wipe with toilet paper | roll-of-paper | =wipe, =wiping, toilet/loo paper/roll/tissue, wipe bottom/bum/butt/yourself/myself/front/bits, clean bottom/bum/butt, =tp
 flush | Flush the toilet | object | flush, flush toilet/loo/potty, pull chain
 pants-up | Pull pants up | object | pants/trousers/underwear/knickers/undies/shorts/leggings/underpants/bottoms up, pull up
-nappy | Nappy or diaper change | object | nappy, diaper, pull ups, pullup, pull up on, pampers, change pull up, changing table/mat, bum change, change bum
+nappy | Nappy or diaper change | object | nappy, diaper, pull ups, new/clean pull up, pullup, pull up on, pampers, change pull up, changing table/mat, bum change, change bum
 wet-wipes | Wet wipes | object | wipes, baby wipes, wet wipe
 wash-hands | Wash hands with soap | scene | wash/clean/scrub/rub/rinse/wet/soap/lather hands, handwashing, handwash, hand washing, =wash, =have wash, =hands, =scrub, =get washed, wash for/before dinner/lunch/tea, wash up for dinner/lunch, scrub/rub for seconds, hand sanitiser/sanitizer/gel, sanitise, sanitize
 soap | Soap | | get/use/pump soap, soap on hands, lather, body wash, shower gel, wash body/arms/legs/feet/tummy/armpits

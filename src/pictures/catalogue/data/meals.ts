@@ -1,5 +1,5 @@
 export const meals = `
-eat-breakfast | Eat breakfast | scene | breakfast, brekkie, brekky, breaky, brunch, breakfast club, make breakfast
+eat-breakfast | Eat breakfast | scene | breakfast, brekkie, bfast, brekky, breaky, brunch, breakfast club, make breakfast
 eat-lunch | Eat lunch | scene | lunch, lunchtime, luncheon, lunch break, school dinner/dinners/lunch, cafeteria, canteen, lunch/dinner hall/room, lunchroom, hot lunch, midday meal
 eat-dinner | Eat dinner | scene | dinner, supper, dinnertime, suppertime, teatime, tea time, eat tea, evening/family meal, ~meal, mealtime, ~eat, ~food, din dins, =dine
 eat-snack | Eat a snack | scene | snack, snacktime, snack break, elevenses, morning tea, nibbles, fruit time/break
@@ -9,10 +9,10 @@ cook | Cook or bake | scene | cook, bake, cookery, make/cook/prepare/prep/start 
 lunchbox | Lunchbox | object | lunch box/bag, packed lunch, pack lunch, lunch in bag/backpack, snack box
 water-bottle | Water bottle | object | drink/drinks bottle, =bottle, fill/refill bottle, fill water bottle, flask, thermos
 plate | Plate and cutlery | fork-and-knife-with-plate | ~plate, =dish, =serve, cutlery, fork, knife and fork, silverware, utensils
-restaurant | Restaurant or cafe | fork-and-knife | eat out, eating out, out for dinner/lunch/meal/tea, meal/dinner/lunch out, diner, coffee shop, starbucks, costa, food court, nandos, =menu
+restaurant | Restaurant or cafe | fork-and-knife | eat out, eating out, out for dinner/lunch/meal/tea, meal/dinner/lunch out, =go to diner, coffee shop, starbucks, costa, food court, nandos, =menu
 spoon | Spoon | | teaspoon
 chopsticks | Chopsticks | |
-cup | Drink cup with straw | cup-with-straw | ~cup, =straw, sippy cup, beaker, soda, fizzy drink/pop, =pop, cola, coke, lemonade, milkshake, smoothie, soft drink, slushie
+cup | Drink cup with straw | cup-with-straw | ~cup, ~glass, =straw, sippy cup, beaker, soda, fizzy drink/pop, =pop, cola, coke, lemonade, milkshake, smoothie, soft drink, slushie
 milk | Glass of milk | glass-of-milk | milk, warm/chocolate/oat milk, pour milk
 juice | Juice | beverage-box | juice box/carton, orange/apple juice, =squash, oj, cordial
 hot-drink | Tea, coffee or cocoa | hot-beverage | coffee, =tea, cup of tea, cuppa, drink/make/herbal tea, hot chocolate/cocoa, cocoa, latte, =mug, coffee/tea break

@@ -1,15 +1,15 @@
 export const school = `
 school | School | | preschool, pre school, nursery, kindergarten, kindy, daycare, day care, playgroup, creche, pre k, ~school, go/back/off to school, after school club, =drop off, afterschool, childminder
 classroom | Classroom | object | =class, =lesson, homeroom, form/tutor time/room, registration, =register, attendance, roll call
-circle-time | Circle time on carpet | scene | circle time, carpet, =rug, morning meeting/circle, =group, group/mat/rug time, sit on carpet/rug/mat/floor, small group, show and tell, criss cross, calendar time, hello song
+circle-time | Circle time on carpet | scene | circle time, =circle, carpet, =rug, morning meeting/circle, =group, group/mat/rug time, sit on carpet/rug/mat/floor, small group, show and tell, criss cross, calendar time, hello song
 line-up | Line up in queue | scene | line up, queue, =line, in line, lineup, wait/stand/walk in line
 assembly | School assembly | scene | assembly, collective worship, =hall
 raise-hand | Raise your hand | scene | raise hand, hand/hands up, quiet hand, ask/answer question, 🙋
 sit-down | Sit down on chair | scene | =sit, sit down/still/nicely, take seat, sit on/in chair/seat, stay seated, good sitting, go to seat, find seat
 listen | Listen | scene | ~listen, listening ears, good listening, listen to teacher, pay attention
-desk-work | Desk work | scene | desk, =work time, !work, do/finish work, table work/time/top, tabletop, seat/class/school/independent/morning work, seatwork, classwork, schoolwork, workstation, work station/box/task, task box, teacch, =task, =centers, =centres, =stations, =learning, sit at desk
+desk-work | Desk work | scene | desk, =work time, !work, do/finish work, table work/time/top, tabletop, seat/class/school/independent/morning work, seatwork, classwork, schoolwork, workstation, work station/box/task, task box, teacch, =task, work with teacher, =centers, =centres, =stations, =learning, sit at desk
 homework | Homework | scene | home work/learning, hw, study, revision, revise, assignment, coursework, tutoring, tuition
-worksheet | Worksheet | memo | work sheet, workbook, =test, quiz, exam, assessment, fill in/out form, =forms, paperwork
+worksheet | Worksheet | memo | ~worksheet, work sheet, workbook, =test, quiz, exam, assessment, fill in/out form, =forms, paperwork
 read | Read a book | scene | read, =book, read/look book, story, storytime, story book, storybook, guided/silent/quiet reading, reading book/corner, literacy, =english, ela, language arts, comprehension, choose/pick book, =chapter, comic, read aloud
 books | Books | | textbook, bookshelf, bookcase, book fair/shop/store, bookshop, bookstore
 open-book | Open book | | dictionary, kindle, magazine

@@ -1,0 +1,102 @@
+import MiniSearch from "minisearch";
+
+import { SEARCH_LANGUAGES, type SearchLanguage } from "@/constants/pictures";
+import { INDEX_OPTIONS, type Lexicon, NO_PICTURE } from "@/pictures/search/lexicon";
+import type { Phrase, Role } from "@/pictures/search/lexicon";
+import { smallWords } from "@/pictures/search/reader";
+import { GRAMMARS, TRANSLATED_COLUMNS, TRANSLATIONS, WITHOUT_PICTURE } from "@/pictures/vocabulary";
+
+import { emojiWords } from "./emojiWords";
+import { ENTRIES, type Entry, readTable } from "./entries";
+import { dataModule, type Files } from "./output";
+import { type Listed, plainWords, readPhrases, withoutRepeats } from "./phrases";
+import { lookalikesOf } from "./realWords";
+
+const TASK_CATEGORIES = ["hygiene", "chores", "sport", "calm", "talk"];
+/** Found only by their own words, so that "take" or "tablet" never offers them. */
+const MEDICINES = ["take-medicine", "pill", "inhaler", "injection"];
+
+function roleOf({ art, category }: Entry): Role {
+  if (category === "feelings") return "feeling";
+  if (category === "people") return "person";
+  if (art === "scene") return "scene";
+  return TASK_CATEGORIES.includes(category) ? "task" : "thing";
+}
+
+/** The phrases that we wrote for a language. No two concepts may share one. */
+export function ownPhrases(language: SearchLanguage): Listed[] {
+  const grammar = GRAMMARS[language];
+  const blocked = readPhrases(WITHOUT_PICTURE[language], NO_PICTURE, grammar);
+  if (language === "en") {
+    return [...ENTRIES.flatMap(({ words }, n) => readPhrases(words, n, grammar)), ...blocked];
+  }
+  const translated = readTable(TRANSLATIONS).flatMap(([key, ...cells]) => {
+    const concept = ENTRIES.findIndex((entry) => entry.key === key);
+    if (concept < 0 || cells.length !== TRANSLATED_COLUMNS.length) {
+      throw new Error(`The translation "${key}" needs a catalogue key and a cell per language`);
+    }
+    return readPhrases(cells[TRANSLATED_COLUMNS.indexOf(language)] ?? "", concept, grammar);
+  });
+  return [...translated, ...blocked];
+}
+
+function buildLexicon(language: SearchLanguage): Lexicon {
+  const grammar = GRAMMARS[language];
+  const wordsFor = emojiWords(language);
+  const unicode = ENTRIES.map(({ art }) => wordsFor(art));
+  const each = (cells: (string | undefined)[]): Listed[] =>
+    cells.flatMap((cell, concept) => readPhrases(cell ?? "", concept, grammar));
+
+  const names = ENTRIES.map(({ name }, n) =>
+    language === "en" ? name.replaceAll(" or ", ",") : unicode[n]?.label.replace(/[,/]/g, " "),
+  );
+  const keys = language === "en" ? ENTRIES.map(({ key }) => key) : [];
+  const own = [...ownPhrases(language), ...each(keys)];
+  const emoji = [
+    ...each(unicode.map((found) => found?.emoji)).filter(({ words }) => !/\w/.test(words.join(""))),
+    ...ownPhrases("en").filter(({ words }) => !/\w/.test(words.join(""))),
+  ];
+  const phrases = withoutRepeats([...own, ...each(names), ...emoji]);
+
+  const byFirstWord = new Map<string, Phrase[]>();
+  for (const { words, concept, strength } of phrases) {
+    const [first = "", ...rest] = words;
+    byFirstWord.set(first, [...(byFirstWord.get(first) ?? []), [rest, concept, strength]]);
+  }
+
+  const index = new MiniSearch(INDEX_OPTIONS);
+  const text = (words: string[]): string => [...new Set(words)].join(" ");
+  ENTRIES.forEach(({ key }, id) => {
+    const listed = own.filter(({ concept }) => concept === id).map(({ words }) => words);
+    const terms = listed.filter((words) => words.length === 1).flat();
+    if (MEDICINES.includes(key)) return index.add({ id, words: text(terms) });
+    const name = plainWords(names[id] ?? listed[0]?.join(" ") ?? "", grammar);
+    const tags = language === "en" ? [] : (unicode[id]?.tags ?? []);
+    const related = [...listed.flat(), ...tags.flatMap((tag) => plainWords(tag, grammar))];
+    index.add({ id, name: text(name), words: text(terms), related: text(related) });
+  });
+
+  const words = [...new Set(phrases.flatMap((phrase) => phrase.words))];
+  return {
+    grammar,
+    phrasesByFirstWord: [...byFirstWord],
+    words,
+    roles: ENTRIES.map(roleOf),
+    lookalikes:
+      language === "en" ? lookalikesOf(new Set([...words, ...smallWords(grammar)])) : null,
+    index: index.toJSON(),
+  };
+}
+
+/** One self-contained module per language, and the table that loads them. */
+export function lexiconFiles(): Files {
+  const typeImport = 'import type { Lexicon } from "../../search/lexicon";\n';
+  const loaders = SEARCH_LANGUAGES.map((code) => `  ${code}: () => import("./words/${code}"),\n`);
+  return new Map([
+    ...SEARCH_LANGUAGES.map((code): [string, string] => [
+      `words/${code}.ts`,
+      dataModule("LEXICON", "Lexicon", buildLexicon(code), typeImport),
+    ]),
+    ["lexicons.ts", `export const LEXICON_LOADERS = {\n${loaders.join("")}};\n`],
+  ]);
+}

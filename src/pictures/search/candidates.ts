@@ -1,0 +1,108 @@
+import type { Phrase, Role, Strength } from "./lexicon";
+import type { Form, Token } from "./reader";
+
+/** One phrase found in a label. */
+export type Candidate = {
+  concept: number;
+  role: Role;
+  strength: Strength;
+  /** Places of its tokens, in the label's order. */
+  places: number[];
+  start: number;
+  end: number;
+  /** Zero when typed as listed; grows with inflections, reordering and typos. */
+  distance: number;
+  hasTypo: boolean;
+};
+
+const FORM_DISTANCE: Record<Form, number> = { exact: 0, plural: 1, singular: 1, verb: 2, typo: 4 };
+const LOOSE_DISTANCE = 3;
+/** How many tokens may lie between two words of a phrase. */
+const MAX_GAP = 3;
+
+/** Each way to give `words` a token apiece, near those already placed. */
+function placings(tokens: Token[], words: string[], placed: number[]): number[][] {
+  const [word, ...rest] = words;
+  if (word === undefined) return [placed];
+  const last = placed.at(-1) ?? 0;
+  return tokens.flatMap((token, place) =>
+    token.forms.has(word) && !placed.includes(place) && Math.abs(place - last) <= MAX_GAP + 1
+      ? placings(tokens, rest, [...placed, place])
+      : [],
+  );
+}
+
+/** How far a placing is from the listed wording, or null where it no longer means the same. */
+function looseness(tokens: Token[], placing: number[], strength: Strength): number | null {
+  const own = placing.flatMap((place) => tokens[place] ?? []);
+  const between = tokens.filter(
+    (_, at) => at > Math.min(...placing) && at < Math.max(...placing) && !placing.includes(at),
+  );
+  const inOrder = placing.every((place, n) => n === 0 || place > (placing[n - 1] ?? 0));
+  const extra = between.filter(({ kind }) => kind !== "determiners" && kind !== "joins");
+  if (inOrder && extra.length === 0) return 0;
+
+  // "Put on your clean shoes" holds "shoes on", but "play at school" holds no "school play".
+  const canReorder =
+    own[0]?.kind === "content" &&
+    own.every(({ kind, isParticle }) => kind === "content" || isParticle) &&
+    between.every(({ kind }) => kind !== "joins");
+  const isHarmless = ({ kind, forms }: Token): boolean =>
+    kind === "filler" || kind === "name" || (kind === "content" && forms.size === 0);
+  const holds =
+    strength === "sure" &&
+    own.some(({ kind }) => kind === "content") &&
+    (inOrder || canReorder) &&
+    extra.every(isHarmless);
+  return holds ? LOOSE_DISTANCE : null;
+}
+
+/** Every listed phrase that the tokens hold. */
+export function findCandidates(
+  tokens: Token[],
+  phrases: Map<string, Phrase[]>,
+  roles: Role[],
+): Candidate[] {
+  const found: Candidate[] = [];
+  function add([, concept, strength]: Phrase, placing: number[], forms: Form[], gap: number): void {
+    const role = roles[concept] ?? "thing";
+    // "Reading" is "read", but "training" is no train.
+    const isNoun = role === "thing" || role === "person";
+    if (isNoun && forms.length === 1 && forms[0] === "verb") return;
+    const places = [...placing].sort((a, b) => a - b);
+    found.push({
+      concept,
+      role,
+      // One "chip" or one "brief" is often not what the listed plural means.
+      strength: strength === "sure" && forms.join() === "singular" ? "alone" : strength,
+      places,
+      start: Math.min(...places),
+      end: Math.max(...places),
+      distance: forms.reduce((sum, form) => sum + FORM_DISTANCE[form], gap),
+      hasTypo: forms.includes("typo"),
+    });
+  }
+
+  tokens.forEach((token, place) => {
+    for (const first of token.forms.keys()) {
+      for (const phrase of phrases.get(first) ?? []) {
+        const [rest, , strength] = phrase;
+        for (const placing of placings(tokens, rest, [place])) {
+          const gap = looseness(tokens, placing, strength);
+          if (gap === null) continue;
+          const forms = [first, ...rest].flatMap(
+            (word, n) => tokens[placing[n] ?? 0]?.forms.get(word) ?? [],
+          );
+          add(phrase, placing, forms, gap);
+        }
+      }
+    }
+    // "Tooth brush" for "toothbrush".
+    const next = tokens[place + 1];
+    if (token.kind !== "content" || next?.kind !== "content") return;
+    for (const phrase of phrases.get(token.text + next.text) ?? []) {
+      if (phrase[0].length === 0) add(phrase, [place, place + 1], ["exact"], 1);
+    }
+  });
+  return found;
+}

@@ -1,0 +1,105 @@
+import type { Candidate } from "./candidates";
+import { NO_PICTURE } from "./lexicon";
+import type { Token } from "./reader";
+import { isEmoji } from "./words";
+
+const RANK = { sure: 6, misspelt: 5, vague: 4, fillerOnly: 3, emoji: 2, aside: 1 };
+
+const tokensOf = ({ places }: Candidate, tokens: Token[]): Token[] =>
+  places.flatMap((place) => tokens[place] ?? []);
+
+const isContent = ({ kind }: Token): boolean => kind === "content";
+
+/** Where two phrases want the same word, the one that says more keeps it. */
+function withoutOverlaps(candidates: Candidate[], tokens: Token[]): Candidate[] {
+  const contentWords = (candidate: Candidate): number =>
+    tokensOf(candidate, tokens).filter(isContent).length;
+  const bestFirst = [...candidates].sort(
+    (a, b) =>
+      contentWords(b) - contentWords(a) ||
+      b.places.length - a.places.length ||
+      a.distance - b.distance ||
+      a.start - b.start ||
+      Number(b.strength === "sure") - Number(a.strength === "sure") ||
+      a.concept - b.concept,
+  );
+  const taken = new Set<number>();
+  return bestFirst
+    .filter(({ places }) => {
+      if (places.some((place) => taken.has(place))) return false;
+      places.forEach((place) => taken.add(place));
+      return true;
+    })
+    .sort((a, b) => a.start - b.start);
+}
+
+function isWholeLabel({ places }: Candidate, tokens: Token[]): boolean {
+  return tokens.every(
+    ({ kind, text }, place) =>
+      places.includes(place) || kind === "break" || kind === "determiners" || isEmoji(text),
+  );
+}
+
+/** A noun that is not the subject: "chicken" in "chicken pox", or "train" in "train the puppy". */
+function useOf(candidate: Candidate, tokens: Token[]): "modifier" | "verb" | "subject" {
+  const [token, next] = [tokens[candidate.end], tokens[candidate.end + 1]];
+  if (candidate.role !== "thing" || candidate.places.length > 1 || !next || token?.possessive) {
+    return "subject";
+  }
+  if (next.kind === "determiners" && candidate.start === 0) return "verb";
+  return next.kind === "content" && next.forms.size === 0 ? "modifier" : "subject";
+}
+
+function rankOf(candidate: Candidate, tokens: Token[], headLast: boolean): number {
+  const own = tokensOf(candidate, tokens);
+  if (own[0]?.inOtherStep || (headLast && useOf(candidate, tokens) === "verb")) return RANK.aside;
+  if (own.every(({ text }) => isEmoji(text))) return RANK.emoji;
+  if (!own.some(isContent)) return RANK.fillerOnly;
+  if (candidate.strength !== "sure") return candidate.hasTypo ? RANK.fillerOnly : RANK.vague;
+  return candidate.hasTypo && own.length === 1 ? RANK.misspelt : RANK.sure;
+}
+
+/** Whether the later of two equal phrases is what the label is about. */
+function yieldsTo(first: Candidate, next: Candidate, tokens: Token[], headLast: boolean): boolean {
+  const between = tokens.slice(first.end + 1, next.start);
+  // "Eat an orange" is the orange, while "draw a dog" is drawing.
+  if (first.role === "scene") {
+    const isObject = between.every(({ kind }) => kind === "determiners");
+    return first.strength !== "sure" && isObject && next.role !== "person";
+  }
+  return headLast && between.length === 0;
+}
+
+/** The concept that a label is about, or null where that is in doubt. */
+export function choose(found: Candidate[], tokens: Token[], headLast: boolean): number | null {
+  const possible = found.filter(
+    (candidate) =>
+      !tokens[candidate.start]?.negated &&
+      (candidate.strength !== "whole" || isWholeLabel(candidate, tokens)),
+  );
+  const allUnderstood = tokens.every(
+    (token, place) =>
+      !isContent(token) ||
+      token.inOtherStep ||
+      possible.some(({ places }) => places.includes(place)),
+  );
+  const hasNegation = tokens.some((token) => token.negated && isContent(token));
+
+  const ranked = withoutOverlaps(
+    possible.filter(({ strength }) => strength !== "alone" || allUnderstood),
+    tokens,
+  )
+    .filter((candidate) => !headLast || useOf(candidate, tokens) !== "modifier")
+    .map((candidate) => ({ candidate, rank: rankOf(candidate, tokens, headLast) }))
+    .filter(({ rank }) => rank > RANK.emoji || !hasNegation)
+    .filter(({ rank }) => rank > RANK.fillerOnly || rank === RANK.emoji || allUnderstood);
+
+  const top = Math.max(...ranked.map(({ rank }) => rank));
+  const [first, ...later] = ranked.filter(({ rank }) => rank === top).map((one) => one.candidate);
+  if (!first) return null;
+  const { concept } = later.reduce(
+    (best, next) => (yieldsTo(best, next, tokens, headLast) ? next : best),
+    first,
+  );
+  return concept === NO_PICTURE ? null : concept;
+}

@@ -1,0 +1,56 @@
+import type { AsPlainObject, Options } from "minisearch";
+
+/** The small words and word endings of one language. Words are folded as `splitWords` folds them. */
+export type Grammar = {
+  /** Articles and possessives, which may stand anywhere inside a phrase. */
+  determiners: string[];
+  /** "And" and its kin: they may stand inside a phrase, and they end a negation. */
+  joins: string[];
+  /** Prepositions. A phrase never reaches across one that it does not hold itself. */
+  links: string[];
+  /** Words such as "on" that may come before or after their noun. */
+  particles: string[];
+  /** Words that say nothing about which picture is meant. */
+  filler: string[];
+  negators: string[];
+  /** "After" and its kin: what follows them is another step. */
+  otherStep: string[];
+  /** What follows one of these is somebody's name. */
+  titles: string[];
+  /** First names that are also, or are close to, a picture's word. */
+  names: string[];
+  /** Pairs of endings, as typed and as listed. */
+  numberEndings: [string, string][];
+  verbEndings: [string, string][];
+  /** Irregular forms, and words that would become another if their accents were folded. */
+  respellings: [string, string][];
+  /** Whether "apple juice" is juice, as in English, or apple, as in Spanish. */
+  headLast: boolean;
+};
+
+/**
+ * `sure` names its picture wherever it stands. `vague` gives way to a sure phrase. `alone` also
+ * needs every other word of the label to be understood, and `whole` must be the entire label.
+ */
+export type Strength = "sure" | "vague" | "alone" | "whole";
+
+/** How a picture's words behave in a sentence. Scenes and tasks are named by verbs. */
+export type Role = "scene" | "task" | "feeling" | "person" | "thing";
+
+/** A phrase whose concept is `NO_PICTURE` hides the words in it: a "hot tub" is not a bath. */
+export type Phrase = [otherWords: string[], concept: number, strength: Strength];
+export const NO_PICTURE = -1;
+
+/** Everything that the build prepares for one language. Concepts are places in `CONCEPTS`. */
+export type Lexicon = {
+  grammar: Grammar;
+  phrasesByFirstWord: [string, Phrase[]][];
+  /** Every word of every phrase. */
+  words: string[];
+  roles: Role[];
+  /** Real words that look like typos of ours; null where we have no dictionary to tell. */
+  lookalikes: string[] | null;
+  index: AsPlainObject;
+};
+
+export const INDEX_OPTIONS: Options = { fields: ["name", "words", "related"] };

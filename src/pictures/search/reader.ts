@@ -1,0 +1,111 @@
+import type { Grammar, Lexicon } from "./lexicon";
+import { createSpeller } from "./spelling";
+import { BREAK, isEmoji, splitWords, type Word } from "./words";
+
+/** How the typed word differs from the listed one. */
+export type Form = "exact" | "plural" | "singular" | "verb" | "typo";
+
+const SMALL_KINDS = ["determiners", "joins", "otherStep", "links", "negators", "filler"] as const;
+type Kind = (typeof SMALL_KINDS)[number] | "content" | "name" | "break";
+
+export type Token = Word & {
+  kind: Kind;
+  isParticle: boolean;
+  /** The listed words that this may stand for. */
+  forms: Map<string, Form>;
+  negated: boolean;
+  /** Part of "after dinner" and the like. */
+  inOtherStep: boolean;
+};
+
+export function smallWords(grammar: Grammar): string[] {
+  return [...SMALL_KINDS.flatMap((kind) => grammar[kind]), ...grammar.particles];
+}
+
+function withEndings(word: string, endings: [string, string][]): string[] {
+  return endings
+    .filter(([typed]) => word.endsWith(typed) && word.length - typed.length >= 2)
+    .map(([typed, listed]) => word.slice(0, word.length - typed.length) + listed)
+    .filter((form) => form.length >= 3 || word.length <= 3);
+}
+
+/** Marks what "no" and "after" reach. */
+function markScopes(tokens: Token[]): Token[] {
+  let negated = false;
+  let inOtherStep = false;
+  return tokens.map((token, place) => {
+    if (token.kind === "break" || token.kind === "joins") negated = inOtherStep = false;
+    const marked = { ...token, negated, inOtherStep };
+    // "After dinner brush teeth": the other step ends with its first full word.
+    if (token.kind === "content") inOtherStep = false;
+    if (token.kind === "otherStep") inOtherStep = true;
+    const followsContent = tokens[place - 1]?.kind === "content" && token.text === "stop";
+    if (token.kind === "negators" && !followsContent) negated = true;
+    return marked;
+  });
+}
+
+/** Returns the function that turns a label into tokens. */
+export function createReader({ grammar, words, lookalikes }: Lexicon): (label: string) => Token[] {
+  const kinds = new Map<string, Kind>([[BREAK, "break"]]);
+  for (const word of grammar.particles) kinds.set(word, "filler");
+  for (const kind of [...SMALL_KINDS].reverse()) {
+    for (const word of grammar[kind]) kinds.set(word, kind);
+  }
+  const listed = new Set([...words, ...smallWords(grammar)]);
+  const realWords = new Set(lookalikes);
+  const names = new Set(grammar.names);
+  const speller = createSpeller(listed, lookalikes === null);
+
+  function inflections(text: string): Map<string, Form> {
+    const forms = new Map<string, Form>();
+    if (kinds.get(text) === undefined || kinds.get(text) === "filler") {
+      for (const form of withEndings(text, grammar.verbEndings)) forms.set(form, "verb");
+    }
+    if (!kinds.has(text)) {
+      for (const form of withEndings(text, grammar.numberEndings)) {
+        forms.set(form, form.length > text.length ? "singular" : "plural");
+      }
+    }
+    forms.set(text, "exact");
+    return new Map([...forms].filter(([form]) => listed.has(form)));
+  }
+
+  const mayBeSlip = ({ text }: Word): boolean =>
+    !realWords.has(text) && !names.has(text) && inflections(text).size === 0;
+
+  function isName(word: Word, place: number, all: Word[]): boolean {
+    const before = all.slice(0, place).filter(({ text }) => text !== BREAK);
+    if (grammar.titles.includes(before.at(-1)?.text ?? "") && !kinds.has(word.text)) return true;
+    if (!names.has(word.text)) return word.capitalised && inflections(word.text).size === 0;
+    return word.capitalised || word.possessive || !listed.has(word.text);
+  }
+
+  function toToken(word: Word, place: number, all: Word[]): Token {
+    const { text } = word;
+    const named = isName(word, place, all);
+    const forms = named ? new Map<string, Form>() : inflections(text);
+    const mayCorrect = mayBeSlip(word) && !(named && grammar.headLast);
+    for (const correction of mayCorrect ? speller.corrections(text) : []) {
+      for (const form of inflections(correction).keys()) forms.set(form, "typo");
+    }
+
+    const readings = [...forms.keys()];
+    const isFiller =
+      /^\d+$/.test(text) ||
+      isEmoji(text) ||
+      (readings.length > 0 && readings.every((form) => kinds.has(form)));
+    const kind =
+      kinds.get(text) ?? (isFiller ? "filler" : named && !forms.size ? "name" : "content");
+    const isParticle = grammar.particles.includes(text);
+    return { ...word, kind, isParticle, forms, negated: false, inOtherStep: false };
+  }
+
+  function unglue(word: Word): Word[] {
+    const halves = mayBeSlip(word) && !word.capitalised ? speller.halves(word.text) : null;
+    const isTypo = halves !== null && speller.corrections(word.text).length > 0;
+    return halves && !isTypo ? halves.map((text) => ({ ...word, text })) : [word];
+  }
+
+  return (label) => markScopes(splitWords(label, grammar).flatMap(unglue).map(toToken));
+}

@@ -1,0 +1,63 @@
+import type { Grammar } from "./lexicon";
+
+export type Word = {
+  /** In lower case, without accents or a possessive ending. */
+  text: string;
+  /** Capitalised where the words around it are not, as a name is. */
+  capitalised: boolean;
+  possessive: boolean;
+};
+
+/** Stands for punctuation that ends a clause. */
+export const BREAK = ",";
+
+/** No label or query is nearly this long, and the limit bounds the work on a pasted page. */
+const MAX_CHARACTERS = 240;
+
+const PICTOGRAPH = "[\\u2300-\\u2bff\\u{1f000}-\\u{1faff}]";
+const EMOJI = new RegExp(`^${PICTOGRAPH}`, "u");
+const PIECES = new RegExp(
+  `${PICTOGRAPH}(?:\\u200d${PICTOGRAPH})*|[\\p{L}\\d]+(?:'\\p{L}+)*'?|[,;:.!?()/>|]|\\s[-–—]\\s`,
+  "gu",
+);
+const INVISIBLE = /[\u0300-\u036f\u00ad\u200b\u2060\ufeff\ufe0f]|\ud83c[\udffb-\udfff]/g;
+const CLOCK_TIME = /\b\d{1,2}(?:[:.h]\d\d(?: ?[ap]\.?m\b\.?)?| ?[ap]\.?m\b\.?|h\b)/gi;
+const NUMBER_WITH_UNIT = /\b(\d+)(min(?:ute)?s?|sec(?:ond)?s?|hrs?|hours?|x|ml|mg)\b/gi;
+const ELISION = /(^|[^\p{L}'])([cdjlmnst]|qu)'(?=\p{L}{2})/giu;
+/** "P.E." and "T.V" */
+const DOTTED_INITIALS = /\b([a-z])\.([a-z])\b\.?/gi;
+
+export const isEmoji = (text: string): boolean => EMOJI.test(text);
+
+function fold(text: string, respellings: Grammar["respellings"]): string {
+  return respellings
+    .reduce(
+      (result, [from, to]) => result.replace(new RegExp(`\\b${from}(?![a-z])`, "gi"), to),
+      text.slice(0, MAX_CHARACTERS).normalize("NFC"),
+    )
+    .replace(/[’‘`´ʼ]/g, "'")
+    .normalize("NFKD")
+    .replace(INVISIBLE, "")
+    .replace(/ß/g, "ss")
+    .replace(/œ/gi, "oe")
+    .replace(/[&+]/g, " and ")
+    .replace(CLOCK_TIME, " ")
+    .replace(NUMBER_WITH_UNIT, "$1 $2")
+    .replace(DOTTED_INITIALS, "$1$2")
+    .replace(ELISION, "$1$2 ");
+}
+
+/** Splits text as people type it into plain words, emoji and clause breaks. */
+export function splitWords(text: string, { respellings }: Grammar): Word[] {
+  const pieces = fold(text, respellings).match(PIECES) ?? [];
+  const hasLowerCaseWord = pieces.some((piece) => /^[a-z]/.test(piece));
+  return pieces.map((piece, place) => {
+    const isBreak = !isEmoji(piece) && !/^[\p{L}\d]/u.test(piece);
+    const lower = piece.toLowerCase();
+    return {
+      text: isBreak ? BREAK : lower.replace(/'s$|'/g, ""),
+      capitalised: place > 0 && hasLowerCaseWord && /^[A-Z][a-z]/.test(piece),
+      possessive: /'s$|s'$/.test(lower),
+    };
+  });
+}

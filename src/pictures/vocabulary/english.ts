@@ -1,0 +1,76 @@
+import type { Grammar } from "../search/lexicon";
+import { list, pairs } from "./grammar";
+
+const LIGHT_VERBS = `go goes going gone went get gets getting got put puts putting have has having had
+  take takes taking took do does doing did use uses using make makes making made come comes coming
+  see visit attend find grab fetch bring carry collect choose pick wear keep give try need needs want
+  wants like let lets start begin finish finished done continue remember check look say ask tell set
+  turn open close shut ride stay meet join enjoy practise practice prepare leave arrive arrives head
+  hop pop apply remove place return be is are am was were been will can could should must may would
+  feel feels feeling felt gonna gotta wanna offer pack sort fill refill hang order earn learn show`;
+
+const PEOPLE = `i im ive me myself you youre yourself he him himself she herself it we us they
+  them everyone everybody someone somebody something self child kid kids`;
+
+const TIMES = `time times now next later soon today tonight tomorrow yesterday daily weekly morning
+  afternoon evening night day days week weekend early late first second third last finally again
+  once twice minute minutes min mins seconds sec secs hour hours hr hrs oclock half past pm x ml mg
+  monday tuesday wednesday thursday friday saturday sunday mon tue tues wed thu thurs fri one two
+  three four five six seven eight nine ten fifteen twenty thirty step`;
+
+const QUALITIES = `please ok okay yes yay all more very really so just also too still well good great
+  nice nicely new old big little small large short long quick quickly slow slowly gently carefully
+  quietly properly fresh warm cool dirty own favourite favorite fave special best other both left
+  right front back top bottom red blue green yellow pink purple black white brown grey gray soft
+  tight sweet healthy yummy fun extra few bit lots much many together alone here there ready when if how what
+  independently maybe usual regular main mini tiny full whole`;
+
+/** Nouns that end a compound without changing its picture, as in "piano lesson". */
+const WEAK_HEADS = `lesson lessons class classes club session sessions group training appointment appt
+  activity activities routine trip ride journey match recital performance team slice slices piece
+  pieces bites sticks bar pot pack packet portion box area corner room centre center station stuff
+  things kit day rehearsal project unit program programme hour course duty job helper pickup dropoff`;
+
+export const ENGLISH: Grammar = {
+  determiners: list(
+    "a an the my your ur his her our their its some this that these those any each every",
+  ),
+  joins: list("and then but or n"),
+  links: list(`to at in into on onto with w for from of by under over near behind beside around
+    about through across towards via as`),
+  particles: list("on off up down out away in"),
+  filler: list([LIGHT_VERBS, PEOPLE, TIMES, QUALITIES, WEAK_HEADS].join(" ")),
+  negators: list("no not dont doesnt didnt cant cannot wont never without stop avoid skip quit"),
+  otherStep: list("after before until till while during instead"),
+  titles: list("mr mrs ms miss mx sir dr aunt auntie aunty uncle"),
+  names: list(`abby alex alfie amy ann anna archie ash ava bea bella ben beth betty bill billy bob
+    bobby brad brady bree brian brook brooke callum carl carla carly carol carrie carter casey cass
+    cathy charlie cherry chloe chris clay cody cole cora daisy dan dana danny dave dawn dean drew
+    dylan eddie ella ellie emma eric erin ethan evan eve evie finn fran freddie freya gabe gary
+    george grace greg gus hal hannah harper harry hattie hazel heath henry holly honey hugo ian isla
+    ivy jack jackie jade jake james jamie jane jay jen jenny jess jill jim jimmy jo joe joey john jon
+    josh joy jude june kai kate katie kay ken kim kit kitty lara laura leah lee leo leon levi lexi liam
+    lila lilly lily lisa logan lola lottie lou lucas lucy luke luna maddie mae maisie mandy marc marco
+    maria marie mark marty mary mason matt max maya meg mel mia mick mike miles millie milo mo molly
+    nat nate ned neil nell nick nina noah nora olive oliver olivia ollie oscar owen paige pam pat
+    patty paul penny pete peter phil pip pippa polly poppy ray reed reid rich rick riley rob robin ron
+    rory rose rosie ross roy ruby ruth ryan sadie sally sam sammy sandy sara sarah scott sean seth
+    shane shaun shawn sky skye sofia sophie stan stella steve sue summer sunny tara ted teddy tess
+    theo tia tilly tim timmy toby todd tom tommy tony tyler violet wade walt wendy will willow zac
+    zach zara zoe`),
+  numberEndings: pairs("s> es> ies>y ves>f >s >es y>ies"),
+  verbEndings: pairs(`ing> ing>e ed> ed>e ied>y bbing>b dding>d gging>g mming>m nning>n pping>p
+    tting>t bbed>b gged>g mmed>m pped>p tted>t`),
+  respellings:
+    pairs(`woke>wake ate>eat eaten>eat drank>drink slept>sleep swam>swim ran>run wrote>write
+    sat>sit sang>sing fed>feed swept>sweep rode>ride hung>hang built>build`),
+  headLast: true,
+};
+
+/** Phrases with no picture, listed so that no word of theirs picks a wrong one. */
+export const ENGLISH_WITHOUT_PICTURE = `wine, beer, alcohol, vodka, whisky, gin, cocktail, pub,
+  cigarette, smoking, vape, gun, water gun/pistol, hot tub, bath bomb, baby shower, chicken pox,
+  chickenpox, =take tablet, ice breaker, brain storm, butterfly hug, rain check, fire exit,
+  apple store, sea salt, pig tails, mouse mat, dog tired, turtle neck, hair gel/spray, egg shell,
+  bear crawl/walk, crab walk, frog jumps, animal walks, ring binder, key words, fish oil,
+  feed baby, change baby, sleeping bag, bus lane, nail biting, tooth pick`;

@@ -1,0 +1,177 @@
+/** key | Spanish | French | German | Portuguese */
+export const AT_HOME = `
+wake-up | despertar, levantar, despierta, buenos días, levantar de cama | réveiller, =lever, lève, debout, =réveil, sortir lit | aufstehen, aufwachen, wecken, steh auf, guten morgen | acordar, =levantar, despertar, bom dia
+open-curtains | cortinas, abrir cortinas, persiana | rideaux, ouvrir rideaux, volets | vorhänge, vorhang, gardinen, rollladen | cortinas, abrir cortinas, persiana
+make-bed | hacer/haz/tender/hago cama | faire/fais lit | bett machen | fazer/arrumar cama
+bedtime-story | cuento de buenas noches, cuento para dormir | histoire du soir | gutenachtgeschichte, gute nacht geschichte | história para dormir, história de ninar
+sleep | dormir, duerme, acostar, a cama, buenas noches | dormir, dors, dodo, coucher, au lit, bonne nuit | schlafen, ins/zu bett, schlafenszeit, gute nacht, einschlafen | dormir, deitar, para/pra cama, boa noite, nanar
+nap | siesta | sieste | mittagsschlaf, nickerchen, mittagsruhe | sesta, soneca, cochilo
+bed | cama, dormitorio | =lit, chambre | bett, schlafzimmer | cama, =quarto
+pillow | almohada, cojín | oreiller, coussin | kissen, kopfkissen | almofada, travesseiro
+lights-off | apagar luz | éteindre/éteins lumière | licht aus/ausmachen/ausschalten | apagar/desligar luz
+lights-on | encender/prender/enciende luz, =luz | allumer lumière, =lumière | licht an/anmachen, =licht | acender/ligar luz, =luz
+home | ~casa, volver a casa | ~maison, rentrer | nach hause, zuhause, zu hause, heim, heimgehen, ~haus | ~casa, voltar para casa
+table | ~mesa | ~table | ~tisch | ~mesa
+charger | cargador, cargar | chargeur, charger, recharger | ladegerät, ladekabel, aufladen | carregador, carregar
+phone | móvil, celular | =portable, smartphone | handy, smartphone | telemóvel, celular
+phone-call | llamar, llamada, teléfono | appeler, téléphoner, téléphone | anrufen, telefonieren, telefon | telefonar, telefone, chamada
+toilet | váter, inodoro, wc, retrete, pis, pipí, caca, ir/voy/vamos al baño, aseo | toilettes, wc, pipi, caca | toilette, klo, wc, pipi, pinkeln, kacka | banheiro, casa de banho, sanita, vaso sanitário, xixi, chichi, cocô, privada
+potty | orinal, bacinica | =pot, sur pot | töpfchen | penico, bacio
+pants-down | bajar pantalón/pantalones | baisser pantalon/culotte | hose runter/herunterziehen/runterziehen | baixar/abaixar calças
+pants-up | subir pantalón/pantalones | remonter pantalon/culotte | hose hoch/hochziehen | subir/puxar/levantar calças
+wipe | papel higiénico, limpiarse, limpiar culo/culete | papier toilette, =essuyer, essuyer fesses | abwischen, klopapier, toilettenpapier, po abputzen | papel higiénico, limpar rabo/bumbum
+flush | tirar de cadena, cisterna, jalar cadena | chasse, tirer chasse, chasse d'eau | =spülen, spülung, klo spülen | descarga, autoclismo
+nappy | pañal | =couche, changer couche | windel, wickeln | fralda
+wet-wipes | toallitas | lingettes | feuchttücher | toalhitas, lenços umedecidos
+wash-hands | lavar manos, lavado de manos, =lavar | laver mains, lavage mains, =laver | hände/haende waschen, händewaschen, =waschen | lavar mãos, =lavar
+soap | jabón | savon | seife, einseifen | sabão, sabonete
+dry-hands | secar manos | sécher/essuyer mains | hände abtrocknen/trocknen | secar/enxugar mãos
+sink | lavabo, grifo | lavabo, robinet, évier | waschbecken, wasserhahn | lavatório, pia, torneira
+wash-face | lavar cara | laver visage/figure, débarbouiller | gesicht waschen, waschlappen | lavar cara/rosto
+brush-teeth | dientes, lavar/cepillar dientes | dents, brosser/laver/brossage dents | zähne, zaehne, zähne/zaehne putzen, zähneputzen | dentes, escovar/lavar dentes
+toothpaste | pasta de dientes, dentífrico, pasta/crema dental | dentifrice | zahnpasta, zahncreme | pasta de dentes, creme dental
+rinse-spit | enjuagar, escupir | rincer, cracher | ausspülen, ausspucken, spucken | bochechar, cuspir, enxaguar
+floss | hilo/seda dental | fil dentaire | zahnseide | fio dental
+bath | =baño, bañar, bañera, tina | bain, baignoire | bad, baden, badewanne | banho, banheira
+shower | ducha, duchar | douche, doucher | dusche, duschen | duche, ducha, chuveiro
+wash-hair | lavar pelo/cabello/cabeza | laver cheveux | haare waschen | lavar cabelo/cabeça
+shampoo | champú | shampoing, shampooing | shampoo | champô, xampu, shampoo
+towel | toalla, =secar | serviette, =sécher | handtuch, abtrocknen | toalha, =secar
+dry-hair | secar pelo/cabello, secador | sécher cheveux | föhnen, föhn, haare trocknen/föhnen | secar cabelo, secador
+brush-hair | peinar, cepillar pelo/cabello | coiffer, peigner, brosser cheveux | kämmen, haare bürsten/kämmen | pentear, escovar/pentear cabelo
+hairbrush | cepillo de/del pelo | brosse à cheveux | haarbürste, bürste | escova de cabelo
+deodorant | desodorante | déodorant, déo | deo, deodorant | desodorante, desodorizante
+nail-clippers | uñas, cortaúñas | ongles | nägel, fingernägel, nagelschere | unhas
+blow-nose | sonar nariz, sonarse, pañuelo, mocos | moucher, mouchoir | nase putzen, taschentuch, schnäuzen | assoar, assoar nariz, lenço
+cover-cough | toser, tos, estornudar | tousser, toux, éternuer | husten, niesen | tossir, tosse, espirrar
+sunscreen | crema/protector solar, bloqueador | crème solaire | sonnencreme | protetor/creme solar
+lotion | =crema | =crème | eincremen, =creme | =creme, hidratante
+shave | afeitar | raser | rasieren | barbear, fazer barba
+get-dressed | vestir, vístete, ropa, cambiar de ropa | habiller, vêtements, habits, habillage | ~anziehen, zieh an, umziehen, kleidung, klamotten | ~vestir, roupa, trocar de roupa
+get-undressed | desvestir, desnudar, quitar ropa | déshabiller | ~ausziehen, zieh aus | despir, tirar roupa
+underwear | ropa interior, calzoncillos, bragas, braguitas, calzones | culotte, slip, caleçon, sous-vêtements | unterhose, unterwäsche, schlüpfer | cuecas, calcinha, roupa interior
+t-shirt | camiseta, camisa, playera, remera | t-shirt, tee-shirt, chemise | t-shirt, hemd | camiseta, camisa, t-shirt
+trousers | pantalón, vaqueros | pantalon, jean | hose, jeans | calças
+skirt | falda | jupe | rock | saia
+sweater | jersey, suéter, sudadera | pull, sweat, gilet | pullover, pulli | camisola, suéter, moletom
+school-uniform | uniforme | uniforme | schuluniform | uniforme, farda
+socks | calcetines, medias | chaussettes | socken, strümpfe | meias
+shoes-on | poner/ponte/pongo zapatos/zapatillas, calzar | mettre/mets chaussures, chausser, lacets | schuhe anziehen/an | calçar, calçar/colocar sapatos/tênis
+shoes | zapatos, zapatillas, deportivas | chaussures, baskets, souliers | schuhe, turnschuhe | sapatos, sapatilhas, =tênis
+rain-boots | botas de agua/lluvia | bottes de pluie | gummistiefel | galochas
+slippers | pantuflas, zapatillas de casa | chaussons, pantoufles | hausschuhe | chinelos, pantufas
+coat-on | poner/ponte/pongo abrigo/chaqueta | mettre/mets manteau/veste | jacke anziehen/an | vestir/colocar casaco
+hang-coat | colgar/cuelga/quitar abrigo/chaqueta | accrocher/enlever manteau | jacke aufhängen/ausziehen | pendurar/tirar casaco
+coat | abrigo, chaqueta, chamarra | manteau, veste, blouson | jacke, mantel | casaco, jaqueta
+cap | gorra, gorro | casquette, bonnet | mütze, kappe | boné, gorro
+pyjamas-on | poner/ponte/pongo pijama | mettre/mets pyjama, en pyjama | schlafanzug/pyjama anziehen | vestir/colocar pijama
+pyjamas | pijama | pyjama | schlafanzug, pyjama | pijama
+glasses | gafas, lentes, anteojos | lunettes | brille | óculos
+backpack | mochila | cartable, ~sac, sac à dos | rucksack, schulranzen, ranzen, schultasche, ~tasche | mochila
+pack-bag | preparar/hacer mochila | préparer/faire cartable/sac | ranzen/tasche/rucksack/schulranzen packen | arrumar/preparar mochila
+eat-breakfast | desayuno, desayunar | petit déjeuner/déj | frühstück, frühstücken, fruehstueck | pequeno almoço, café da manhã
+eat-lunch | almuerzo, almorzar, ~comida, comedor | déjeuner, cantine, repas de midi | mittagessen, mittag, mensa | almoço, almoçar, cantina
+eat-dinner | cena, cenar, ~comer | dîner, souper, ~repas, ~manger | abendessen, abendbrot, ~essen | jantar, janta, ~comer, ~refeição
+eat-snack | merienda, merendar, tentempié, colación | goûter, collation | snack, imbiss, vesper, brotzeit, pausenbrot | lanche, lanchar, merenda
+drink-water | ~beber, =agua, beber/tomar agua, sed | ~boire, =eau, bois/boire eau, verre d'eau, soif | ~trinken, =wasser, wasser trinken, durst | ~beber, =água, beber/tomar água, sede
+sit-at-table | sentar/siéntate a/en mesa | à table | am/an tisch sitzen/setzen, zu tisch | sentar à/na mesa
+cook | cocinar, hornear | cuisiner, =cuisine | kochen, backen | cozinhar
+lunchbox | fiambrera, lonchera | boîte à goûter/lunch | brotdose, brotbox | lancheira, marmita
+water-bottle | botella de agua, cantimplora | gourde, bouteille d'eau | trinkflasche, wasserflasche | garrafa de água, garrafinha
+restaurant | restaurante, cafetería | restaurant, resto | restaurant, essen gehen | restaurante, lanchonete
+milk | leche | lait | milch | leite
+juice | zumo, jugo | jus | saft, apfelsaft, orangensaft | sumo, suco
+hot-drink | café, té, chocolate caliente | café, thé, chocolat chaud, tisane | kaffee, tee, kakao | café, chá
+cereal | cereales | céréales | müsli, cornflakes | cereais, cereal
+porridge | avena, gachas, papilla | porridge, bouillie | haferbrei, brei | mingau, aveia
+toast | tostada | tartine, pain grillé | toast | torrada
+yogurt | yogur | yaourt | joghurt | iogurte
+crackers | galletas saladas | crackers, biscottes | cracker, knäckebrot | bolacha de água
+fridge | nevera, frigorífico, refrigerador | frigo, réfrigérateur | kühlschrank | geladeira, frigorífico
+microwave | microondas | micro-ondes | mikrowelle | micro-ondas, microondas
+oven | horno | four | ofen, backofen, herd | forno, fogão
+apple | manzana, ~fruta | pomme, ~fruit, compote | apfel, ~obst | maçã, ~fruta
+banana | plátano, banana | banane | banane | banana
+orange | naranja, mandarina | =orange, clémentine | =orange, mandarine, apfelsine | laranja, tangerina
+broccoli | brócoli, ~verdura | brocoli, ~légumes | brokkoli, ~gemüse | brócolis, ~legumes
+bread | pan | pain | brot, brötchen | pão
+sandwich | bocadillo, sándwich, bocata | sandwich | sandwich, butterbrot | sanduíche, sandes
+pasta | pasta, macarrones, espaguetis | pâtes, spaghettis | nudeln, spaghetti | massa, macarrão, esparguete
+rice | arroz | riz | reis | arroz
+soup | sopa | soupe | suppe | sopa
+chicken | pollo | poulet | hähnchen | frango
+meat | carne | viande | fleisch | carne
+fish-fingers | palitos de pescado, pescado | poisson pané | fischstäbchen | douradinhos
+cheese | queso | fromage | käse | queijo
+cookie | galleta | biscuit, cookie | keks | bolacha, biscoito
+cake | pastel, tarta, ~postre | gâteau, ~dessert | kuchen, ~nachtisch | bolo, ~sobremesa
+chocolate | chocolate | chocolat | schokolade | chocolate
+sweets | caramelo, chuches, dulces | bonbon | süßigkeiten, bonbon, gummibärchen | doces, rebuçado
+ice-cream | helado | glace | eis | sorvete, gelado
+tidy-toys | =recoger, =ordenar, recoger/guardar/ordenar juguetes/habitación/cuarto | =ranger, ranger jouets/chambre, rangement | aufräumen, spielzeug/zimmer aufräumen, räum auf | =arrumar, arrumar/guardar brinquedos/quarto
+set-table | poner/pon mesa | mettre/mets table/couvert | tisch decken | pôr/arrumar/colocar mesa
+clear-table | recoger/quitar mesa | débarrasser | abräumen, tisch abräumen | tirar/levantar mesa
+wipe-table | limpiar mesa | essuyer/nettoyer table | tisch abwischen | limpar mesa
+wash-dishes | lavar/fregar platos | vaisselle | abwaschen, abwasch, geschirr, geschirr spülen | louça, loiça
+dishwasher | lavavajillas | lave-vaisselle | spülmaschine, geschirrspüler | lava-louças, máquina da loiça
+laundry | ropa sucia, colada, lavar ropa | linge, lessive | wäsche, wäschekorb | roupa suja, lavar roupa
+washing-machine | lavadora | machine à laver, lave-linge | waschmaschine | máquina de lavar
+fold-clothes | doblar, doblar/guardar ropa | plier, plier linge/vêtements | wäsche falten/zusammenlegen | dobrar, dobrar/guardar roupa
+iron | planchar, plancha | repasser, repassage | bügeln, bügeleisen | passar roupa, passar a ferro
+take-out-rubbish | basura | poubelle | müll | lixo
+sweep | barrer | balayer, passer balai | fegen, kehren | varrer
+vacuum | aspirar, aspiradora | aspirateur | staubsaugen, staubsauger, saugen | aspirar, aspirador
+feed-pet | comer/comida al gato, alimentar al gato | nourrir chat | katze füttern, =füttern | alimentar gato, comida ao/do gato
+walk-dog | pasear/sacar perro, pasear/sacar al perro | promener/sortir chien | gassi, hund ausführen | passear cão/cachorro, passear com cão/cachorro
+water-plants | regar | arroser | gießen, blumen/pflanzen gießen | regar
+play-toys | ~jugar, ~juega, juguetes, juego libre | ~jouer, jouets, jeu libre | ~spielen, spielzeug, freispiel | ~brincar, brinquedos, ~jogar
+play-together | jugar juntos, jugar con amigos, ~amigos | jouer ensemble, ~copains, ~amis | zusammen spielen, ~freunde | brincar juntos, ~amigos
+teddy | peluche, osito | doudou, peluche, nounours | teddy, kuscheltier | peluche, ursinho, pelúcia
+build-blocks | bloques, lego, construcciones | cubes, lego, construction | bauklötze, lego, bauen, bausteine | blocos, lego
+puzzle | puzle, puzzle, rompecabezas | puzzle | puzzle, puzzeln | puzzle, quebra-cabeça
+play-dough | plastilina | pâte à modeler | knete, kneten | plasticina, massinha
+blow-bubbles | pompas, burbujas | bulles | seifenblasen | bolhas, bolas de sabão
+sand-play | arena, arenero | sable | sand, sandkasten | areia
+play-ball | pelota, balón | ballon, balle | ball | bola
+swing | columpio, columpiar | balançoire | schaukel, schaukeln | baloiço, balanço
+trampoline | cama elástica, trampolín | trampoline | trampolin | trampolim, pula-pula, cama elástica
+dance | bailar, baile | danser, danse | tanzen, tanz | dançar, dança
+use-tablet | pantallas, jugar con tablet/tableta | écrans, jouer à tablette | tablet spielen, bildschirmzeit, medienzeit | tempo de tela/ecrã, jogar no tablet
+tablet | tablet, tableta, ipad | tablette, ipad | tablet, ipad | tablet, ipad
+watch-tv | tele, televisión, tv, dibujos animados, ver dibujos | télé, télévision, tv, dessin animé | fernsehen, tv, fernseher | televisão, tv, desenho animado, ver/assistir desenho
+film | película, peli | film | film | filme
+video-game | videojuego, consola | jeu vidéo, console | videospiel, zocken, konsole | videogame, videojogo
+board-game | juego de mesa, ~juego | jeu de société, ~jeu | brettspiel, ~spiel | jogo de tabuleiro, ~jogo
+deep-breaths | respirar, respiración | respirer, respiration, souffler | atmen, durchatmen, einatmen | respirar, respiração
+count-to-ten | contar | compter | zählen | contar
+wear-headphones | cascos, orejeras | casque antibruit, casque anti-bruit | gehörschutz | abafadores
+headphones | auriculares, audífonos | =casque, écouteurs | kopfhörer | fones, auscultadores
+squeeze-ball | apretar, apretar pelota, pelota antiestrés | balle antistress, balle anti-stress, presser balle | stressball, ball drücken/kneten | apertar, apertar bola
+fidget-toy | fidget, juguete sensorial | fidget | fidget, zappelspielzeug | fidget, brinquedo sensorial
+weighted-blanket | manta | couverture | decke, gewichtsdecke | cobertor, manta
+quiet-corner | rincón de calma, rincón tranquilo | coin calme, temps calme | ruheecke, kuschelecke, rückzugsort | cantinho/canto da calma
+take-break | descanso, descansar, pausa, relajar | pause, reposer, repos, détente | pause, ausruhen, entspannen | pausa, descansar, descanso, relaxar
+stretch | estirar, estiramientos, yoga | étirer, étirements, yoga | dehnen, strecken, yoga | alongar, alongamento, ioga, yoga
+hug | abrazo, abrazar, beso | câlin, bisou | umarmung, umarmen, kuscheln | abraço, abraçar, beijo
+cuddle-toy | abrazar peluche | câliner/serrer doudou | teddy kuscheln/drücken | abraçar ursinho/peluche
+quiet-voice | silencio, voz baja, susurrar | silence, chuchoter, chut | leise, flüstern | silêncio, falar baixo, sussurrar
+close-eyes | cerrar/cierra ojos, meditar | fermer yeux, méditer | augen schließen/zu, meditieren | fechar olhos, meditar
+visual-timer | temporizador | minuteur, timer | timer | temporizador
+sensory-room | sala sensorial/multisensorial | salle sensorielle, snoezelen | snoezelraum, snoezelen | sala sensorial
+happy | feliz, contento, contenta, alegre | content, contente, heureux, heureuse, joie | glücklich, fröhlich, froh | feliz, contente, alegre
+sad | triste, llorar | triste, pleurer | traurig, weinen | triste, chorar
+angry | enfadado, enfadada, enojado, enojada, rabia | colère, fâché, fâchée, énervé | wütend, wut, sauer | zangado, zangada, bravo, raiva
+scared | miedo, asustado, asustada | peur | angst, ängstlich | medo, assustado, assustada
+worried | preocupado, preocupada, nervioso, nerviosa | inquiet, inquiète, stressé | besorgt, sorgen, nervös | preocupado, preocupada, ansioso, ansiosa
+tired | cansado, cansada, sueño | fatigué, fatiguée | müde | cansado, cansada, sono
+calm | tranquilo, tranquila, ~calma, calmar | ~calme, calmer | ruhig, beruhigen | calmo, ~calma, acalmar
+excited | emocionado, emocionada | excité, excitée | aufgeregt | animado, animada, entusiasmado
+surprised | sorprendido, sorprendida, sorpresa | surpris, surprise | überrascht, überraschung | surpreso, surpresa
+confused | confundido, confundida, no entiendo | confus, comprends pas, ne comprends pas | verwirrt, verstehe nicht | confuso, confusa, não entendo
+too-loud | ruido | bruit, trop fort | laut, lärm | barulho
+feel-sick | enfermo, enferma, malito, vomitar | malade, vomir, mal au ventre | krank, übel, bauchweh | doente, enjoado, vomitar
+hurt | dolor, duele, pupa | =mal, douleur, bobo | schmerzen, weh, aua | dor, dói, dodói
+hungry | hambre | faim | hunger, hungrig | fome
+feel-hot | calor | =chaud | =heiß | calor
+feel-cold | =frío | =froid | =kalt | =frio
+`;

@@ -1,0 +1,108 @@
+/** key | Spanish | French | German | Portuguese */
+export const OUT_AND_ABOUT = `
+school | ~escuela, ~colegio, ~cole, guardería | ~école, crèche, maternelle, collège | ~schule, kindergarten, kita, hort | ~escola, creche, ~colégio
+classroom | aula, =clase | =classe | klassenzimmer, =klasse, =unterricht | sala de aula, =aula
+circle-time | asamblea, corro | regroupement | morgenkreis, sitzkreis, stuhlkreis | roda, rodinha
+line-up | fila | =rang, en rang, faire queue | anstellen, aufstellen | fila
+assembly | salón de actos | assemblée, rassemblement | schulversammlung, aula | assembleia
+raise-hand | levantar mano | lever/lève main/doigt | melden, hand heben | levantar mão
+sit-down | =sentar, =siéntate | =asseoir, =assis, =assieds | hinsetzen, =setzen, =sitzen | =sentar
+listen | ~escuchar | ~écouter | zuhören, ~hören | ~ouvir, ~escutar
+desk-work | trabajo en mesa, pupitre, ficha | travail à table, =bureau, fiche | schreibtisch, arbeitsblatt, stillarbeit | trabalho de mesa, =atividade
+homework | deberes, tarea, estudiar | devoirs, leçons, étudier | hausaufgaben, lernen | dever/lição/trabalhos de casa, tpc, estudar, tarefa, =dever, =lição
+read | leer, lectura, cuento, libro | lire, lis, lecture, histoire, livre | lesen, lies, vorlesen, geschichte, buch | ler, leitura, história, livro
+library | biblioteca | bibliothèque, médiathèque | bücherei, bibliothek | biblioteca
+write | escribir, escritura | écrire, écris, écriture | schreiben | escrever, escrita
+phonics | letras, abecedario, =lengua | lettres, alphabet, dictée | buchstaben, abc | letras, alfabeto
+maths | matemáticas, mates | maths, mathématiques, calcul | mathe, mathematik, rechnen | matemática
+science | ciencias | sciences | sachkunde, sachunterricht | ciências
+languages | inglés, idiomas | anglais | englisch | inglês
+draw | dibujar, colorear, dibujo | dessiner, colorier, dessin, coloriage | malen, zeichnen, ausmalen | desenhar, colorir, desenho
+paint | pintar, pintura | peindre, peinture | tuschen, wasserfarben | pintar, pintura
+art | arte, plástica | arts plastiques, =art | kunst | arte
+cut-and-glue | recortar, manualidades, =pegar | découper, coller, bricolage, découpage | basteln, ausschneiden, kleben | recortar, colar
+glue | pegamento | colle | kleber, klebestift | cola
+music | música | musique | musik | música
+sing | cantar, canción | chanter, chanson, comptine, chorale | singen, lied, chor | cantar, canção
+exercise | educación física, gimnasia, ejercicio, deporte, gimnasio | sport, gym, gymnastique, eps, motricité | sport, turnen, bewegung | educação física, ginástica, exercício, academia
+playground | recreo, patio, tobogán, parque infantil | récréation, récré, toboggan, aire de jeux, ~dehors | spielplatz, rutsche, hofpause, ~draußen | recreio, parquinho, escorrega, escorregador
+use-computer | ordenador, computadora, informática | ordinateur, ordi, informatique | computer, pc | computador, informática
+swim | nadar, natación | nager, natation | schwimmen | nadar, natação
+swimming-pool | piscina, alberca | piscine | schwimmbad, freibad, hallenbad | piscina
+ride-bike | bici, montar/andar en bici/bicicleta | vélo | radfahren, fahrradfahren, fahrrad/rad fahren | andar de bicicleta, pedalar
+bike-helmet | casco | casque de vélo | helm, fahrradhelm | capacete
+scooter | patinete | trottinette | roller | trotinete, patinete
+run | correr | courir, =course | rennen, laufen, joggen | correr, corrida
+football | fútbol | foot, football | fußball | futebol
+horse | caballo, equitación | cheval, poney, équitation | pferd, reiten, pony | cavalo, equitação
+piano | piano | piano | klavier | piano
+all-done | ~terminado, ~acabado, se acabó, =fin, =listo | ~fini, ~terminé | ~fertig, geschafft | ~acabou, ~terminei, =pronto, =fim
+wait | ~esperar | ~attendre, patienter | ~warten | ~esperar, aguardar
+ask-help | ayuda, =ayudar | aide, =aider | hilfe, =helfen | ajuda, =ajudar
+take-turns | turno, compartir | chacun tour, mon/ton tour, partager | abwechseln, teilen, =dran | minha/sua/tua vez, partilhar, compartilhar, revezar
+wave-goodbye | adiós, despedir | au revoir | tschüss, verabschieden, winken | tchau, adeus, despedir
+hello | hola, saludar | bonjour, salut | hallo, begrüßen | olá, oi
+yes | !sí | !oui | !ja | !sim
+no | !no | !non | !nein | !não
+stop | =parar, =stop | =stop, =arrêter | =stopp, =halt | =parar, =pare
+more | !más | !encore | !mehr | !mais
+thank-you | gracias | merci | danke | obrigado, obrigada
+star | estrella, premio | étoile, récompense | stern, belohnung | estrela, recompensa
+sticker-chart | pegatina | autocollant, gommette | aufkleber, sticker | adesivo, autocolante
+take-medicine | medicina, medicamento, jarabe, medicación | médicament, sirop | medizin, medikament | remédio, medicamento, xarope
+pill | pastilla, vitaminas | comprimé, pilule, vitamines | tablette, pille, vitamine | comprimido, vitaminas
+inhaler | inhalador | inhalateur | inhalator, inhalieren | inalador, bombinha
+doctor | médico, médica, doctor, doctora, pediatra | médecin, docteur, pédiatre | arzt, ärztin, kinderarzt, doktor | médico, médica, pediatra, doutor
+dentist | dentista | dentiste | zahnarzt, zahnärztin | dentista
+open-wide | abrir boca | ouvrir/ouvre bouche | mund auf/aufmachen/öffnen | abrir boca
+waiting-room | sala de espera | salle d'attente | wartezimmer | sala de espera
+take-temperature | temperatura, fiebre | température, fièvre | fieber, temperatur | temperatura, febre
+weigh | pesar, báscula | peser, =balance | wiegen, waage | pesar, balança
+injection | vacuna, inyección | vaccin, piqûre | impfung, spritze, impfen | vacina, injeção
+plaster | tirita, curita | pansement | pflaster | curativo, penso
+hearing-aid | audífono | appareil auditif | hörgerät | aparelho auditivo
+talk | ~hablar, logopeda, logopedia | ~parler, orthophoniste, orthophonie | ~sprechen, ~reden, logopädie | ~falar, fono, fonoaudiologia, terapia da fala
+occupational-therapy | terapia ocupacional | ergothérapie, ergo, ergothérapeute | ergotherapie, ergo | terapia ocupacional
+physiotherapy | fisioterapia, fisio | kiné, kinésithérapie | physiotherapie, physio, krankengymnastik | fisioterapia, fisio
+use-talker | comunicador | caa, tablette de communication | talker | comunicador, caa
+counselling | ~terapia, psicólogo, psicóloga | ~thérapie, psychologue | ~therapie | ~terapia, psicólogo, psicóloga
+haircut | peluquería, cortar pelo, corte de pelo | coiffeur, couper cheveux | friseur, frisör, haare schneiden | cabeleireiro, barbeiro, cortar cabelo
+wheelchair | silla de ruedas | fauteuil roulant | rollstuhl | cadeira de rodas
+mum | ~mamá, ~madre, ~mami | ~maman, ~mère | ~mama, ~mutter, ~mami | ~mãe, ~mamãe, ~mamã
+dad | ~papá, ~papa, ~padre | ~papa, ~père | ~papa, ~vater, ~papi | ~pai, ~papai, ~papá
+grandma | ~abuela, ~abuelos, ~yaya, casa de abuela/abuelos | ~mamie, ~grand-mère, ~grands-parents | ~oma, ~großmutter, ~großeltern | ~avó, ~vovó, casa da avó/vovó
+grandpa | ~abuelo, casa del abuelo | ~papi, ~papy, ~grand-père | ~opa, ~großvater | ~avô, ~vovô, casa do avô/vovô
+people | ~familia | ~famille | ~familie | ~família
+teacher | ~maestra, ~maestro, ~profesora, ~profe | ~maîtresse, ~maître, ~professeur | ~lehrerin, ~lehrer | ~professora, ~professor
+park | parque | parc, square | park | parque, praça
+garden | jardín | jardin | garten | jardim, quintal
+go-shopping | compra, comprar, supermercado, tienda, =súper | courses, supermarché, magasin | einkaufen, supermarkt, einkauf | compras, supermercado, mercado, loja
+beach | playa, vacaciones | plage, vacances | strand, urlaub | praia, férias
+forest | bosque | forêt | wald | floresta
+farm | granja | =ferme | bauernhof | fazenda
+zoo | zoo, zoológico | zoo | zoo, tierpark | zoo, zoológico
+museum | museo | musée | museum | museu
+cinema | cine | cinéma, ciné | kino | cinema
+car | coche, carro, auto | voiture, auto | auto, autofahren | carro
+seat-belt | cinturón | ceinture | anschnallen, gurt | cinto
+car-seat | silla de/del coche, sillita | siège auto | kindersitz, autositz | cadeirinha
+bus | autobús, bus, guagua, colectivo | bus, autobus, car scolaire | bus, schulbus | ônibus, autocarro
+train | tren | train | zug, bahn | trem, comboio
+walk | pasear, paseo, caminar, ~andar | promenade, promener, marcher, balade | spazieren, spaziergang, wandern | passear, passeio, caminhar, ~andar
+hold-hands | dar/coger mano, de mano | donner/tenir/tiens main | hand halten/geben, an hand | dar mão, mãos dadas
+cross-road | cruzar, paso de cebra | traverser, passage piéton | straße überqueren, zebrastreifen | atravessar, passadeira
+pushchair | carrito, cochecito | poussette | kinderwagen, buggy | carrinho de bebé
+work | ~trabajo, ~trabajar | ~travail, ~travailler | ~arbeit, ~arbeiten | ~trabalho, ~trabalhar
+money | dinero | argent | geld, taschengeld | dinheiro
+dog | perro | chien | hund | cão, cachorro
+cat | gato | chat | katze | gato
+sun | sol, soleado | soleil | sonne, sonnig | sol
+rain | lluvia, llueve | pluie, pleut | regen, regnet | chuva
+snow | nieve | neige | schnee | neve
+birthday | cumpleaños, cumple | anniversaire | geburtstag | aniversário
+party | fiesta | fête | party, feier | festa
+present | regalo | cadeau | geschenk | presente, prenda
+christmas | navidad | noël | weihnachten | natal
+pray | rezar, orar, oración | prier, prière | beten, gebet | rezar, orar, oração
+church | iglesia, misa | église, messe | kirche, gottesdienst | igreja, missa
+`;
