@@ -49,7 +49,14 @@ export async function needNativeProject(platform) {
   const original = readFileSync(manifest);
   const restore = () => writeFileSync(manifest, original);
   process.once("exit", restore);
-  const prebuild = [...tool("expo"), "prebuild", "--no-install", "--platform", platform];
+  const prebuild = [
+    ...tool("expo"),
+    "prebuild",
+    "--no-install",
+    "--no-clean",
+    "--platform",
+    platform,
+  ];
   await runStep(`Generating the ${platform} project`, prebuild, quietExpo);
   process.off("exit", restore);
   restore();
