@@ -20,7 +20,7 @@ export async function startGateway(options: AppOptions): Promise<RunningGateway>
   const server = createServer(
     // A body is 16 kB at most. Idle connections outlast a proxy's usual 60 seconds.
     { requestTimeout: 30_000, headersTimeout: 20_000, keepAliveTimeout: 65_000 },
-    getRequestListener(createApp(options).fetch, { overrideGlobalObjects: false }),
+    getRequestListener(createApp(options).fetch),
   );
   try {
     await once(server.listen(PORT, HOST), "listening");

@@ -1,0 +1,25 @@
+/** Washing, toileting, undressing and swimming, by picture key: things alone, in our own words. */
+export const OBJECT_SCENES: ReadonlyMap<string, string> = new Map(
+  Object.entries({
+    bath: "a bathtub of bubbles with a rubber duck",
+    shower: "a shower head spraying water into an empty shower tray",
+    towel: "a folded towel on a rail",
+    toilet: "a clean white toilet beside a roll of toilet paper",
+    flush: "a clean white toilet with water swirling in the bowl",
+    potty: "a clean, empty plastic potty",
+    wipe: "a roll of toilet paper with a few sheets hanging down",
+    period: "a packet of sanitary pads beside a small wash bag",
+    lotion: "a pump bottle of lotion",
+    robe: "a dressing gown on a hook",
+    vest: "a plain cotton vest, folded on a shelf",
+    swimsuit: "an open swimming bag holding a rolled towel, a folded costume and goggles",
+    nappy: "a small stack of folded clean nappies",
+    "wet-wipes": "a packet of wet wipes with one wipe pulled out",
+    underwear: "a few plain cotton garments folded in an open drawer",
+    "pants-down": "a pair of trousers laid flat, beside a large arrow pointing down",
+    "pants-up": "a pair of trousers laid flat, beside a large arrow pointing up",
+    "get-undressed": "a jumper and trousers lying in a laundry basket",
+    swim: "swimming goggles and a float at the edge of an empty swimming pool",
+    "swimming-pool": "an empty swimming pool with blue water and a ladder",
+  }),
+);
