@@ -61,15 +61,16 @@ function withoutHeading(words: Word[], reading: Reading): Word[] {
   const isList = (rest: Word[]): boolean => hasRole(rest, "comma", "then", "and", "or", "stop");
   const colon = words.findIndex((word) => word.role === "colon");
   const [head, rest] = [words.slice(0, colon), words.slice(colon + 1)];
-  if (colon > 0 && isList(rest) && !hasRole(head, "comma", "then")) {
+  // In "Monday: swim, Tuesday: piano" each colon belongs to its step.
+  const isOnlyColon = reading.isSequence || !hasRole(rest, "colon");
+  if (colon > 0 && isOnlyColon && isList(rest) && !hasRole(head, "comma", "then")) {
     return isHeading(head, grammar) || reading.isOffer ? rest : words;
   }
   const title = words.findIndex((word) => !!word.role || grammar.titles.has(word.key));
   const following = words[title + 1];
   if (title < 0 || words[title]?.role || !following || grammar.verbs.has(words[0]?.key ?? ""))
     return words;
-  if (/^(?:is|are|with|es|son|est|sont|ist|sind|é|sao)$/.test(following.key))
-    return words.slice(title + 2);
+  if (grammar.copulas.has(following.key)) return words.slice(title + 2);
   return grammar.isVerb(following) || following.role === "first" ? words.slice(title + 1) : words;
 }
 

@@ -15,8 +15,9 @@ function isActivity(words: readonly Word[], grammar: Grammar): boolean {
 function isAction(words: readonly Word[], reading: Reading): boolean {
   const { grammar } = reading;
   if (leadInAt(words, 0, reading).start > 0) return true;
-  // Alone, "paints" and "drinks" are things.
-  if (words.length === 1 && /s$/.test(words[0]?.key ?? "")) return false;
+  // Alone, "paints" and "writing" are things.
+  const key = words[0]?.key ?? "";
+  if (words.length === 1 && /(?:s|ing)$/.test(key)) return grammar.verbs.has(key);
   return grammar.isVerb(words[0]) || endsInAction(words, grammar);
 }
 
@@ -36,15 +37,12 @@ function sharesVerb(left: Word[], right: Word[], reading: Reading): boolean {
   }
   if (isAction(right, reading)) return false;
   const last = step.at(-1)?.key ?? "";
-  if (
-    /^(?:hair|teeth|face|hands)$/.test(last) &&
-    /^(?:hair|teeth)$/.test(right.at(-1)?.key ?? "")
-  ) {
-    return grammar.isVerb(step[0]);
-  }
+  const hasObject = step.length > 1 && grammar.isVerb(step[0]);
+  if (grammar.body.has(last)) return hasObject && grammar.body.has(right.at(-1)?.key ?? "");
   if (isActivity(right, grammar) || endsInAction(step, grammar)) return false;
-  const hasObject = step.length > 1 && grammar.isVerb(step[0]) && !/ing$/.test(step[0]?.key ?? "");
-  return hasObject || step.some((word) => /^(?:with|con|avec|mit|com)$/.test(word.key));
+  if (step.some((word) => grammar.company.has(word.key))) return true;
+  // "Eat breakfast and shoes" and "swimming lesson and shops" are two steps.
+  return hasObject && !grammar.activities.has(last);
 }
 
 function splitAt(

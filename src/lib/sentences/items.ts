@@ -3,6 +3,7 @@ import { tidy } from "@/lib/text";
 import type { Grammar } from "./grammar";
 import { punctuateBareNumbers, splitNumbered } from "./numbering";
 import { splitAtTimes } from "./times";
+import { hasRole } from "./words";
 
 /** A part of the text that its layout sets apart. A numbered or bulleted one is one step. */
 export type Item = { text: string; isPoint: boolean };
@@ -11,10 +12,10 @@ const BULLET = /^(?:(?:[-–—*+>#·・]+|o(?= [A-Z])|\[[ xX✓]?\]|\( ?\)) ?){
 const INLINE_BULLET =
   /[•◦‣⁃∙▪▫■□●○◆◇☐☑☒✓✔✅⬜🔲\uf0a7\uf0b7①-⑳❶-❿🔟]\ufe0f?|\d\ufe0f?\u20e3|\[[ xX]?\]/u;
 const DIVIDER = /[-=–—]{0,3}>{1,3}|[→⇒⇨➔➜➝➞➡⟶►▶←＞|｜;；؛]\ufe0f?| · /u;
-const DASH = / [-–—*]{1,2} |—|(?<=[^\s\d-])- (?!und |oder |and |or )/;
+const DASH = /(?<!\d) [-–—*]{1,2} | [-–—*]{1,2} (?!\d)|—|(?<=[^\s\d-])- (?!und |oder |and |or )/;
 const SLASH = /(?<=[^\s\d/]{2}) ?\/ ?(?=[^\s\d/]{2})/;
 const WRAPPED =
-  /^(?:"([^"]*)"|“([^“”]*)”|„([^„“]*)“|«([^«»]*)»|‘([^‘]*)’|'((?:[^']|\b'\b)*)'|\[([^[\]]{2,})\]|\(([^()]{4,})\)|「([^「」]*)」|\*\*([^*]*)\*\*)[.!]?$/;
+  /^(?:"([^"]*)"|“([^“”]*)”|„([^„“]*)“|«([^«»]*)»|‘([^‘]*)’|'((?:[^']|\b'\b)*)'|\[([^[\]]{2,})\]|\(([^()]{4,})\)|「([^「」]*)」)[.!]?$/;
 
 /** Takes off quotes or brackets that hold the whole text. */
 export function unwrap(text: string): string {
@@ -22,10 +23,10 @@ export function unwrap(text: string): string {
 }
 
 /** Dashes and slashes divide a list only where nothing plainer does. */
-function splitLoneLine(line: string): string[] {
+function splitLoneLine(line: string, grammar: Grammar): string[] {
   const dashed = line.split(DASH);
   const hasCommas = /[,、，،]/.test(line);
-  if (dashed.length === 2 && hasCommas) {
+  if (dashed.length === 2 && hasRole(grammar.read(line), "comma", "or", "then")) {
     return [dashed[0]?.includes(",") ? line : dashed.join(": ")];
   }
   if (dashed.length > 1) return dashed;
@@ -46,7 +47,9 @@ function splitLine(line: string, isOneOfMany: boolean, grammar: Grammar): Item[]
       .map(tidy);
     const isAlone = !isOneOfMany && points.length === 1 && timed.length === 1;
     const isPoint = (index > 0 || bare !== line) && !isAlone;
-    return (isAlone ? timed.flatMap(splitLoneLine) : timed).map((text) => ({ text, isPoint }));
+    return (isAlone ? timed.flatMap((part) => splitLoneLine(part, grammar)) : timed).map(
+      (text) => ({ text, isPoint }),
+    );
   });
 }
 
@@ -54,7 +57,7 @@ function splitLine(line: string, isOneOfMany: boolean, grammar: Grammar): Item[]
 export function splitItems(text: string, grammar: Grammar): Item[] {
   const cleaned = text
     .split(/[\n\r\t\v\f\u0085\u2028\u2029]/)
-    .map((line) => tidy(line.replace(/[\u200e\u200f\u202a-\u202e]/g, "")))
+    .map((line) => tidy(line.replace(/[\u200e\u200f\u202a-\u202e]|\*\*/g, "")))
     .filter(Boolean)
     .join("\n");
   const lines = punctuateBareNumbers(unwrap(cleaned), grammar).split("\n");

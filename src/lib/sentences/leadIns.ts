@@ -38,7 +38,7 @@ export function trimJoins(words: readonly Word[]): Word[] {
     role === "and" ||
     role === "or" ||
     role === "but" ||
-    (!hasContent(text) && !/[()"“”«»$£€%]/.test(text));
+    (!hasContent(text) && !/["“”«»$£€%]/.test(text));
   let start = 0;
   let end = words.length;
   while (start < end && isLoose(words[start] as Word)) start++;

@@ -6,7 +6,7 @@ const STEP_WORD = "(?:step|paso|[ée]tape|schritt|passo)";
 const NUMBER = new RegExp(
   `(?<=^|[ ,;:])(?:${[
     `(?:${STEP_WORD} ?|#)(\\d{1,3})(?![\\d])(?: ?[.):–-])?`,
-    "\\(?(\\p{Nd}{1,3})(?:\\.?\\)|[º°]|\\.-|[.:、．）](?!\\d)| ?[–-](?! ?\\d))",
+    "\\(?(\\p{Nd}{1,3})(?:\\.?\\)|[º°]|\\.-|[.:、．）](?!\\d)| ?[–-](?! ?\\d|min|hour|sec|year|step|piece))",
     "\\(?([a-z])(?:\\)|\\.(?= ))",
   ].join("|")})`,
   "giu",
@@ -21,12 +21,15 @@ function positionOf([, step, digits, letter]: RegExpMatchArray): number {
 export function splitNumbered(line: string, isOneOfMany: boolean): string[] {
   const marks: RegExpExecArray[] = [];
   for (const match of line.matchAll(NUMBER)) {
-    const last = marks.at(-1);
+    const previous = marks.at(-1);
     const opens = match.index === 0 || positionOf(match) === 1;
-    if (last ? positionOf(match) === positionOf(last) + 1 : opens) marks.push(match);
+    if (previous ? positionOf(match) === positionOf(previous) + 1 : opens) marks.push(match);
   }
   const [first] = marks;
-  if (!first) return [line];
+  const last = marks.at(-1);
+  // Numbers that end their steps belong to them: "Year 1. Year 2."
+  if (!first || !last || (first.index > 0 && last.index + last[0].length === line.length))
+    return [line];
   if (marks.length === 1) {
     // A lone "M." is more likely an initial than the thirteenth point of a list.
     const isInitial = /^[a-z]\.$/i.test(first[0]) && (!isOneOfMany || positionOf(first) > 12);
@@ -53,8 +56,10 @@ export function punctuateBareNumbers(text: string, grammar: Grammar): string {
     }
     marks.add(index);
     const [word] = toWords(following);
-    const isPlural = /[^su]s$|^min/i.test(following) && !grammar.activities.has(word?.key ?? "");
-    if (marks.size > 1 ? !isPlural : grammar.verbs.has(word?.key ?? "")) countsThings = false;
+    const isAmount =
+      /[^su]s$|^(?:min|hour|cup|tb?sp)/i.test(following) &&
+      !grammar.activities.has(word?.key ?? "");
+    if (marks.size > 1 ? !isAmount : grammar.verbs.has(word?.key ?? "")) countsThings = false;
   }
   if (marks.size < 2 || countsThings) return text;
   return text.replace(BARE_NUMBER, (match, digits, _following, index: number) =>

@@ -2,7 +2,7 @@ import { splitConjunctions } from "./conjunctions";
 import { bareStep, leadInAt, trimJoins } from "./leadIns";
 import { phraseAt } from "./phrases";
 import type { Reading } from "./reading";
-import { splitWhere, type Role, type Word } from "./words";
+import { hasRole, splitWhere, type Role, type Word } from "./words";
 
 /** The words between two commas. `endsList` when a "then" or a full stop comes next. */
 export type Piece = { words: Word[]; endsList: boolean };
@@ -47,16 +47,15 @@ function mainPartAt(words: Word[], role: Role, isLast: boolean, reading: Reading
 /** Reads "A after B", "A before B", "A when B is done" and "no A until B" within one piece. */
 function inOrder(words: Word[], hasOthers: boolean, reading: Reading): Word[][] {
   const { grammar, boardType } = reading;
-  const turn = words.findIndex(({ role }) => role === "when" || role === "until");
-  if (turn > 0) {
-    const [main, condition] = [words.slice(0, turn), words.slice(turn + 1)];
-    const isDenied = /^(?:no|kein|keine|pas|nada|sem)$/.test(main[0]?.key ?? "");
-    if (isDenied) return [condition, main.slice(/^de?$/.test(main[1]?.key ?? "") ? 2 : 1)];
-    if (words[turn]?.role === "when") {
-      if (mentions(condition, grammar.feelings) && hasOthers) return [main];
-      if (mentions(condition, grammar.finished) || boardType === "firstThen")
-        return [condition, main];
-    }
+  const turn = words.findIndex((word) => hasRole([word], "when", "until", "before"));
+  const [main, condition] = [words.slice(0, turn), words.slice(turn + 1)];
+  if (turn > 1 && grammar.denials.has(main[0]?.key ?? "")) {
+    return [condition, main.slice(grammar.links.has(main[1]?.key ?? "") ? 2 : 1)];
+  }
+  if (turn > 0 && words[turn]?.role === "when") {
+    if (mentions(condition, grammar.feelings) && hasOthers) return [main];
+    if (mentions(condition, grammar.finished) || boardType === "firstThen")
+      return [condition, main];
   }
   const isTurn = ({ role }: Word, index: number): boolean =>
     (role === "after" || role === "before") && !/^\d/.test(words[index + 1]?.key ?? "");

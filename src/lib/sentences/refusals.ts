@@ -1,5 +1,6 @@
 import type { SearchLanguage } from "@/constants/pictures";
 
+import { hasContent } from "./items";
 import { hasPhrase, phraseAt, phrases, type Phrases } from "./phrases";
 import { toWords } from "./words";
 
@@ -124,7 +125,7 @@ function isMashed(word: string): boolean {
   );
 }
 
-/** Every word was made by running fingers over the keys, or there is no word at all. */
+/** Every word was made by running fingers over the keys. */
 export function isGibberish(step: string): boolean {
-  return read(step).every(({ key }) => isMashed(key) || !/[\p{L}\p{So}]/u.test(key));
+  return read(step).every(({ key }) => isMashed(key) || !hasContent(key));
 }

@@ -18,7 +18,11 @@ function readItem(
   reading: Reading,
 ): Word[][] {
   const words = settleRoles(typed, isLaidOut, reading);
-  if (!isLaidOut) return readSentences(words, reading);
+  if (!isLaidOut) {
+    const steps = readSentences(words, reading);
+    // With nothing to split, "Time to go" is a label and has no lead-in.
+    if (steps.length !== 1 || hasRole(words, "comma", "colon", "stop")) return steps;
+  }
   const marked = trimJoins(words);
   const opensWithOrder = hasRole(marked.slice(0, 1), "first", "then");
   const step = trimJoins(opensWithOrder ? marked.slice(1) : marked);
@@ -45,7 +49,10 @@ export function splitSteps(text: string, language: string, boardType?: BoardType
     words: grammar.read(item.text),
   }));
   const words = items.flatMap((item) => item.words);
-  const hasFirst = hasRole(words, "first") && hasRole(words, "then", "next", "after");
+  // Further down a laid-out list, "First recess" is a name.
+  const opening = items.slice(0, items[0]?.words.at(-1)?.role === "colon" ? 2 : 1);
+  const hasFirst =
+    opening.some((item) => hasRole(item.words, "first")) && hasRole(words, "then", "next", "after");
   const isSequence = hasFirst || hasRole(words, "then");
   const isOffer =
     boardType === "choice" || boardType === "calm" || (hasRole(words, "or") && !isSequence);

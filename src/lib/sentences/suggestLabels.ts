@@ -71,10 +71,20 @@ async function listedSteps(request: Understood): Promise<string[] | null> {
   const finder = await loadFinder(base);
 
   if (steps.length === 1) {
-    if (sentence.includes("?") || isRequest(sentence, base) || asksForRoutine(sentence, base))
-      return null;
+    // The picture search knows English in every language, so an English request would pass for a step.
+    const asks = (language: SearchLanguage): boolean =>
+      isRequest(sentence, language) || asksForRoutine(sentence, language);
+    if (sentence.includes("?") || asks(base) || asks("en")) return null;
     const dictated = punctuateDictation(words, grammar);
     if (dictated) return splitSteps(dictated, base, boardType);
+    const options = first.split(" ");
+    if (
+      boardType === "choice" &&
+      options.length > 2 &&
+      options.every((word) => finder.match(word))
+    ) {
+      return splitSteps(options.join(", "), base, boardType);
+    }
     const isAction = grammar.isVerb(grammar.read(first)[0]);
     const isKnown =
       finder.match(first) ?? (isAction ? finder.match(first.split(" ").at(-1) ?? "") : null);

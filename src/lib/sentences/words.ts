@@ -17,7 +17,7 @@ export type Role =
 /** `text` is as typed, with the space before it; `key` is what word lists are compared with. */
 export type Word = { text: string; key: string; role?: Role };
 
-const MARKS = ',;:.!?¿¡…、，。；：！？،؛؟۔।॥։።፣၊။។()"“”«»„&+';
+const MARKS = ',;:.!?¿¡…、，。；：！？،؛؟۔।॥։።፣၊။។()"“”«»„&+=';
 const TOKEN = new RegExp(
   ` ?(?:${[
     // Brackets and quotations are one word, so that nothing inside them is split.
@@ -26,7 +26,7 @@ const TOKEN = new RegExp(
     "(?:https?://|www\\.)[^ ,;]+|[a-z\\d]{1,30}\\.(?:com|org|net|co\\.uk)\\b",
     "(?:[a-z]\\.){2,}|[a-z]\\.[a-z]\\b|[a-z]&[a-z]s?\\b",
     "(?:[cdjlmnst]|qu)['’](?=[^ ])",
-    `(?:[^ ${MARKS}]|(?<=\\d)[.,:+](?=\\d))+`,
+    `(?:[^ ${MARKS}]|(?<=\\d)[.,:+=](?=\\d))+`,
     "[^ ]",
   ].join("|")})`,
   "giu",
@@ -42,7 +42,8 @@ function keyOf(text: string): string {
   return lower
     .normalize("NFD")
     .replace(/[\u0300-\u036f]/g, "")
-    .replace(/ß/g, "ss");
+    .replace(/ß/g, "ss")
+    .replace(/\//g, "-");
 }
 
 export function toWords(text: string): Word[] {

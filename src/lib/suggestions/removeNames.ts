@@ -1,5 +1,7 @@
 import { splitGraphemes } from "unicode-segmenter/grapheme";
 
+import { tidy } from "../text";
+
 type Span = { start: number; end: number };
 /** Text as it is compared, with the typed position of each of its code units. */
 type Folded = { text: string; typed: Span[] };
@@ -25,8 +27,9 @@ const PLAIN_LETTERS: Record<string, string> = Object.fromEntries(
 function foldCharacter(character: string): string {
   return character
     .replace(/[’‘`´ʼʻ′]/g, "'")
-    .replace(/[™®©]/g, " ")
-    .replace(/[\u2010\u2011\u200b\u2060\ufeff]/g, "-")
+    .replace(/[™®・･·]/g, " ")
+    .replace(/[\u2010\u2011]/g, "-")
+    .replace(/[\u2060\ufeff]/g, "\u200b")
     .normalize("NFKD")
     .toLowerCase()
     .replace(IGNORED, "")
@@ -69,13 +72,15 @@ function wordsOf(name: string): string[] {
   });
   // A Chinese, Japanese or Korean full name has no space before the given name.
   const halves = words
-    .filter((word) => /^[\u3400-\u9fff\uac00-\ud7af]{3,5}$/.test(word))
-    .flatMap((word) => [word.slice(0, 2), word.slice(-2)]);
+    .flatMap((word) => word.match(/[\u3400-\u9fff\uac00-\ud7af]{2,}|[\u3040-\u30ff]{2,}/g) ?? [])
+    .flatMap((run) => (/^[\u3040-\u30ff]/.test(run) ? [run] : [run.slice(0, 2), run.slice(-2)]));
   return [whole, ...words, ...halves];
 }
 
 function spell(word: string): string {
-  return [...word].map((letter) => letter.replace(/[\\^$.*+?()[\]{}|/]/, "\\$&")).join("['.-]?");
+  return [...word]
+    .map((letter) => letter.replace(/[\\^$.*+?()[\]{}|/]/, "\\$&"))
+    .join("\u200b*['.-]?");
 }
 
 function patternFor(word: string): string {
@@ -83,6 +88,10 @@ function patternFor(word: string): string {
     // Cyrillic marks the possessive with a case ending.
     const stem = spell(word.replace(/[аяиь]$/, ""));
     return `(?<!${LETTER})${stem}(?:[аяыиеуюь]|[ое][мийю]|(?:ин|ов)[аыоу]?)?(?!${LETTER})`;
+  }
+  if (/^[\u0561-\u0587\u0980-\u0dff\u10d0-\u10ff]{3,}$/.test(word)) {
+    // So do Armenian, Georgian and most scripts of South Asia, with too many endings to list.
+    return `(?<!${LETTER})${spell(word)}${LETTER}{0,5}(?!${LETTER})`;
   }
   const letters = [...word];
   const edge = (letter = ""): string =>
@@ -97,8 +106,8 @@ function patternFor(word: string): string {
 function findNames(text: string, names: readonly string[]): Span[] {
   const found = [foldCharacter, foldSpeltOut].flatMap((fold) => {
     const sentence = foldText(text, fold);
-    const bare = sentence.text.replace(/['.-]/g, "");
-    const words = new Set(names.flatMap((name) => wordsOf(foldText(name, fold).text)));
+    const bare = sentence.text.replace(/['.\u200b-]/g, "");
+    const words = new Set(names.flatMap((name) => wordsOf(foldText(tidy(name), fold).text)));
     return [...words]
       .filter((word) => word && bare.includes(word.replace(/['.-]/g, "").slice(0, 2)))
       .flatMap((word) => [...sentence.text.matchAll(new RegExp(patternFor(word), "gu"))])
@@ -119,14 +128,14 @@ function findNames(text: string, names: readonly string[]): Span[] {
 /** Joins the text on both sides of a name, without the punctuation that only served the name. */
 function closeGap(before: string, after: string): string {
   let left = before.replace(/[@#_-]$/, "").replace(/[^\S\r\n]+$/, "");
-  let right = after.replace(/^[_-](?=\S)/, "").replace(/^[^\S\r\n]+/, "");
+  let right = after.replace(/^(?:_|-(?=\S))/, "").replace(/^[^\S\r\n]+/, "");
   if (/^(?:\(\)|\[\]|""|''|“”|‘’|«»|「」|（）)$/.test(left.slice(-1) + right.charAt(0))) {
     return closeGap(left.slice(0, -1), right.slice(1));
   }
+  if (/^(?:$|[\r\n.!?)。])/.test(right)) left = left.replace(/(?:[,;:&、，،–—-]|[^\S\r\n])+$/, "");
   if (/(?:^|[\r\n,;:.!?(、，。،])$/.test(left)) {
     right = right.replace(/^(?:[,;:!?&、，。：،–—-]|\.(?!\S)|[^\S\r\n])+/, "");
   }
-  if (/^(?:$|[\r\n.!?)。])/.test(right)) left = left.replace(/(?:[,;:&、，،–—-]|[^\S\r\n])+$/, "");
   const touches =
     /(?:^|[\r\n(“«、，。])$/.test(left) || /^(?:$|[\r\n,;:.!?)”»、，。،])/.test(right);
   return left + (touches ? "" : " ") + right;

@@ -46,5 +46,9 @@ export const de: WordLists = {
   titles: "routine morgenroutine abendroutine ablauf tagesplan tagesablauf stundenplan auswahl",
   feelings: "fühle fühlst wütend sauer traurig angst ängstlich nervös überfordert gestresst laut",
   finished: "fertig erledigt",
+  body: "hände gesicht haare zähne füße",
+  company: "mit",
+  denials: "kein keine",
+  copulas: "ist sind",
   atTime: "um|gegen|ab|von",
 };

@@ -6,15 +6,17 @@ const elders = "grandma/granny/gran/nan/nana/nanny/grandpa/grandad/granddad";
 export const en: WordLists = {
   joins: {
     and: "and | n | plus | and also | as well as",
-    or: "or | or else/maybe",
+    or: "or | or else/maybe | and-or | vs | vs . | versus",
     but: "but",
-    first: "first | firstly | 1st | first of all | first up/thing | now | to start with",
-    next: "next | next up | second | third | fourth | last | later | 2nd/3rd | at the end",
+    first: `first | frist | firstly | 1st | first of all | first up/thing | now | to start with
+      first-then | first-then board | first-then board for | first then board | first then board for`,
+    next: "next | next up | second | third | fourth | last | later | 2nd/3rd | at the end | than",
     then: `then | thn | afterwards | afterward | after that/this/which | followed by | finally
       lastly | last of all | secondly | thirdly | and later/next | later on | so that/then
       when/once that's done/finished | when/once done/finished | to earn | so we/you/i/he/she can`,
-    after: "after | right/straight/just/only after | but only after | but not before",
-    before: "before | b4 | right/just before | prior to",
+    after:
+      "after | is/comes after | right/straight/just/only after | but only after | but not before",
+    before: "before | is/comes before | b4 | right/just before | prior to",
     when: "when | whenever | once | if | as soon as | only when/once/if",
     until: "until | till | til | unless",
   },
@@ -43,14 +45,16 @@ export const en: WordLists = {
     ${family} and ${family} | ${elders} and ${elders} | ${family} and dad's/mum's/mom's
     ${elders} and grandpa's/grandad's/grandma's | brother/sister and sister/brother
     aunt/auntie and uncle | friends/family and family/friends | tom and jerry | ben and holly
+    ben and jerry's | brush and floss | sort/wash/dry and fold | peel and chop/cut/slice
+    it's ok/okay | it is ok/okay | i can do it/this
     topsy and tim | charlie and lola | frog and toad | thomas and friends | trick or treat
-    truth or dare | more or less | or so | or two | now and then/next board | first then/next board
+    truth or dare | more or less | or so | or two | now and then/next board 
     first and then board | first aid/grade/day/floor/class/time/name/period/visit/trip/words/communion
     next door/to/page/week/day/turn | last day/page/one/turn/name/period/bite/go | second grade/helping/floor
-    third/fourth/1st/2nd/3rd grade/period | see you later | look/looks/looking after | once more/upon/again
+    third/fourth/1st/2nd/3rd grade/period | more/less/bigger/smaller than | see you later | look/looks/looking after | once more/upon/again
     after/before school club/care/program/programme/snack/activity/activities | after care/sun/shave
     clean/tidy up after yourself/myself/dog | repeat after me | if needed/necessary/wet/dry/sunny
-    dr/mr/mrs/ms/mx/st/prof/vs/approx/appt/jr/mt .`,
+    dr/mr/mrs/ms/mx/st/prof/approx/appt/jr/mt .`,
   leadIns: `gets to | get him/her/them to
     need/needs/have/has/got/ought/remember to | i/we/you/he/she/they want/wants/like to
     i/we want/need him/her/you/them to | wants to | don't forget to | make sure to/you/we/he/she
@@ -67,7 +71,8 @@ export const en: WordLists = {
     tomorrow | at night/bedtime | start/starts/begin/finish/end with/by | ok | okay | also | maybe
     where do/would you want/like to go | who do you want | what's for breakfast/lunch/dinner/snack/tea
     make/create/need/want a/an board/schedule/routine/list with/for/of | i need/want a board/schedule/routine with/for/of
-    to calm down | things like | for example | such as | you've/we've/i've | you have finished/done
+    to calm down | things like | for example | such as | you've/we've/i've | you/we have finished/done/had
+    you've/we've had
     for breakfast/lunch/dinner/snack/tea/dessert/pudding`,
   subjects: `i | we | you | u | he | she | they | i'll/we'll/you'll/he'll/she'll/they'll | can | could
     will | may | please | pls | so | just | always | usually | to | is | are | we're/you're/he's/she's
@@ -76,7 +81,7 @@ export const en: WordLists = {
   offers: `choose | pick | chooses | picks | i/you/he/she want/wants | want | wants | choice | options
     choices`,
   tails: `please | pls | etc | is/are done/finished/over | is all done | as a reward/treat | today
-    with | for | to | thanks | ok`,
+    is | comes | with | for | to | thanks | ok`,
   verbs: `add answer apply arrive ask bake bathe be blow board bounce breathe bring brush buckle build
     button buy call calm carry catch change charge check chew choose chop clap clean clear climb close
     collect color colour comb come complete cook copy count cover cross cuddle cut dance do draw dress
@@ -92,7 +97,8 @@ export const en: WordLists = {
   verbEnding: /^(?!morning|evening|pudding|string|icing|clothing|\w*thing)\w{2,}ing$/,
   particles: "on off up down away out in dressed undressed changed ready home outside",
   activities: `art assembly bath bathroom bathtime bed bedtime break breakfast brunch bus car church
-    class club daycare dentist dessert dinner doctor english film football games gym home homework ipad
+    chores class club daycare dentist dessert dishes laundry lego
+    dinner doctor english film football games gym home homework ipad
     kindergarten lesson library loo lunch math maths medicine meds movie music nap nursery pajamas park
     pe phonics piano pjs playground playtime pool potty preschool pudding pyjamas jammies recess school
     science shop shops shower snack soccer store stories story storytime supper tablet tea teeth
@@ -107,5 +113,9 @@ export const en: WordLists = {
   feelings: `feel feels feeling angry mad cross upset sad worried anxious scared afraid frustrated
     overwhelmed nervous stressed loud noisy meltdown`,
   finished: "done finished finish finishes over",
-  atTime: "at|by|around|about|from|@",
+  body: "hands face hair teeth body feet nails arms legs ears",
+  company: "with",
+  denials: "no",
+  copulas: "is are with",
+  atTime: "at|@|(?:by|around|from)(?= \\d\\d?(?:[:.]\\d| ?[ap]m))",
 };

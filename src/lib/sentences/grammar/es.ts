@@ -46,5 +46,9 @@ export const es: WordLists = {
   feelings: `siento sientes siente enfadado enfadada enfado enojado enojada enojo triste nervioso
     nerviosa miedo frustrado frustrada agobiado agobiada ruido`,
   finished: "termines termine terminado acabes acabe acabado",
+  body: "manos cara pelo dientes cuerpo pies",
+  company: "con",
+  denials: "no nada",
+  copulas: "es son",
   atTime: "a las?|sobre las?",
 };

@@ -46,5 +46,9 @@ export const fr: WordLists = {
   feelings:
     "sens sent colère fâché fâchée énervé énervée triste peur inquiet inquiète stressé bruit",
   finished: "fini finis finie terminé terminés",
-  atTime: "[àa]|vers|de",
+  body: "mains visage cheveux dents corps pieds",
+  company: "avec",
+  denials: "pas",
+  copulas: "est sont",
+  atTime: "(?:[àa]|vers|de)(?= \\d\\d? ?[h:])",
 };

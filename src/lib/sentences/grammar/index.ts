@@ -26,7 +26,7 @@ export type Grammar = Record<PhraseList, Phrases> &
 const LISTS: Record<SearchLanguage, WordLists> = { en, es, fr, de, pt };
 const PUNCTUATION: [Role, string][] = [
   ["comma", ", | ، | 、 | ， | ፣ | ၊ | ; | ； | ؛"],
-  ["colon", ": | ："],
+  ["colon", ": | ： | ="],
   ["stop", ". | ! | ? | ¿ | ¡ | … | 。 | ！ | ？ | ؟ | ۔ | । | ॥ | ։ | ። | ။ | ។"],
 ];
 
@@ -84,6 +84,10 @@ function compile(lists: WordLists | undefined): Grammar {
     titles: wordList("titles"),
     feelings: wordList("feelings"),
     finished: wordList("finished"),
+    body: wordList("body"),
+    company: wordList("company"),
+    denials: wordList("denials"),
+    copulas: wordList("copulas"),
   };
 }
 

@@ -44,6 +44,13 @@ export type WordLists = {
   titles: string;
   feelings: string;
   finished: string;
+  body: string;
+  /** "With": what follows it belongs to one step, as in "play with cars and trains". */
+  company: string;
+  /** The "no" of "no TV until homework is done". */
+  denials: string;
+  /** What leads from a title to its list: "our routine is …". */
+  copulas: string;
   /** Regular expression for the words that may come before a clock time. */
   atTime: string;
 };

@@ -43,5 +43,9 @@ export const pt: WordLists = {
   feelings: `sinto sente raiva bravo brava zangado zangada triste medo nervoso nervosa ansioso ansiosa
     frustrado frustrada barulho`,
   finished: "terminar terminares acabar acabares terminado",
+  body: "mãos rosto cabelo dentes corpo pés",
+  company: "com",
+  denials: "nada sem",
+  copulas: "é são",
   atTime: "[àa]s|pelas|das",
 };

@@ -98,7 +98,7 @@ export const CARE_ROUTINES: Routine[] = [
     pt: "arrumar quarto/brinquedos | guardar brinquedos",
   },
   {
-    steps: "make-bed *tidy-toys feed-pet water-plants take-out-rubbish *all-done",
+    steps: "make-bed *tidy-toys sweep feed-pet walk-dog water-plants take-out-rubbish *all-done",
     en: "chores | housework | jobs | chores/jobs house/home",
     es: "tareas casa/hogar/domésticas | quehaceres",
     fr: "tâches ménagères | ménage",

@@ -2,7 +2,8 @@ import type { Routine } from "./types";
 
 export const DAILY_ROUTINES: Routine[] = [
   {
-    steps: "wake-up toilet wash-face *get-dressed *eat-breakfast brush-teeth brush-hair",
+    steps:
+      "wake-up open-curtains toilet wash-face *get-dressed *eat-breakfast brush-teeth brush-hair",
     en: "morning | wake up | get up | start day | get ready",
     es: "mañana | levantarse | despertarse | matutina",
     fr: "matin | matinale | réveil | se lever",

@@ -56,7 +56,7 @@ hang-coat | Hang up coat | Colgar el abrigo | Accrocher le manteau | Jacke aufh�
 boots | Boots on | Ponerse las botas | Mettre les bottes | Stiefel anziehen | Calçar as botas
 scarf | Scarf on | Ponerse la bufanda | Mettre l'écharpe | Schal anziehen | Pôr o cachecol
 gloves | Gloves on | Ponerse los guantes | Mettre les gants | Handschuhe anziehen | Pôr as luvas
-pyjamas-on | Pyjamas on | Ponerse el pijama | Mettre le pyjama | Schlafanzug anziehen | Vestir o pijama
+pyjamas-on | Put on pyjamas | Ponerse el pijama | Mettre le pyjama | Schlafanzug anziehen | Vestir o pijama
 bedtime-story | Bedtime story | Cuento para dormir | Histoire du soir | Gutenachtgeschichte | História para dormir
 lights-off | Lights off | Apagar la luz | Éteindre la lumière | Licht aus | Apagar a luz
 sleep | Go to sleep | Dormir | Dormir | Schlafen | Dormir

@@ -19,7 +19,7 @@ export const ROUTINES = [
 ];
 
 /** A routine's names in one language, each as the stems that it needs. */
-type Named = { routine: Routine; names: string[][]; stems: Set<string> };
+type Named = { routine: Routine; names: string[][]; stems: Set<string>; keys: Set<string> };
 type Index = Record<"cues" | "optionCues" | "filler" | "details" | "feelings", Set<string>> & {
   named: Named[];
   stem: (word: Word) => string;
@@ -42,8 +42,9 @@ function buildIndex(language: SearchLanguage): Index {
   const stem = ({ key }: Word): string =>
     (key.length > 3 ? key.replace(ending, "") : key).replace(/([^aeiou])\1$/, "$1");
   const named = ROUTINES.map((routine) => {
-    const names = namesOf(routine, language).map((name) => toWords(name).map(stem));
-    return { routine, names, stems: new Set(names.flat()) };
+    const spelt = namesOf(routine, language);
+    const names = spelt.map((name) => toWords(name).map(stem));
+    return { routine, names, stems: new Set(names.flat()), keys: wordSet(spelt.join(" ")) };
   });
   return {
     named,
@@ -101,7 +102,7 @@ export function findRoutine(
   const isPerson = ({ text }: Word, index: number): boolean =>
     index === 0 && isAsked && language !== "de" && /^[A-Z][a-z]/.test(text);
 
-  function score({ routine, names, stems }: Named, words: Word[]): number {
+  function score({ routine, names, stems, keys }: Named, words: Word[]): number {
     const typed = new Set(words.map(stem));
     const longest = Math.max(
       0,
@@ -118,7 +119,9 @@ export function findRoutine(
           /^ ?[A-Z]\w+['’]s$/.test(word.text),
       );
     if (longest === 0 || !isCovered) return 0;
-    return (routine.kind === wanted ? 100 : 50) + longest - extra.length / 10;
+    // "Banheira" and "banheiro" share a stem, so the spelling breaks a tie.
+    const spelling = words.some(({ key }) => keys.has(key)) ? 0.05 : 0;
+    return (routine.kind === wanted ? 100 : 50) + longest - extra.length / 10 + spelling;
   }
 
   // In "get ready for church" the church is no detail: nothing before it names a routine.

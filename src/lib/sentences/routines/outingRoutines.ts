@@ -90,7 +90,7 @@ export const OUTING_ROUTINES: Routine[] = [
     pt: "cabeleireiro | barbeiro | cortar/corte cabelo",
   },
   {
-    steps: "checklist trolley *go-shopping wait money *home",
+    steps: "checklist trolley *go-shopping wait bank-card *home",
     en: "shopping | supermarket | store | groceries | grocery store/shopping | food shopping",
     es: "supermercado | súper | compra | tienda",
     fr: "courses | supermarché | magasin",
@@ -146,7 +146,7 @@ export const OUTING_ROUTINES: Routine[] = [
     pt: "biblioteca",
   },
   {
-    steps: "sit-at-table choose *wait *restaurant money home",
+    steps: "sit-at-table choose *wait *restaurant bank-card home",
     en: "restaurant | cafe | eat out | out dinner/lunch",
     es: "restaurante",
     fr: "restaurant",

@@ -23,7 +23,7 @@ sit-down:chair | Sit in the chair | Sentarse en la silla | S'asseoir sur la chai
 wait | Wait | Esperar | Attendre | Warten | Esperar
 all-done | All done | Terminado | C'est fini | Fertig | Acabou
 waiting-room | Wait in the waiting room | Sala de espera | Salle d'attente | Wartezimmer | Sala de espera
-dentist | Dentist checks teeth | Ver al dentista | Voir le dentiste | Zum Zahnarzt | Ver o dentista
+dentist | See the dentist | Ver al dentista | Voir le dentiste | Zum Zahnarzt | Ver o dentista
 open-wide | Open mouth wide | Abrir la boca | Ouvrir la bouche | Mund aufmachen | Abrir a boca
 doctor | See the doctor | Ver al médico | Voir le médecin | Zum Arzt | Ver o médico
 nurse | See the nurse | Ver a la enfermera | Voir l'infirmière | Zur Krankenschwester | Ver a enfermeira
@@ -59,11 +59,11 @@ park | Go to the park | Ir al parque | Aller au parc | In den Park | Ir ao parqu
 checklist | Shopping list | Lista de la compra | Liste de courses | Einkaufsliste | Lista de compras
 trolley | Get a trolley | Carrito de la compra | Prendre un chariot | Einkaufswagen holen | Carrinho de compras
 go-shopping | Do the shopping | Hacer la compra | Faire les courses | Einkaufen | Fazer compras
-money | Pay | Pagar | Payer | Bezahlen | Pagar
+bank-card | Pay | Pagar | Payer | Bezahlen | Pagar
 choose | Choose | Elegir | Choisir | Auswählen | Escolher
 restaurant | Eat at the restaurant | Comer en el restaurante | Manger au restaurant | Im Restaurant essen | Comer no restaurante
 library | Go to the library | Ir a la biblioteca | Aller à la bibliothèque | In die Bücherei | Ir à biblioteca
-books | Choose books | Elegir libros | Choisir des livres | Bücher aussuchen | Escolher livros
+books | Get books | Libros | Livres | Bücher | Livros
 quiet-voice | Quiet voice | Hablar bajito | Parler doucement | Leise sein | Falar baixo
 swimsuit | Swimsuit on | Ponerse el bañador | Mettre le maillot de bain | Badeanzug anziehen | Vestir a roupa de banho
 swim | Swim | Nadar | Nager | Schwimmen | Nadar

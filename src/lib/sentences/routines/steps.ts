@@ -19,7 +19,7 @@ export const STEPS = new Map(
 );
 
 const AMERICAN: Record<string, string> = {
-  Pyjamas: "Pajamas",
+  pyjamas: "pajamas",
   Nappy: "Diaper",
   nappy: "diaper",
   Trousers: "Pants",
