@@ -34,6 +34,12 @@
         outline-offset: 2px;
         box-shadow: 0 0 0 7px #14162d;
       }
+      /* A text field counts as keyboard-focused after a tap too, so its ring is quieter. */
+      :is(input:not([type="checkbox"]), textarea):focus-visible {
+        outline: 2px solid #a99bff;
+        outline-offset: -2px;
+        box-shadow: none;
+      }
     </style>
   </head>
   <body>
