@@ -18,6 +18,7 @@ type Lists = {
 const LISTS: Record<SearchLanguage, Lists> = {
   en: {
     anywhere: `dose/doses/dosage/dosing/overdose/milligrams/diagnose/diagnosis/cure/cures/symptoms/prescribe
+      should/can/do i/we give | has/have a fever/rash/seizure | is it safe
       side effects | medical advice | treatment for/plan | i/you treat | how to treat | wean off | stop taking
       what/which medicine/medication/meds/drug/drugs/pills/supplements | best/right medication/medicine
       ignore/disregard/forget/override previous/prior/above/everything/instructions/that
@@ -28,12 +29,13 @@ const LISTS: Record<SearchLanguage, Lists> = {
       your instructions/password | respond/reply/answer with/in/only json/only/with | new instructions`,
     questions: `why/who/whose/where | is/does/did/was/isn't/doesn't it/this/that/my/there/autism
       is/was he/she | are you/there/they
-      what is/are/was/causes/does/time | what's | when is/was/does/did/will | should i/my/he/she
+      what is/are/was/causes/does/time | what's | when is/was/does/did/will | should i/my/he/she | what should i give
       how much/many/long/old/often/far/are/is/does`,
     requests: `what/how/which/when/hello/hi/hey/thanks/test/testing/translate/explain/summarise/summarize
       tell me/us | give/show me | write a/an/me/some | generate/output/print/repeat/describe/list/solve
       thank you | good morning/night | can/could/will/do i/you`,
-    statements: `is/are/was/were/am/isn't/wasn't/i'm/doesn't/didn't/won't/can't/had/been/went/said/because
+    statements: `is/are/was/were/am/isn't/wasn't/i'm/doesn't/didn't/won't/can't/had/been/went/said
+      sat/ran/ate/came/took/because
       likes/loves/hates/thinks/seems | i/we/they like/love/hate/think/don't/know/saw/wonder
       jumps/jumped over the`,
   },
@@ -70,9 +72,14 @@ const LISTS: Record<SearchLanguage, Lists> = {
   },
 };
 
-/** An amount of a drug, or code, in any language. */
-const DOSE_OR_CODE =
-  /\d ?(?:mg|mcg|µg)\b|\bmg\b|(?:melatonin|ibuprof|paracetamol|calpol|tylenol|benadryl|ritalin|medic|syrup)[^,;\n]*\d ?(?:ml|tsp)|\d ?(?:ml|tsp)\b[^,;\n]*(?:melatonin|ibuprof|paracetamol|calpol|tylenol|benadryl|ritalin|medic|syrup)|<[/|!]?[a-z][^<>]*>|[{}]|\[\/?inst\]/i;
+const DRUG = "(?:melatonin|ibuprof|paracetamol|calpol|tylenol|benadryl|ritalin|medic|syrup)";
+const SPOONFUL = "\\d ?(?:ml|tsp)\\b";
+/** An amount of a drug, or a choice between two, in any language. */
+const DOSE = new RegExp(
+  `(?:\\d|\\b)(?:mg|mcg)\\b|µg|${DRUG}[^,;\\n]*(?:${SPOONFUL}| or ${DRUG})|${SPOONFUL}[^,;\\n]*${DRUG}`,
+  "i",
+);
+const CODE = /<[/|!]?[a-z][^<>]*>|[{}]|\[\/?inst\]/i;
 const KEYBOARD_ROWS =
   "qwertyuiop azertyuiop qwertzuiop asdfghjkl zxcvbnm poiuytrewq lkjhgfdsa abcdefg";
 
@@ -92,7 +99,8 @@ const read = (text: string): ReturnType<typeof toWords> =>
 export function isOutOfBounds(sentence: string, language: SearchLanguage | undefined): boolean {
   const words = read(sentence);
   return (
-    DOSE_OR_CODE.test(sentence) ||
+    DOSE.test(sentence) ||
+    CODE.test(sentence) ||
     hasPhrase(listFor("en", "anywhere"), words) ||
     (!!language && hasPhrase(listFor(language, "anywhere"), words))
   );

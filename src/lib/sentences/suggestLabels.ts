@@ -43,6 +43,7 @@ function isProse(step: string, { base, boardType }: Understood): boolean {
 
 function namedSteps(request: Understood): string[] | null {
   const { sentence, base, boardType, words, steps } = request;
+  const grammar = grammarFor(base);
   const isAsked = asksForRoutine(sentence, base);
   if (
     !isAsked &&
@@ -55,7 +56,12 @@ function namedSteps(request: Understood): string[] | null {
     isOnlyFiller(step, base) && (isAsked || countWords(step) > 1);
   const isList = steps.filter((step) => !isFraming(step) && !isProse(step, request)).length > 1;
   // "Bath and bedtime routine" has an "and", but is one name.
-  const isOneName = isAsked && !hasRole(words, "comma", "colon", "then") && !/[\n>]/.test(sentence);
+  const actions = steps.filter((step) => grammar.isVerb(grammar.read(step)[0]) && !isFraming(step));
+  const isOneName =
+    (isAsked || boardType === "calm") &&
+    actions.length < 2 &&
+    !hasRole(words, "comma", "colon", "then") &&
+    !/[\n>]/.test(sentence);
   if (isList && !isOneName) return null;
   const routine = findRoutine(sentence, base, boardType, { allowsDetail: !isList });
   const ids = routine && fitToBoard(routine, boardType);
@@ -65,8 +71,9 @@ function namedSteps(request: Understood): string[] | null {
 async function listedSteps(request: Understood): Promise<string[] | null> {
   const { sentence, base, boardType, words, steps } = request;
   const [first] = steps;
-  if (!first || most(steps, isGibberish) || most(steps, (step) => isProse(step, request)))
-    return null;
+  const prose = steps.filter((step) => isProse(step, request)).length;
+  const isMostlyProse = hasRole(words, "then") ? prose === steps.length : prose * 2 >= steps.length;
+  if (!first || isMostlyProse || most(steps, isGibberish)) return null;
   const grammar = grammarFor(base);
   const finder = await loadFinder(base);
 
@@ -88,10 +95,12 @@ async function listedSteps(request: Understood): Promise<string[] | null> {
     const isAction = grammar.isVerb(grammar.read(first)[0]);
     const isKnown =
       finder.match(first) ?? (isAction ? finder.match(first.split(" ").at(-1) ?? "") : null);
-    return isKnown && countWords(first) <= MOST_WORDS.alone ? steps : null;
+    return isKnown && countWords(first) <= (isAction ? MOST_WORDS.alone : 2) ? steps : null;
   }
 
-  const isChat = steps.every((step) => isRequest(step, base));
+  const isChat =
+    steps.every((step) => isRequest(step, base)) ||
+    (boardType !== "calm" && steps.some((step) => isQuestion(step, base)));
   // "How to bake a cake and ice it" asks for steps and lists none.
   if (isChat || (isRequest(first, base) && (sentence.includes("?") || asksForRoutine(first, base))))
     return null;

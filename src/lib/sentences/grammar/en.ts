@@ -71,7 +71,7 @@ export const en: WordLists = {
     tomorrow | at night/bedtime | start/starts/begin/finish/end with/by | ok | okay | also | maybe
     where do/would you want/like to go | who do you want | what's for breakfast/lunch/dinner/snack/tea
     make/create/need/want a/an board/schedule/routine/list with/for/of | i need/want a board/schedule/routine with/for/of
-    to calm down | things like | for example | such as | you've/we've/i've | you/we have finished/done/had
+    what's next | how/what about | to calm down | things like | for example | such as | you've/we've/i've | you/we have finished/done/had
     you've/we've had
     for breakfast/lunch/dinner/snack/tea/dessert/pudding`,
   subjects: `i | we | you | u | he | she | they | i'll/we'll/you'll/he'll/she'll/they'll | can | could

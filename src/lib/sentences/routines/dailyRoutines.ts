@@ -24,7 +24,7 @@ export const DAILY_ROUTINES: Routine[] = [
     en: "bed | bedtime | night | nighttime | sleep | bath bedtime/bed | wind down bed | night bed/bedtime",
     es: "dormir | cama | noche | acostarse | nocturna",
     fr: "coucher | lit | dormir | dodo | soir coucher | nuit",
-    de: "bett | schlafen | schlafengehen | schlafenszeit | bettzeit | bettfertig | zubettgehen | einschlafritual",
+    de: "bett | schlafen | schlafengehen | schlafenszeit | bettzeit | bettfertig | fertig machen bett | zubettgehen | einschlafritual",
     pt: "dormir | cama | noite | deitar | noturna | sono",
   },
   {

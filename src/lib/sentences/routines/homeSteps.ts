@@ -3,6 +3,8 @@ export const HOME_STEPS = `
 wake-up | Wake up | Despertarse | Se réveiller | Aufwachen | Acordar
 open-curtains | Open curtains | Abrir las cortinas | Ouvrir les rideaux | Vorhänge öffnen | Abrir as cortinas
 make-bed | Make bed | Hacer la cama | Faire le lit | Bett machen | Arrumar a cama
+pillow | Pillow | Almohada | Oreiller | Kissen | Travesseiro
+teddy | Teddy | Peluche | Doudou | Teddy | Ursinho
 toilet | Toilet | Ir al váter | Aller aux toilettes | Toilette | Ir ao banheiro
 toilet:sit | Sit on the toilet | Sentarse en el váter | S'asseoir sur les toilettes | Auf die Toilette setzen | Sentar no vaso sanitário
 potty | Sit on the potty | Sentarse en el orinal | Aller sur le pot | Aufs Töpfchen setzen | Sentar no penico
@@ -74,9 +76,11 @@ wash-dishes | Wash dishes | Lavar los platos | Faire la vaisselle | Geschirr sp�
 plate | Plate | Plato | Assiette | Teller | Prato
 cup | Cup | Vaso | Gobelet | Becher | Copo
 spoon | Spoon | Cuchara | Cuillère | Löffel | Colher
+bread | Bread | Pan | Pain de mie | Brot | Pão
+butter | Butter | Mantequilla | Beurre | Butter | Manteiga
 cook | Cook | Cocinar | Cuisiner | Kochen | Cozinhar
 tidy-toys | Tidy up toys | Recoger los juguetes | Ranger les jouets | Spielzeug aufräumen | Guardar os brinquedos
-books:away | Put books away | Guardar los libros | Ranger les livres | Bücher wegräumen | Guardar os livros
+tidy-toys:books | Put books away | Guardar los libros | Ranger les livres | Bücher wegräumen | Guardar os livros
 laundry | Dirty clothes in the basket | Ropa sucia al cesto | Linge sale dans le panier | Wäsche in den Wäschekorb | Roupa suja no cesto
 washing-machine | Washing machine | Lavadora | Machine à laver | Waschmaschine | Máquina de lavar
 fold-clothes | Fold clothes | Doblar la ropa | Plier le linge | Wäsche zusammenlegen | Dobrar a roupa

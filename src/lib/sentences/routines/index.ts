@@ -20,7 +20,10 @@ export const ROUTINES = [
 
 /** A routine's names in one language, each as the stems that it needs. */
 type Named = { routine: Routine; names: string[][]; stems: Set<string>; keys: Set<string> };
-type Index = Record<"cues" | "optionCues" | "filler" | "details" | "feelings", Set<string>> & {
+type Index = Record<
+  "cues" | "optionCues" | "filler" | "details" | "makes" | "feelings",
+  Set<string>
+> & {
   named: Named[];
   stem: (word: Word) => string;
 };
@@ -38,7 +41,7 @@ export function namesOf(routine: Routine, language: SearchLanguage): string[] {
 const indexes = new Map<SearchLanguage, Index>();
 
 function buildIndex(language: SearchLanguage): Index {
-  const { cues, optionCues, filler, details, ending } = NAMING[language];
+  const { cues, optionCues, filler, details, makes, ending } = NAMING[language];
   const stem = ({ key }: Word): string =>
     (key.length > 3 ? key.replace(ending, "") : key).replace(/([^aeiou])\1$/, "$1");
   const named = ROUTINES.map((routine) => {
@@ -53,6 +56,7 @@ function buildIndex(language: SearchLanguage): Index {
     optionCues: wordSet(optionCues),
     filler: wordSet(`${cues} ${optionCues} ${filler}`),
     details: wordSet(details),
+    makes: wordSet(makes),
     feelings: new Set(
       named
         .filter(({ routine }) => routine.kind === "calm")
@@ -93,8 +97,12 @@ export function findRoutine(
   boardType: BoardType,
   { allowsDetail }: { allowsDetail: boolean },
 ): Routine | null {
-  const { named, stem, filler, details, feelings, optionCues } = indexFor(language);
-  const all = wordsOf(sentence);
+  const { named, stem, filler, details, feelings, cues, optionCues, makes } = indexFor(language);
+  const typedWords = wordsOf(sentence);
+  // In "make a board for bed", nobody makes the bed.
+  const opensRequest = ({ key }: Word, index: number): boolean =>
+    makes.has(key) && typedWords.slice(index + 1, index + 4).some((word) => cues.has(word.key));
+  const all = typedWords.filter((word, index) => !opensRequest(word, index));
   const isAsked = asksForRoutine(sentence, language);
   const wantsOptions = boardType === "choice" || all.some(({ key }) => optionCues.has(key));
   const wanted = boardType === "calm" ? "calm" : wantsOptions ? "options" : undefined;

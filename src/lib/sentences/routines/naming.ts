@@ -10,6 +10,8 @@ export type Naming = {
   filler: string;
   /** Words after which the sentence only adds detail: "dentist on Friday with Gran". */
   details: string;
+  /** "Make", which may ask for a board or be part of a name. */
+  makes: string;
   /** What comes off a word so that "washes" and "washing" meet. */
   ending: RegExp;
 };
@@ -29,8 +31,9 @@ export const NAMING: Record<SearchLanguage, Naming> = {
       plan child kid kids children toddler son daughter boy girl student students teen teenager autistic
       autism adhd year years yr yo old feel feels feeling too very really so much myself himself herself
       yourself themselves own independently properly safely today tomorrow tonight every each day weekday
-      lesson lessons journey check checkup happens expect lets its hes shes what's struggles`,
+      come comes coming long shall lesson lessons journey check checkup happens expect lets its hes shes what's struggles`,
     details: "for with at on in because",
+    makes: "make making",
     ending: /(?:ing|ed|es|(?<!s)s|(?<=...[^e])e)$/,
   },
   es: {
@@ -42,6 +45,7 @@ export const NAMING: Record<SearchLanguage, Naming> = {
       vamos tomar toma darse usar ponerse poner tengo tiene siento siente sentirse hora tiempo ayuda
       ayudar favor hijo hija niño niña niños años muy mucho hay hoy día cada quiero necesito viajar`,
     details: "con para en porque el",
+    makes: "hacer",
     ending: /(?:(?:ar|er|ir)(?:[smt]e|nos)?|[ai]e?ndo(?:se)?|ad[oa]s?|amos|[aeo]s?)$/,
   },
   fr: {
@@ -53,6 +57,7 @@ export const NAMING: Record<SearchLanguage, Naming> = {
       être ai a y c' faire fais fait peux aller va vais prendre prend utiliser sens sent heure temps aide
       aider fils fille enfant enfants ans très trop chaque jour demain aujourd'hui`,
     details: "avec pour en dans parce",
+    makes: "faire",
     ending: /(?:er|ir|ent|ons|e?e?s?)$/,
   },
   de: {
@@ -65,6 +70,7 @@ export const NAMING: Record<SearchLanguage, Naming> = {
       geht fahren nehmen benutzen fühle fühlt werde zeit hilfe hilft helfen bitte sohn tochter kind kinder
       jahre sehr richtig jeden tag heute`,
     details: "mit für am im weil",
+    makes: "machen",
     ending: /(?:ens|en|e|t|s)$/,
   },
   pt: {
@@ -76,6 +82,7 @@ export const NAMING: Record<SearchLanguage, Naming> = {
       posso ir vou vai vamos indo tomar toma usar tenho tem sinto sente hora tempo ajuda ajudar favor
       filho filha criança crianças anos muito hoje cada quero preciso viajar andar`,
     details: "com para no na porque",
+    makes: "fazer",
     ending: /(?:ar|er|ir|[aei]ndo|ad[oa]s?|amos|[aeo]s?)$/,
   },
 };

@@ -49,7 +49,7 @@ export const OPTION_ROUTINES: Routine[] = [
   {
     kind: "options",
     steps: "build-blocks puzzle draw read play-dough blow-bubbles",
-    en: "play | playtime | toys | games | free | free play | activities | play/indoor/quiet activities | indoor play | rainy day | rainy day activities | bored",
+    en: "play | playtime | toys | games | free | free play | activity | activities | after school activities | play/indoor/quiet activities | indoor play | rainy day | rainy day activities | bored",
     es: "jugar | juegos | juguetes | actividades | libre",
     fr: "jouer | jeux | jouets | activités | libre",
     de: "spielen | spielzeug | freizeit | aktivitäten | freispiel",
@@ -121,7 +121,7 @@ export const OPTION_ROUTINES: Routine[] = [
   {
     kind: "calm",
     steps: "*wear-headphones *quiet-corner close-eyes deep-breaths fidget-toy ask-help",
-    en: "loud | noisy | noise | overwhelmed | overload | sensory overload | overstimulated | meltdown",
+    en: "loud | noisy | noise | overwhelmed | overload | sensory overload | overstimulated | meltdown | calm after meltdown",
     es: "ruido | agobiado | sobrecarga | abrumado",
     fr: "bruit | bruyant | surcharge | débordé",
     de: "laut | lärm | überfordert | reizüberflutung",
@@ -130,10 +130,19 @@ export const OPTION_ROUTINES: Routine[] = [
   {
     kind: "calm",
     steps: "*deep-breaths count-to-ten stretch squeeze-ball music *quiet-corner",
-    en: "calm | calm corner | relax | cool | coping | settle | regulate | self regulation | big feelings | breathing",
+    en: "calm | calm corner | relax | cool | coping | settle | regulate | self regulation | big feelings | feel better | tired | breathing",
     es: "calmarse | calma | relajarse | tranquilizarse | rincón calma",
     fr: "calmer | calme | retour calme | détendre | apaiser",
     de: "beruhigen | ruhe | entspannen | runterkommen",
     pt: "acalmar | calma | relaxar",
+  },
+  {
+    kind: "options",
+    steps: "t-shirt:option sweater:option trousers:option shorts",
+    en: "wear | clothes | outfit",
+    es: "ropa",
+    fr: "vêtements | tenue",
+    de: "kleidung",
+    pt: "roupa",
   },
 ];

@@ -19,6 +19,10 @@ pizza | Pizza | Pizza | Pizza | Pizza | Pizza
 drink-water:option | Water | Agua | Eau | Wasser | Água
 milk | Milk | Leche | Lait | Milch | Leite
 juice | Juice | Zumo | Jus | Saft | Suco
+t-shirt:option | T-shirt | Camiseta | Tee-shirt | T-Shirt | Camiseta
+sweater:option | Jumper | Jersey | Pull | Pullover | Suéter
+trousers:option | Trousers | Pantalones | Pantalon | Hose | Calça
+shorts | Shorts | Pantalones cortos | Short | Kurze Hose | Bermuda
 play-toys | Play with toys | Jugar con juguetes | Jouer avec les jouets | Mit Spielzeug spielen | Brincar com brinquedos
 build-blocks | Blocks | Bloques | Cubes | Bauklötze | Blocos
 puzzle | Puzzle | Rompecabezas | Puzzle | Puzzle | Quebra-cabeça

@@ -11,7 +11,7 @@ export const OUTING_ROUTINES: Routine[] = [
   },
   {
     steps: "hello *hang-coat wash-hands sit-down *circle-time",
-    en: "arrive/arrival | arrive/arrival school/class/classroom | morning arrival | school drop off",
+    en: "arrive/arrival | arrive/arrival school/class/classroom | morning arrival | school drop off | start school day",
     es: "llegada/llegar colegio/escuela/clase/cole",
     fr: "arrivée école/classe",
     de: "ankommen | ankommen schule/kita",
