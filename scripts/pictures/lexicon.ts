@@ -1,6 +1,7 @@
 import MiniSearch from "minisearch";
 
 import { SEARCH_LANGUAGES, type SearchLanguage } from "@/constants/pictures";
+import { categories } from "@/i18n/en/categories";
 import { INDEX_OPTIONS, type Lexicon, NO_PICTURE } from "@/pictures/search/lexicon";
 import type { Phrase, Role } from "@/pictures/search/lexicon";
 import { smallWords } from "@/pictures/search/reader";
@@ -13,15 +14,19 @@ import { type Listed, plainWords, readPhrases, withoutRepeats } from "./phrases"
 import { lookalikesOf } from "./realWords";
 
 const TASK_CATEGORIES = ["hygiene", "chores", "sport", "calm", "talk"];
+const OCCASIONS = /^(eat-.*|sleep|nap|wave-goodbye)$/;
 /** Found only by their own words, so that "take" or "tablet" never offers them. */
 const MEDICINES = ["take-medicine", "pill", "inhaler", "injection"];
 
-function roleOf({ art, category }: Entry): Role {
-  if (category === "feelings") return "feeling";
+function roleOf({ key, art, category }: Entry): Role {
+  if (category === "feelings" || OCCASIONS.test(key)) return "occasion";
   if (category === "people") return "person";
   if (art === "scene") return "scene";
   return TASK_CATEGORIES.includes(category) ? "task" : "thing";
 }
+
+/** As Germans type on a keyboard without them: "Zaehne". */
+const spellUmlauts = (text: string): string => text.normalize("NFD").replaceAll("\u0308", "e");
 
 /** The phrases that we wrote for a language. No two concepts may share one. */
 export function ownPhrases(language: SearchLanguage): Listed[] {
@@ -35,7 +40,12 @@ export function ownPhrases(language: SearchLanguage): Listed[] {
     if (concept < 0 || cells.length !== TRANSLATED_COLUMNS.length) {
       throw new Error(`The translation "${key}" needs a catalogue key and a cell per language`);
     }
-    return readPhrases(cells[TRANSLATED_COLUMNS.indexOf(language)] ?? "", concept, grammar);
+    const cell = cells[TRANSLATED_COLUMNS.indexOf(language)] ?? "";
+    return readPhrases(
+      language === "de" ? `${cell},${spellUmlauts(cell)}` : cell,
+      concept,
+      grammar,
+    );
   });
   return [...translated, ...blocked];
 }
@@ -66,12 +76,12 @@ function buildLexicon(language: SearchLanguage): Lexicon {
 
   const index = new MiniSearch(INDEX_OPTIONS);
   const text = (words: string[]): string => [...new Set(words)].join(" ");
-  ENTRIES.forEach(({ key }, id) => {
+  ENTRIES.forEach(({ key, category }, id) => {
     const listed = own.filter(({ concept }) => concept === id).map(({ words }) => words);
     const terms = listed.filter((words) => words.length === 1).flat();
     if (MEDICINES.includes(key)) return index.add({ id, words: text(terms) });
     const name = plainWords(names[id] ?? listed[0]?.join(" ") ?? "", grammar);
-    const tags = language === "en" ? [] : (unicode[id]?.tags ?? []);
+    const tags = language === "en" ? [categories[category]] : (unicode[id]?.tags ?? []);
     const related = [...listed.flat(), ...tags.flatMap((tag) => plainWords(tag, grammar))];
     index.add({ id, name: text(name), words: text(terms), related: text(related) });
   });

@@ -15,7 +15,7 @@ export function lookalikesOf(listed: Set<string>): string[] {
       return JSON.parse(readFileSync(path, "utf8")) as string[];
     }),
   );
-  return [...new Set(dictionary)]
+  return [...new Set(dictionary.map((word) => word.normalize("NFD").replace(/\p{M}/gu, "")))]
     .filter((word) => !listed.has(word))
     .filter((word) => speller.halves(word) !== null || speller.corrections(word).length > 0)
     .sort();

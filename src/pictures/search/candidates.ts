@@ -19,6 +19,7 @@ const FORM_DISTANCE: Record<Form, number> = { exact: 0, plural: 1, singular: 1, 
 const LOOSE_DISTANCE = 3;
 /** How many tokens may lie between two words of a phrase. */
 const MAX_GAP = 3;
+const MIN_JOINED = 6;
 
 /** Each way to give `words` a token apiece, near those already placed. */
 function placings(tokens: Token[], words: string[], placed: number[]): number[][] {
@@ -47,8 +48,8 @@ function looseness(tokens: Token[], placing: number[], strength: Strength): numb
     own[0]?.kind === "content" &&
     own.every(({ kind, isParticle }) => kind === "content" || isParticle) &&
     between.every(({ kind }) => kind !== "joins");
-  const isHarmless = ({ kind, forms }: Token): boolean =>
-    kind === "filler" || kind === "name" || (kind === "content" && forms.size === 0);
+  const isHarmless = ({ kind, forms, possessive }: Token): boolean =>
+    possessive || kind === "filler" || kind === "name" || (kind === "content" && forms.size === 0);
   const holds =
     strength === "sure" &&
     own.some(({ kind }) => kind === "content") &&
@@ -66,15 +67,15 @@ export function findCandidates(
   const found: Candidate[] = [];
   function add([, concept, strength]: Phrase, placing: number[], forms: Form[], gap: number): void {
     const role = roles[concept] ?? "thing";
-    // "Reading" is "read", but "training" is no train.
+    // "Reading" is "read", but "training" is no train and "booking" is no book.
     const isNoun = role === "thing" || role === "person";
-    if (isNoun && forms.length === 1 && forms[0] === "verb") return;
+    if (forms.join() === "verb" && (isNoun || strength === "alone" || strength === "whole")) return;
     const places = [...placing].sort((a, b) => a - b);
     found.push({
       concept,
       role,
       // One "chip" or one "brief" is often not what the listed plural means.
-      strength: strength === "sure" && forms.join() === "singular" ? "alone" : strength,
+      strength: isNoun && strength === "sure" && forms.join() === "singular" ? "alone" : strength,
       places,
       start: Math.min(...places),
       end: Math.max(...places),
@@ -99,8 +100,10 @@ export function findCandidates(
     }
     // "Tooth brush" for "toothbrush".
     const next = tokens[place + 1];
-    if (token.kind !== "content" || next?.kind !== "content") return;
-    for (const phrase of phrases.get(token.text + next.text) ?? []) {
+    const joined = token.text + (next?.text ?? "");
+    const canJoin = [token, next].every((one) => one?.kind === "content" || one?.kind === "filler");
+    if (!canJoin || joined.length < MIN_JOINED) return;
+    for (const phrase of phrases.get(joined) ?? []) {
       if (phrase[0].length === 0) add(phrase, [place, place + 1], ["exact"], 1);
     }
   });

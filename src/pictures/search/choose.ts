@@ -10,6 +10,11 @@ const tokensOf = ({ places }: Candidate, tokens: Token[]): Token[] =>
 
 const isContent = ({ kind }: Token): boolean => kind === "content";
 
+const isScene = ({ role }: Candidate): boolean => role === "scene" || role === "occasion";
+
+const isVagueVerb = (candidate: Candidate): boolean =>
+  isScene(candidate) && candidate.strength !== "sure";
+
 /** Where two phrases want the same word, the one that says more keeps it. */
 function withoutOverlaps(candidates: Candidate[], tokens: Token[]): Candidate[] {
   const contentWords = (candidate: Candidate): number =>
@@ -21,6 +26,8 @@ function withoutOverlaps(candidates: Candidate[], tokens: Token[]): Candidate[] 
       a.distance - b.distance ||
       a.start - b.start ||
       Number(b.strength === "sure") - Number(a.strength === "sure") ||
+      // Of two corrections, the everyday action is likelier: "breth" is breath, not broth.
+      Number(isScene(b)) - Number(isScene(a)) ||
       a.concept - b.concept,
   );
   const taken = new Set<number>();
@@ -63,11 +70,11 @@ function rankOf(candidate: Candidate, tokens: Token[], headLast: boolean): numbe
 function yieldsTo(first: Candidate, next: Candidate, tokens: Token[], headLast: boolean): boolean {
   const between = tokens.slice(first.end + 1, next.start);
   // "Eat an orange" is the orange, while "draw a dog" is drawing.
-  if (first.role === "scene") {
-    const isObject = between.every(({ kind }) => kind === "determiners");
-    return first.strength !== "sure" && isObject && next.role !== "person";
+  if (isVagueVerb(first)) {
+    return between.every(({ kind }) => kind === "determiners") && next.role !== "person";
   }
-  return headLast && between.length === 0;
+  if (first.role === "scene" || !headLast) return false;
+  return between.every(isContent) && (!isVagueVerb(next) || first.role === "person");
 }
 
 /** The concept that a label is about, or null where that is in doubt. */

@@ -12,10 +12,12 @@ export type Finder = {
 };
 
 const DEFAULT_LIMIT = 60;
+/** Reached when every word is listed, as it is or inflected. */
+const FLUENT = 0.8;
 
 /** English picture words that mean something else in a language written with the same letters. */
 const FALSE_FRIENDS =
-  /^\W*(bad|boot|camera|cane|car|chair|chat|coin|cola|cot|dad|den|fart|gift|hat|hen|hug|ill|lake|mad|mama|man|nap|pain|pan|pen|pet|pie|pin|rock|run|sad|salsa|sand|sing|ski|slide|stop|sun|ten|tie|toe|tub|van|vest|wall|war)\W*$/i;
+  /^\W*(boot|camera|cane|car|chair|chat|coin|den|gift|hat|hen|lake|latte|mad|man|pain|pan|pet|pie|red|rock|sad|sang|ten|van)\W*$/i;
 
 const languages = new Map<SearchLanguage, Language>();
 const finders = new Map<string, Finder>();
@@ -28,16 +30,14 @@ async function loadLanguage(code: SearchLanguage): Promise<Language> {
   return language;
 }
 
-/** Plenty of people type English, or English brand names, on a phone set to another language. */
-function matchAsEnglish(english: Language, label: string): Concept | null {
-  return english.knowsEveryWord(label) && !FALSE_FRIENDS.test(label) ? english.match(label) : null;
-}
-
 function createFinder(english: Language, own: Language | undefined): Finder {
   function match(label: string): Concept | null {
-    const concept = own?.match(label) ?? null;
-    if (concept || own?.knowsEveryWord(label)) return concept;
-    return matchAsEnglish(english, label);
+    if (own === english) return english.match(label);
+    // Plenty of people type English, or English brand names, on a phone set to another language.
+    const fluency = english.fluency(label);
+    const isEnglish =
+      fluency >= FLUENT && fluency > (own?.fluency(label) ?? 0) && !FALSE_FRIENDS.test(label);
+    return (isEnglish ? english : own)?.match(label) ?? null;
   }
 
   function search(query: string, limit = DEFAULT_LIMIT): Concept[] {
@@ -60,10 +60,14 @@ export async function loadFinder(language: string): Promise<Finder> {
 
 /** For a label of unknown language. Null where our languages disagree, as on "pain". */
 export async function matchInAnyLanguage(label: string): Promise<Concept | null> {
-  const all = await Promise.all(SEARCH_LANGUAGES.map(loadLanguage));
-  // A language that knows every word outranks one that has only recognised a part.
-  const fluent = all.filter((language) => language.knowsEveryWord(label));
-  const readers = fluent.length > 0 ? fluent : all;
+  const [english, all] = await Promise.all([
+    loadLanguage("en"),
+    Promise.all(SEARCH_LANGUAGES.map(loadLanguage)),
+  ]);
+  const best = Math.max(...all.map((language) => language.fluency(label)));
+  const readers = all.filter((language) => language.fluency(label) === best);
+  // English lists the most words, so when it knows these and picks nothing ("bad"), that counts.
+  if (readers.includes(english) && !english.match(label)) return null;
   const [only, ...others] = new Set(readers.flatMap((language) => language.match(label) ?? []));
   return others.length === 0 ? (only ?? null) : null;
 }

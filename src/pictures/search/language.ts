@@ -4,17 +4,24 @@ import { type Concept, CONCEPTS } from "../catalogue";
 import { findCandidates } from "./candidates";
 import { choose } from "./choose";
 import { INDEX_OPTIONS, type Lexicon } from "./lexicon";
-import { createReader } from "./reader";
+import { createReader, type Form } from "./reader";
 
 /** Matching and search in one language. */
 export type Language = {
   match(label: string): Concept | null;
-  /** Whether every word of the label is one of this language's listed words. */
-  knowsEveryWord(label: string): boolean;
+  /** How much the label looks like this language: 1 when every word is one of its listed words. */
+  fluency(label: string): number;
   search(query: string): Concept[];
 };
 
 const BOOST = { name: 3, words: 2, related: 0.5 };
+const FAMILIARITY: Record<Form, number> = {
+  exact: 1,
+  plural: 0.9,
+  singular: 0.9,
+  verb: 0.8,
+  typo: 0.5,
+};
 const MAX_QUERY_WORDS = 6;
 const MIN_FUZZY_LENGTH = 4;
 
@@ -31,10 +38,11 @@ export function createLanguage(lexicon: Lexicon): Language {
     return chosen === null ? null : (CONCEPTS[chosen] ?? null);
   }
 
-  function knowsEveryWord(label: string): boolean {
-    return read(label).every(
-      ({ kind, forms }) => kind !== "content" || [...forms.values()].some((f) => f !== "typo"),
-    );
+  function fluency(label: string): number {
+    const scores = read(label)
+      .filter(({ text, kind }) => /^\p{L}/u.test(text) && kind !== "name")
+      .map(({ forms }) => Math.max(0, ...[...forms.values()].map((form) => FAMILIARITY[form])));
+    return scores.length > 0 ? scores.reduce((sum, score) => sum + score) / scores.length : 1;
   }
 
   function search(query: string): Concept[] {
@@ -44,7 +52,7 @@ export function createLanguage(lexicon: Lexicon): Language {
     // Only the last word can still be half typed.
     const queries = wanted.flatMap((token) => [
       { queries: [token.text], prefix: token === tokens.at(-1) },
-      ...[...token.forms.keys()].filter((form) => form !== token.text),
+      ...[...token.forms.keys()].filter((form) => form !== token.text && token.kind !== "name"),
     ]);
     let results = index.search({ queries }, { boost: BOOST });
     if (results.length === 0) {
@@ -59,5 +67,5 @@ export function createLanguage(lexicon: Lexicon): Language {
     return results.flatMap(({ id }) => CONCEPTS[id as number] ?? []);
   }
 
-  return { match, knowsEveryWord, search };
+  return { match, fluency, search };
 }

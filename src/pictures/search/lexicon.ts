@@ -34,8 +34,11 @@ export type Grammar = {
  */
 export type Strength = "sure" | "vague" | "alone" | "whole";
 
-/** How a picture's words behave in a sentence. Scenes and tasks are named by verbs. */
-export type Role = "scene" | "task" | "feeling" | "person" | "thing";
+/**
+ * How a picture's words behave in a sentence. Scenes and tasks are named by verbs. An occasion is a
+ * scene whose name also describes other steps, as in "bedtime snack".
+ */
+export type Role = "scene" | "task" | "occasion" | "person" | "thing";
 
 /** A phrase whose concept is `NO_PICTURE` hides the words in it: a "hot tub" is not a bath. */
 export type Phrase = [otherWords: string[], concept: number, strength: Strength];

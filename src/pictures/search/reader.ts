@@ -18,6 +18,9 @@ export type Token = Word & {
   inOtherStep: boolean;
 };
 
+/** Stands for a first name in a phrase, as in "play with someone". */
+const ANY_NAME = "someone";
+
 export function smallWords(grammar: Grammar): string[] {
   return [...SMALL_KINDS.flatMap((kind) => grammar[kind]), ...grammar.particles];
 }
@@ -72,7 +75,10 @@ export function createReader({ grammar, words, lookalikes }: Lexicon): (label: s
   }
 
   const mayBeSlip = ({ text }: Word): boolean =>
-    !realWords.has(text) && !names.has(text) && inflections(text).size === 0;
+    !realWords.has(text) &&
+    !names.has(text) &&
+    !listed.has(text) &&
+    [...inflections(text).keys()].every((form) => kinds.has(form));
 
   function isName(word: Word, place: number, all: Word[]): boolean {
     const before = all.slice(0, place).filter(({ text }) => text !== BREAK);
@@ -85,7 +91,8 @@ export function createReader({ grammar, words, lookalikes }: Lexicon): (label: s
     const { text } = word;
     const named = isName(word, place, all);
     const forms = named ? new Map<string, Form>() : inflections(text);
-    const mayCorrect = mayBeSlip(word) && !(named && grammar.headLast);
+    // German capitalises every noun, so a capital marks a name only in English.
+    const mayCorrect = mayBeSlip(word) && !word.possessive && !(named && grammar.headLast);
     for (const correction of mayCorrect ? speller.corrections(text) : []) {
       for (const form of inflections(correction).keys()) forms.set(form, "typo");
     }
@@ -97,6 +104,7 @@ export function createReader({ grammar, words, lookalikes }: Lexicon): (label: s
       (readings.length > 0 && readings.every((form) => kinds.has(form)));
     const kind =
       kinds.get(text) ?? (isFiller ? "filler" : named && !forms.size ? "name" : "content");
+    if (kind === "name" && names.has(text)) forms.set(ANY_NAME, "exact");
     const isParticle = grammar.particles.includes(text);
     return { ...word, kind, isParticle, forms, negated: false, inOtherStep: false };
   }

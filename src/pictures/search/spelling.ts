@@ -16,6 +16,7 @@ const undoubled = (word: string): string => word.replace(/(.)\1+/g, "$1");
 function sound(word: string): string {
   const consonants = word
     .replace(/ph/g, "f")
+    .replace(/x/g, "ks")
     .replace(/^wr/, "r")
     .replace(/^wh/, "w")
     .replace(/igh/g, "i")
@@ -46,11 +47,13 @@ function slipCost(typed: string, word: string, edits: number, cautious: boolean)
   }
   if (cautious) return edits === 1 && length >= 8 ? 2 : null;
   const soundsAlike = sound(typed) === sound(word);
-  if (edits === 1 && length < word.length) return length >= 4 || !/[aeiou]/.test(typed) ? 2 : null;
-  if (edits === 1 && soundsAlike) return length >= 4 ? 2 : null;
+  if (edits === 1 && soundsAlike && length >= 4) return 2;
+  if (edits === 1 && length < word.length) {
+    return length >= 4 || !/[aeiou]/.test(typed) || word === `${typed}e` ? 2.5 : null;
+  }
   if (edits === 1 && length > word.length) return length >= 5 ? 3 : null;
   if (edits === 1) return length >= 6 || (length >= 4 && isNeighbouringKey(typed, word)) ? 3 : null;
-  if (soundsAlike) return length >= 4 ? 4 : null;
+  if (soundsAlike) return length >= (sound(typed).endsWith("a") ? 6 : 4) ? 4 : null;
   return edits === 2 && length >= 8 ? 5 : null;
 }
 
@@ -82,7 +85,7 @@ export function createSpeller(words: Set<string>, cautious: boolean): Speller {
     const shortest = cautious ? MIN_HALF + 1 : MIN_HALF;
     for (let at = shortest; at <= typed.length - shortest; at++) {
       const pair: [string, string] = [typed.slice(0, at), typed.slice(at)];
-      if (pair.every((half) => words.has(half))) return pair;
+      if (pair.every((half) => words.has(half) && !/\d/.test(half))) return pair;
     }
     return null;
   }

@@ -29,10 +29,14 @@ const DOTTED_INITIALS = /\b([a-z])\.([a-z])\b\.?/gi;
 
 export const isEmoji = (text: string): boolean => EMOJI.test(text);
 
+/** One listed in capitals matches only in capitals. */
+const wholeWord = (word: string): RegExp =>
+  new RegExp(`\\b${word}(?![a-zA-Z])`, word === word.toLowerCase() ? "gi" : "g");
+
 function fold(text: string, respellings: Grammar["respellings"]): string {
   return respellings
     .reduce(
-      (result, [from, to]) => result.replace(new RegExp(`\\b${from}(?![a-z])`, "gi"), to),
+      (result, [from, to]) => result.replace(wholeWord(from), to),
       text.slice(0, MAX_CHARACTERS).normalize("NFC"),
     )
     .replace(/[’‘`´ʼ]/g, "'")

@@ -6,7 +6,7 @@ const LIGHT_VERBS = `go goes going gone went get gets getting got put puts putti
   see visit attend find grab fetch bring carry collect choose pick wear keep give try need needs want
   wants like let lets start begin finish finished done continue remember check look say ask tell set
   turn open close shut ride stay meet join enjoy practise practice prepare leave arrive arrives head
-  hop pop apply remove place return be is are am was were been will can could should must may would
+  pull hop pop apply remove place return be is are am was were been will can could should must may would
   feel feels feeling felt gonna gotta wanna offer pack sort fill refill hang order earn learn show`;
 
 const PEOPLE = `i im ive me myself you youre yourself he him himself she herself it we us they
@@ -43,34 +43,37 @@ export const ENGLISH: Grammar = {
   negators: list("no not dont doesnt didnt cant cannot wont never without stop avoid skip quit"),
   otherStep: list("after before until till while during instead"),
   titles: list("mr mrs ms miss mx sir dr aunt auntie aunty uncle"),
-  names: list(`abby alex alfie amy ann anna archie ash ava bea bella ben beth betty bill billy bob
-    bobby brad brady bree brian brook brooke callum carl carla carly carol carrie carter casey cass
-    cathy charlie cherry chloe chris clay cody cole cora daisy dan dana danny dave dawn dean drew
-    dylan eddie ella ellie emma eric erin ethan evan eve evie finn fran freddie freya gabe gary
-    george grace greg gus hal hannah harper harry hattie hazel heath henry holly honey hugo ian isla
-    ivy jack jackie jade jake james jamie jane jay jen jenny jess jill jim jimmy jo joe joey john jon
-    josh joy jude june kai kate katie kay ken kim kit kitty lara laura leah lee leo leon levi lexi liam
-    lila lilly lily lisa logan lola lottie lou lucas lucy luke luna maddie mae maisie mandy marc marco
-    maria marie mark marty mary mason matt max maya meg mel mia mick mike miles millie milo mo molly
-    nat nate ned neil nell nick nina noah nora olive oliver olivia ollie oscar owen paige pam pat
-    patty paul penny pete peter phil pip pippa polly poppy ray reed reid rich rick riley rob robin ron
-    rory rose rosie ross roy ruby ruth ryan sadie sally sam sammy sandy sara sarah scott sean seth
-    shane shaun shawn sky skye sofia sophie stan stella steve sue summer sunny tara ted teddy tess
-    theo tia tilly tim timmy toby todd tom tommy tony tyler violet wade walt wendy will willow zac
-    zach zara zoe`),
-  numberEndings: pairs("s> es> ies>y ves>f >s >es y>ies"),
+  names: list(`
+    abby aiden alex alfie amy ann anna archie ash ava bea bella ben benny beth betty bill billy
+    blake bob bonnie bobby brad brady bree brian brook brooke callum carl carla carly carol carrie
+    carter casey cass cathy charlie chase cherry chloe chris clay cody cole colin cora daisy dan
+    dana danny dave dawn dean drew dylan eddie ella ellie emma eric erin ethan evan eve evie finn
+    fran freddie freya gabe gary george grace greg gus hal hannah harper harry hattie hazel heath
+    henry holly honey hugo ian isla ivy jack jackie jade jake james jamie jane jay jen jenny jess
+    jill jim jimmy jo joe joey john jon josh joy jude june kai kate katie kay ken kim kit kitty
+    kyle lara laura leah lee leo leon levi lexi liam lila lilly lily lisa logan lola lottie lou
+    lucas lucy luke luna maddie mae maeve maisie mandy marc marco maria marie mark marty mary
+    mason matt max maya meg mel mia mick mike miles millie milo mo molly nat nate ned neil nell
+    nick nina noah nora olive oliver olivia ollie oscar owen paige pam pat patty paul penny pete
+    peter phil pip pippa polly poppy ray reed reid rich rick riley rob robin ron rory rose rosie
+    ross roy ruby ruth ryan sadie sally sam sammy sana sandy sara sarah scott sean seth shane
+    shaun shawn sky skye sofia sophie stan stella steve sue summer sunny tara ted teddy tess theo
+    tia tilly tim timmy tina toby todd tom tommy tony trent tyler violet wade walt wendy will
+    willow zac zach zara zoe`),
+  numberEndings: pairs("s> es> ies>y ves>f >s sh>shes ch>ches x>xes y>ies"),
   verbEndings: pairs(`ing> ing>e ed> ed>e ied>y bbing>b dding>d gging>g mming>m nning>n pping>p
     tting>t bbed>b gged>g mmed>m pped>p tted>t`),
   respellings:
     pairs(`woke>wake ate>eat eaten>eat drank>drink slept>sleep swam>swim ran>run wrote>write
-    sat>sit sang>sing fed>feed swept>sweep rode>ride hung>hang built>build`),
+    sat>sit sang>sing fed>feed swept>sweep rode>ride hung>hang built>build SALT>slt`),
   headLast: true,
 };
 
 /** Phrases with no picture, listed so that no word of theirs picks a wrong one. */
 export const ENGLISH_WITHOUT_PICTURE = `wine, beer, alcohol, vodka, whisky, gin, cocktail, pub,
   cigarette, smoking, vape, gun, water gun/pistol, hot tub, bath bomb, baby shower, chicken pox,
-  chickenpox, =take tablet, ice breaker, brain storm, butterfly hug, rain check, fire exit,
-  apple store, sea salt, pig tails, mouse mat, dog tired, turtle neck, hair gel/spray, egg shell,
-  bear crawl/walk, crab walk, frog jumps, animal walks, ring binder, key words, fish oil,
-  feed baby, change baby, sleeping bag, bus lane, nail biting, tooth pick`;
+  chickenpox, =take tablet, ice breaker, brain storm, rain check, fire exit,
+  apple store, sea salt, pig tails, mouse mat, dog tired, turtle neck, hair spray, egg shell,
+  ring binder, key words, fish oil,
+  feed baby, change baby, sleeping bag, bus lane, nail biting, catch up, kick off, stand up, run out, table of contents, duct/duck tape,
+  block b/c/d, hot potato, period 1/2/3/4/5/6/7/8, first/second/third/last/free period, tooth pick`;

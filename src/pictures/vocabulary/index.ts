@@ -20,7 +20,7 @@ export const WITHOUT_PICTURE: Record<SearchLanguage, string> = {
   en: ENGLISH_WITHOUT_PICTURE,
   es: "vino, cerveza, fumar",
   fr: "vin, bière, fumer",
-  de: "wein, bier, rauchen, =gift",
+  de: "wein, bier, rauchen",
   pt: "vinho, cerveja, fumar",
 };
 

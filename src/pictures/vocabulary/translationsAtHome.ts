@@ -23,12 +23,12 @@ wipe | papel higiénico, limpiarse, limpiar culo/culete | papier toilette, =essu
 flush | tirar de cadena, cisterna, jalar cadena | chasse, tirer chasse, chasse d'eau | =spülen, spülung, klo spülen | descarga, autoclismo
 nappy | pañal | =couche, changer couche | windel, wickeln | fralda
 wet-wipes | toallitas | lingettes | feuchttücher | toalhitas, lenços umedecidos
-wash-hands | lavar manos, lavado de manos, =lavar | laver mains, lavage mains, =laver | hände/haende waschen, händewaschen, =waschen | lavar mãos, =lavar
+wash-hands | lavar manos, lavado de manos, =lavar | laver mains, lavage mains, =laver | hände waschen, händewaschen, =waschen | lavar mãos, =lavar
 soap | jabón | savon | seife, einseifen | sabão, sabonete
 dry-hands | secar manos | sécher/essuyer mains | hände abtrocknen/trocknen | secar/enxugar mãos
 sink | lavabo, grifo | lavabo, robinet, évier | waschbecken, wasserhahn | lavatório, pia, torneira
 wash-face | lavar cara | laver visage/figure, débarbouiller | gesicht waschen, waschlappen | lavar cara/rosto
-brush-teeth | dientes, lavar/cepillar dientes | dents, brosser/laver/brossage dents | zähne, zaehne, zähne/zaehne putzen, zähneputzen | dentes, escovar/lavar dentes
+brush-teeth | dientes, lavar/cepillar dientes | dents, brosser/laver/brossage dents | zähne, zähne putzen, zähneputzen | dentes, escovar/lavar dentes
 toothpaste | pasta de dientes, dentífrico, pasta/crema dental | dentifrice | zahnpasta, zahncreme | pasta de dentes, creme dental
 rinse-spit | enjuagar, escupir | rincer, cracher | ausspülen, ausspucken, spucken | bochechar, cuspir, enxaguar
 floss | hilo/seda dental | fil dentaire | zahnseide | fio dental
@@ -69,7 +69,7 @@ pyjamas | pijama | pyjama | schlafanzug, pyjama | pijama
 glasses | gafas, lentes, anteojos | lunettes | brille | óculos
 backpack | mochila | cartable, ~sac, sac à dos | rucksack, schulranzen, ranzen, schultasche, ~tasche | mochila
 pack-bag | preparar/hacer mochila | préparer/faire cartable/sac | ranzen/tasche/rucksack/schulranzen packen | arrumar/preparar mochila
-eat-breakfast | desayuno, desayunar | petit déjeuner/déj | frühstück, frühstücken, fruehstueck | pequeno almoço, café da manhã
+eat-breakfast | desayuno, desayunar | petit déjeuner/déj | frühstück, frühstücken | pequeno almoço, café da manhã
 eat-lunch | almuerzo, almorzar, ~comida, comedor | déjeuner, cantine, repas de midi | mittagessen, mittag, mensa | almoço, almoçar, cantina
 eat-dinner | cena, cenar, ~comer | dîner, souper, ~repas, ~manger | abendessen, abendbrot, ~essen | jantar, janta, ~comer, ~refeição
 eat-snack | merienda, merendar, tentempié, colación | goûter, collation | snack, imbiss, vesper, brotzeit, pausenbrot | lanche, lanchar, merenda

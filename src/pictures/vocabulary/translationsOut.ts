@@ -27,7 +27,7 @@ sing | cantar, canción | chanter, chanson, comptine, chorale | singen, lied, ch
 exercise | educación física, gimnasia, ejercicio, deporte, gimnasio | sport, gym, gymnastique, eps, motricité | sport, turnen, bewegung | educação física, ginástica, exercício, academia
 playground | recreo, patio, tobogán, parque infantil | récréation, récré, toboggan, aire de jeux, ~dehors | spielplatz, rutsche, hofpause, ~draußen | recreio, parquinho, escorrega, escorregador
 use-computer | ordenador, computadora, informática | ordinateur, ordi, informatique | computer, pc | computador, informática
-swim | nadar, natación | nager, natation | schwimmen | nadar, natação
+swim | nadar, natación | nager, natation | schwimmen, schwimmunterricht, schwimmkurs | nadar, natação
 swimming-pool | piscina, alberca | piscine | schwimmbad, freibad, hallenbad | piscina
 ride-bike | bici, montar/andar en bici/bicicleta | vélo | radfahren, fahrradfahren, fahrrad/rad fahren | andar de bicicleta, pedalar
 bike-helmet | casco | casque de vélo | helm, fahrradhelm | capacete

@@ -1,10 +1,10 @@
 export const animals = `
-dog | Pet dog | | puppy, doggy, doggie, pup, feed dog/puppy, dog food, let dog out, brush/pet/stroke dog
-cat | Pet cat | | kitten, kitty, litter box/tray, cat litter, pet/stroke/brush cat
+dog | Pet dog | | puppy, doggy, doggie, pup, feed dog/puppy, dog food, let dog out, brush/pet/stroke dog, 🐶
+cat | Pet cat | | kitten, kitty, litter box/tray, cat litter, pet/stroke/brush cat, 🐱
 pets | Pet paw prints | paw-prints | ~pet, ~animals, vet, veterinarian
 guide-dog | Guide dog | |
 service-dog | Assistance dog | | therapy dog
-rabbit | Rabbit or bunny | | feed rabbit/bunny, easter, easter bunny, hutch
+rabbit | Rabbit or bunny | | feed rabbit/bunny, easter, easter bunny, hutch, 🐰
 hamster | Hamster | | guinea pig, gerbil, feed hamster, feed guinea pig
 mouse | Mouse | | mice
 fish | Fish | | goldfish, feed fish

@@ -1,7 +1,7 @@
 export const celebrations = `
 birthday | Birthday party cake | birthday-cake | birthday, bday, birthday party/cake, happy birthday, blow out candles, sing happy birthday
 party | Party | party-popper | celebration, celebrate
-present | Present or gift | wrapped-gift | open/wrap/unwrap presents
+present | Present or gift | wrapped-gift | open/wrap/unwrap presents, =presents, secret santa
 disco | Disco | mirror-ball | prom, school disco/dance
 fireworks | Fireworks | | new year, bonfire night, fourth/4th of july
 sparkler | Sparkler | |
@@ -17,7 +17,7 @@ eid | Eid or Ramadan | star-and-crescent | iftar, suhoor, islam, quran
 lantern | Red lantern | red-paper-lantern | lantern, chinese/lunar new year
 red-envelope | Red envelope | |
 mooncake | Mooncake | moon-cake | mid autumn festival
-pray | Pray | folded-hands | prayer, say prayers/grace, bedtime prayers, salah, salat, namaz, dua, fajr, maghrib, isha, blessing, worship
+pray | Pray | folded-hands | prayer, say prayers/grace, bedtime prayers, salah, salat, namaz, dua, fajr, maghrib, isha, blessing, worship, =grace, wudu, morning/evening prayer, =devotions
 prayer-beads | Prayer beads | | rosary, tasbih
 church | Church | | =mass, sunday school, chapel, cathedral
 mosque | Mosque | | masjid, madrasa, jummah

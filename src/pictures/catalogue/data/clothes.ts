@@ -2,18 +2,18 @@ export const clothes = `
 get-dressed | Get dressed in clothes | scene | dressed, =dressing, clothes, clothes on, get changed, =change, change clothes, outfit, dress myself/yourself/self, =get ready, choose/pick/lay clothes, get ready for school/work, wardrobe, closet
 get-undressed | Get undressed | scene | undress, undressed, clothes/pyjamas/pajamas/pjs/jammies/uniform off, take off clothes, remove clothes, =strip, strip off
 underwear | Underwear | object | underpants, undies, knickers, briefs, boxers, boxer shorts, panties, clean/fresh pants, bra, vest and pants
-t-shirt | T-shirt | | shirt, tshirt, tee shirt, =top, top on, polo shirt, =tee
+t-shirt | T-shirt | | shirt, tshirt, tee shirt, =top, top on, polo shirt, =tee, =tops, button shirt, long sleeve
 blouse | Blouse or shirt | womans-clothes | blouse, tunic
 vest | Vest or tank top | running-shirt | vest, undershirt, singlet, pe/gym/sports/football kit, gym clothes
 trousers | Trousers, pants or jeans | jeans | trousers, pants, jeans, leggings, joggers, sweatpants, tracksuit, slacks, =bottoms, dungarees, overalls
 shorts | Shorts | |
 skirt | Skirt | object |
-dress | Dress | | frock, pinafore, dress on
+dress | Dress | | frock, pinafore, dress on, !dress
 sweater | Sweater or jumper | object | hoodie, hoody, sweatshirt, cardigan, pullover, fleece, jersey, cardi
 school-uniform | School uniform | object | uniform, blazer, school clothes, uniform on
 socks | Socks | | tights, socks on/off
 shoes-on | Put shoes on | scene | shoes/trainers/sneakers on, tie/fasten shoes/laces, laces, shoelaces, velcro
-shoes | Shoes or trainers | running-shoe | shoes, sneakers, trainers, shoes/trainers/sneakers off/away, running/tennis/gym/pe shoes, plimsolls, footwear, shoes on rack, cleats
+shoes | Shoes or trainers | running-shoe | shoes, sneakers, trainers, shoes/trainers/sneakers off/away, running/tennis/gym/pe shoes, plimsolls, footwear, shoes on rack, cleats, =shoe, kicks, runners, daps
 smart-shoes | Smart shoes | mans-shoe | school/work/dress shoes, polish shoes
 sandals | Sandals or flip-flops | thong-sandal | flip flops, flipflops, crocs, sliders
 boots | Boots | hiking-boot | walking/hiking/snow/winter boots
@@ -34,8 +34,8 @@ glasses | Glasses | | spectacles, specs, eyeglasses, reading glasses, clean glas
 sunglasses | Sunglasses | | sun glasses, =shades
 tie | Shirt and tie | necktie | =tie, necktie, tie on, school tie, =suit
 wristwatch | Wristwatch | watch | =watch on, wear watch, smartwatch, fitbit
-backpack | Backpack or school bag | | ~bag, bag on, rucksack, schoolbag, bookbag, book bag, knapsack, satchel, back pack, hang bag/backpack, unpack bag/backpack, =unpack, empty bag/backpack, bag/backpack away, bag/backpack on peg/hook, get/grab bag
-pack-bag | Pack school bag | scene | pack bag/backpack/rucksack/schoolbag/bookbag, =pack, pack up, pack for school, books/homework/folder in bag/backpack, bag ready, pack things/books
+backpack | Backpack or school bag | | ~bag, bag on, rucksack, schoolbag, bookbag, book bag, knapsack, satchel, back pack, hang bag/backpack, unpack bag/backpack, =unpack, empty bag/backpack, bag/backpack away, bag/backpack on peg/hook, get/grab bag, bags, school things/stuff
+pack-bag | Pack school bag | scene | pack bag/backpack/rucksack/schoolbag/bookbag, =pack, pack up, pack for school, books/homework/folder in bag/backpack, bag ready, pack things/books, lunch/lunchbox/bottle/folder in bag/backpack
 handbag | Handbag | |
 umbrella | Umbrella | | brolly
 sari | Sari | | saree
@@ -43,6 +43,6 @@ safety-vest | High-visibility vest | | hi vis/viz, high vis/viz
 lab-coat | Lab coat | |
 ring | Ring or jewellery | | =ring, jewelry
 bow | Hair bow or ribbon | ribbon | hair clip/band/bobble, headband, scrunchie
-crown | Crown | | tiara
+crown | Dressing-up crown | | tiara, dress/dressing up, costume, fancy dress
 top-hat | Top hat | |
 `;

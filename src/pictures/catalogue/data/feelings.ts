@@ -1,17 +1,17 @@
 export const feelings = `
-happy | Happy | scene | glad, smile, cheerful, joy, joyful, proud, feel good/great/fine, laugh, pleased, =silly, 😀, 😊, 🙂, 😃, 😄, 😁
-sad | Sad | scene | cry, unhappy, upset, tears, lonely, feel down/blue/bad, disappointed, 😢, 😭, ☹, 🙁, 😞
-angry | Angry or mad | scene | =cross, feel cross, furious, frustrated, annoyed, grumpy, anger, irritated, rage, 😠, 😡
+happy | Happy | scene | glad, smile, cheerful, joy, joyful, proud, feel good/great/fine, laugh, pleased, =silly, 😀, 😊, 🙂, 😃, 😄, 😁, =good mood, cheer up, =funny
+sad | Sad | scene | cry, unhappy, upset, tears, lonely, feel down/blue/bad, disappointed, 😢, 😭, ☹, 🙁, 😞, miss mum/mom/dad/you, =sadness, =bored
+angry | Angry or mad | scene | =cross, feel cross, furious, frustrated, annoyed, grumpy, anger, irritated, rage, 😠, 😡, meltdown, =mad, =furious, =tantrum
 scared | Scared or afraid | scene | frightened, fear, scary, terrified, panic, 😨, 😱
-worried | Worried or anxious | scene | worry, nervous, anxiety, stressed, uneasy, overwhelmed, 😟, 😰
+worried | Worried or anxious | scene | worry, nervous, anxiety, stressed, uneasy, overwhelmed, 😟, 😰, butterflies in tummy
 tired | Tired or sleepy | scene | yawn, exhausted, worn out, low energy, drained, 🥱
-calm | Calm | scene | ~calm, calm down/body, relaxed, peaceful, =content, 😌
+calm | Calm | scene | ~calm, calm down/body, relaxed, peaceful, =content, 😌, =ready to learn, =i am safe, feel safe, feel ok/okay/better, =settled, settle down
 excited | Excited | scene | exciting, thrilled, 🤩
 surprised | Surprised | scene | surprise, shocked, amazed, 😮, 😲
 confused | Confused | scene | puzzled, unsure, not sure, dont understand/know, do not understand/know, 😕
 too-loud | Too loud, cover ears | scene | loud, noisy, =noise, cover ears, hands over/on ears, too much noise, ears hurt, sensory overload
 feel-sick | Feel sick | scene | sick, ill, poorly, unwell, nausea, nauseous, tummy/stomach/belly ache/hurts, tummyache, stomachache, vomit, throw up, not/dont feel/feeling well, not well, 🤢, 🤒
-hurt | Hurt or in pain | scene | pain, ouch, ow, sore, owie, boo boo, ouchie, injured, painful, headache, ache, 🤕
+hurt | Hurt or in pain | scene | pain, ouch, ow, sore, owie, boo boo, ouchie, injured, painful, headache, ache, 🤕, =it hurts, hurting, =bump, graze, migraine, cramps
 hungry | Hungry | scene | starving, hunger, peckish
 feel-hot | Feel hot | scene | =hot, too hot, sweaty, too warm, 🥵
 feel-cold | Feel cold | scene | =cold, too cold, chilly, freezing, shiver, 🥶

@@ -4,11 +4,11 @@ green-apple | Green apple | |
 banana | Banana | |
 orange | Orange | tangerine | =orange, satsuma, clementine, tangerine, mandarin, orange slices
 grapes | Grapes | | raisins
-strawberry | Strawberry | | ~berries
+strawberry | Strawberry | | ~berries, raspberries
 blueberries | Blueberries | |
 cherries | Cherries | |
 pear | Pear | |
-peach | Peach | | nectarine, apricot
+peach | Peach | | nectarine, apricot, plum
 watermelon | Watermelon | |
 melon | Melon | | cantaloupe
 pineapple | Pineapple | |
@@ -54,9 +54,9 @@ pizza | Pizza | |
 burger | Burger | hamburger | hamburger, cheeseburger, mcdonalds, happy meal, fast food, maccies, burger king
 hot-dog | Hot dog | | hotdog, sausage, frankfurter
 fries | Chips or fries | french-fries | french fries, wedges
-fish-fingers | Fish fingers | object | fish sticks, fish and chips, eat fish, fishcakes, fish for dinner/lunch/tea
+fish-fingers | Fish fingers | object | fish sticks, fish and chips, eat fish, fishcakes, fish for dinner/lunch/tea, salmon, tuna, cod, fish pie
 chicken | Chicken | poultry-leg | nuggets, chicken nuggets, drumstick, roast, roast dinner
-meat | Meat or steak | cut-of-meat | beef, pork, =ham, lamb chop, barbecue, bbq
+meat | Meat or steak | cut-of-meat | beef, pork, =ham, lamb chop, barbecue, bbq, =pork chop, mince, meatloaf, ribs, turkey dinner
 bacon | Bacon | |
 egg | Egg | | boiled egg, easter egg, egg hunt
 cheese | Cheese | cheese-wedge | cheese string/stick, babybel
@@ -65,26 +65,25 @@ pasta | Pasta or spaghetti | spaghetti | macaroni, mac and/n cheese, macaroni ch
 noodles | Noodles | steaming-bowl | ramen, pho, stir fry
 rice | Rice | cooked-rice |
 curry | Curry | curry-rice | dal, dhal
-soup | Soup or stew | pot-of-food | casserole, broth
+soup | Soup or stew | pot-of-food | casserole, broth, chili con carne, chilli con carne
 paella | Paella | shallow-pan-of-food | risotto
 sushi | Sushi | |
 dumpling | Dumpling | | gyoza, pierogi, empanada
 prawn | Prawn or shrimp | fried-shrimp | scampi
 bento | Bento box | bento-box |
-rice-cake | Rice cake | rice-cracker |
 tinned-food | Tinned food | canned-food | canned food, =tin, =cans
 jar | Jar | | =jam
 honey | Honey | honey-pot | syrup
 salt | Salt | |
 popcorn | Popcorn | |
-cookie | Cookie or biscuit | | bickie, oreo
+cookie | Cookie or biscuit | | bickie, oreo, digestives, graham crackers, flapjack
 cake | Cake | shortcake | ~dessert, cheesecake, brownie
 cupcake | Cupcake or muffin | | fairy cake
 doughnut | Doughnut or donut | |
 pie | Pie | | tart, crumble, quiche
-pudding | Pudding or custard | custard | flan
+pudding | Pudding or custard | custard | flan, jello, =jelly, mousse, rice pudding, trifle
 chocolate | Chocolate | chocolate-bar | chocolate/candy bar, choc
-sweets | Sweets or candy | candy | ~treat, sweetie, gummies, haribo, gummy bears, jelly beans
+sweets | Sweets or candy | candy | ~treat, sweetie, gummies, haribo, gummy bears, jelly beans, marshmallows, m and ms, gum, chewing gum, fruit gums
 lollipop | Lollipop | | lolly
 ice-cream | Ice cream | soft-ice-cream | icecream, gelato, ice cream cone/van/truck, ice lolly, popsicle, ice pop
 sundae | Ice cream sundae | ice-cream | frozen yogurt

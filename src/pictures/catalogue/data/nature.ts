@@ -1,5 +1,5 @@
 export const nature = `
-sun | Sunny | sun | sun, sunshine, summer, =daytime
+sun | Sunny | sun | sun, sunshine, summer, =daytime, =sunny day, hot weather, heatwave
 weather | Weather | sun-behind-cloud | forecast, weather chart
 cloud | Cloudy | cloud | cloud, overcast
 rain | Rain | cloud-with-rain | rainy, raining, wet play, drizzle
@@ -12,7 +12,6 @@ fog | Fog | | foggy, mist
 tornado | Tornado | | tornado drill, hurricane
 rainbow | Rainbow | |
 starry-night | Starry night | night-with-stars | night sky
-full-moon | Full moon | |
 planet | Planet | ringed-planet | saturn, solar system
 shooting-star | Shooting star | | make wish
 fire | Fire | | =fire, campfire, bonfire, fireplace

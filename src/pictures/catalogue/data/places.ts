@@ -1,8 +1,8 @@
 export const places = `
 park | Park | object | local park
-garden | House and garden | house-with-garden | ~garden, backyard, back yard, ~yard, play in garden/yard/backyard
-neighbourhood | Neighbours' houses | houses | neighbour, neighbor, neighborhood, friend/cousin house
-go-shopping | Shopping at the store | scene | shopping, supermarket, grocery, groceries, grocery store/shop/shopping, food/big/weekly shop, shops, =shop, ~store, tesco, asda, aldi, lidl, sainsburys, morrisons, walmart, costco, kroger, go to target, =market, ~buy, errands
+garden | House and garden | house-with-garden | ~garden, backyard, back yard, ~yard, play in garden/yard/backyard, mow, mow lawn/grass, cut grass, =lawn, yard work, yardwork, allotment
+neighbourhood | Neighbours' houses | houses | neighbour, neighbor, neighborhood, friend/cousin house, someone house
+go-shopping | Shopping at the store | scene | shopping, supermarket, grocery, groceries, grocery store/shop/shopping, food/big/weekly shop, shops, =shop, ~store, tesco, asda, aldi, lidl, sainsburys, morrisons, walmart, costco, kroger, go to target, =market, ~buy, errands, !target, waitrose, coop, co op, trader joes, whole foods, woolworths, coles, buy food/milk/bread, click and collect
 trolley | Shopping trolley or cart | shopping-cart | trolley, =cart, shopping cart
 corner-shop | Corner shop or store | convenience-store | corner shop/store, convenience store, newsagent
 mall | Shopping mall | department-store | mall, shopping centre/center, department store, ikea
@@ -12,7 +12,7 @@ sea | Sea wave | water-wave | =sea, ocean, waves, surfing
 forest | Forest or woods | evergreen-tree | forest school, woodland, pine tree
 countryside | Countryside | national-park | national park, =lake, =river, =nature
 mountain | Mountain | | =hill, climbing, rock climbing
-camping | Camping | | =camp, campsite, summer camp, scouts, cubs, =brownies
+camping | Camping | | =camp, campsite, summer camp, scouts, cubs, =brownies, guides, rainbows, beavers, girl/boy scouts
 tent | Tent | |
 farm | Farm tractor | tractor | farm, tractor, petting zoo
 zoo | Zoo giraffe | giraffe | zoo, giraffe, safari, safari/wildlife park

@@ -1,23 +1,23 @@
 export const play = `
-play-toys | Play with toys | scene | =play, ~toys, play toys, free play/time/choice, choice/choosing/golden time, playroom, play inside, indoor play, toy time, independent/quiet play, dolls, dollhouse, barbie, action figures, pretend play, play time with toys
-play-together | Play with a friend | scene | play together, playdate, play date, play with friend/mum/mom/dad/mummy/mommy/daddy/brother/sister, ~friend, ~buddy, social skills/group, hang out
+play-toys | Play with toys | scene | =play, ~toys, play toys, free play/time/choice, choice/choosing/golden time, playroom, play inside, indoor play, toy time, independent/quiet play, dolls, dollhouse, barbie, action figures, pretend play, play time with toys, role play area, home corner, play kitchen, toy kitchen, small world, continuous provision, =figures, marble run, =dolly, play dolls, puppets, play centers, =playing
+play-together | Play with a friend | scene | play together, playdate, play date, play with friend/mum/mom/dad/mummy/mommy/daddy/brother/sister, ~friend, ~buddy, social skills/group, hang out, hide and seek, see friends, meet friend/friends, youth club/group, partner work, group game, peekaboo, play with someone
 teddy | Teddy bear toy | teddy-bear | teddy bear, teddy, stuffed animal/toy, soft/cuddly toy, stuffie, stuffy, plushie, plush, lovey
 build-blocks | Build with blocks | scene | blocks, lego, duplo, bricks, =build, building blocks, build tower, magnatiles, magna/magnet/magnetic tiles, construction, jenga, stacking
 puzzle | Jigsaw puzzle | puzzle-piece | jigsaw, shape sorter, crossword, sudoku
 play-dough | Play dough | scene | playdough, playdoh, play doh/doo, dough, clay, plasticine, slime, putty, theraputty, dough disco, pottery
 blow-bubbles | Blow bubbles | scene | bubbles, bubble wand/machine, pop bubbles
-sand-play | Sand play | scene | sand, sandpit, sandbox, sand pit/box/tray/castle, sandcastle, kinetic sand, messy play, =dig, sensory bin/tray, tuff tray
-water-play | Water play | sweat-droplets | water table/tray, =splash, splash pad/park, sprinkler, play with/in water
-play-ball | Play ball | scene | ~ball, play/throw/kick/roll/bounce/catch ball, play catch, =catch, ball games, ball pit/pool
-swing | Swing | scene | swings, swingset, swing set, hammock
-trampoline | Jump on trampoline | scene | trampoline, trampolining, =bounce, trampette, rebound, bouncy castle, bounce house, trampoline park
+sand-play | Sand play | scene | sand, sandpit, sandbox, sand pit/box/tray/castle, sandcastle, kinetic sand, messy play, =dig, sensory bin/tray, tuff tray, digging
+water-play | Water play | sweat-droplets | water table/tray, =splash, splash pad/park, sprinkler, play with/in water, water balloons, =paddling, water fight, =pouring
+play-ball | Play ball | scene | ~ball, play/throw/kick/roll/bounce/catch ball, play catch, =catch, ball games, ball pit/pool, =throw, =kick, ball skills, pass ball, beanbag toss, bean bag toss, throwing, =catching, =kicking
+swing | Swing | scene | swings, swingset, swing set, hammock, sensory/therapy/platform swing, swinging
+trampoline | Jump on trampoline | scene | trampoline, trampolining, =bounce, trampette, rebound, bouncy castle, bounce house, trampoline park, jump/bounce on trampoline, bouncing
 dance | Dance | scene | dancing, dance party, zumba, boogie, just dance, 💃, 🕺
 use-tablet | Tablet or iPad time | scene | tablet/ipad/screen time, screentime, play/watch tablet/ipad, =screens, youtube, you tube, electronics, =device, games on tablet/ipad, tablet/ipad games
 tablet | Tablet or iPad | object | i pad, kindle fire, fire tablet
-watch-tv | Watch TV | scene | tv, t v, telly, watch television/telly/show/video/programme/program/episode, =watch, cartoons, netflix, cbeebies, bluey, peppa, peppa pig, paw patrol, cocomelon, disney, =video, =episode, tv show, numberblocks
+watch-tv | Watch TV | scene | tv, t v, telly, watch television/telly/show/video/programme/program/episode, =watch, cartoons, netflix, cbeebies, bluey, peppa, peppa pig, paw patrol, cocomelon, disney, =video, =episode, tv show, numberblocks, =shows, watch netflix/cartoon/sport/football/news, sesame street, octonauts, hey duggee, blippi, ms rachel, spongebob, pbs kids, anime, iplayer, =watching
 television | Television | | tv/telly/television off, =remote
 film | Film or movie | clapper-board | movie/film night, watch movie/film, dvd
-video-game | Video game | | gaming, xbox, playstation, ps4, ps5, nintendo, =switch, play switch, minecraft, roblox, fortnite, mario, mario kart, computer game, console, controller, wii, videogame
+video-game | Video game | | gaming, xbox, playstation, ps4, ps5, nintendo, =switch, play switch, minecraft, roblox, fortnite, mario, mario kart, computer game, console, controller, wii, videogame, =steam, zelda, animal crossing, fifa, sonic, pokemon go, lego game, vr, =ds
 arcade | Arcade joystick | joystick | arcade, joystick
 board-game | Board game dice | game-die | board game, ~game, dice, boardgame, game night, monopoly, snakes and ladders, ludo, bingo, dominoes, scrabble, connect four/4, family game
 cards | Card game | joker | cards, playing cards, uno, =snap, pokemon, pokemon cards, go fish, top trumps
@@ -31,7 +31,7 @@ unicorn | Unicorn | |
 dragon | Dragon | |
 rocket | Space rocket | | =space, spaceship
 magic | Magic wand | magic-wand | magician, magic trick/show
-dress-up | Dressing-up superhero | man-superhero | dress/dressing up, costume, fancy dress, superhero
+superhero | Superhero | man-superhero | spiderman, batman
 nesting-dolls | Nesting dolls | | russian dolls
 balloon | Balloon | |
 kite | Kite | | fly kite

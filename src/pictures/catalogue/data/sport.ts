@@ -4,7 +4,7 @@ swimming-pool | Swimming pool | object | pool, paddling pool, leisure centre, wa
 goggles | Goggles | | swimming/swim goggles
 snorkel | Snorkel and mask | diving-mask | snorkelling, snorkeling, diving
 float | Swim ring | ring-buoy | rubber ring, armbands, floaties, life jacket, lifeguard
-ride-bike | Ride a bike | scene | bike/bicycle ride, ride bicycle/trike, cycling, =cycle, biking, bike, trike, tricycle, 🚴
+ride-bike | Ride a bike | scene | bike/bicycle ride, ride bicycle/trike, cycling, =cycle, biking, bike, trike, tricycle, 🚴, balance bike, exercise bike, peloton, spin class, bmx
 bicycle | Bicycle | |
 bike-helmet | Bike helmet | object | helmet
 run | Running | scene | =run, running, go for run, jog, =race, run around/laps, daily mile, athletics, parkrun, =tag, =chase, treadmill, cross country, 🏃
@@ -26,7 +26,7 @@ lacrosse | Lacrosse | |
 golf | Golf | flag-in-hole | mini/crazy golf
 bowling | Bowling | | bowling alley, skittles, boccia
 snooker | Snooker or pool ball | pool-8-ball | snooker, billiards, play pool, pool table
-target | Target | bullseye | =target, darts
+target | Target | bullseye | darts, =hit target
 martial-arts | Karate or martial arts | martial-arts-uniform | judo, taekwondo, tae kwon do, jiu jitsu, kung fu
 boxing | Boxing glove | boxing-glove | kickboxing
 ballet | Ballet shoes | ballet-shoes | dance shoes
@@ -34,7 +34,7 @@ ice-skating | Ice skating | ice-skate | skating, =skate, ice skates/rink
 skiing | Skiing | skis | ski, snowboarding
 sledge | Sledge or sled | sled | sledging, sledding, toboggan
 canoe | Canoe or kayak | | canoeing, kayaking, rowing
-strength | Strong arm | flexed-biceps | weights, lift weights, weightlifting, weight/strength training, push ups, pushups, press ups, heavy work, =strong, wall pushes, muscles
+strength | Strong arm | flexed-biceps | weights, lift weights, weightlifting, weight/strength training, push ups, pushups, press ups, heavy work, =strong, wall pushes, muscles, push wall, wall push, wall push ups, chair push ups, plank, resistance band, carry heavy
 medal | Medal | sports-medal | sports/field day
 trophy | Trophy | | =win, winner, award, competition, tournament
 first-place | First place medal | 1st-place-medal | gold medal, first place

@@ -1,17 +1,17 @@
 export const talk = `
-all-done | All done or finished | scene | ~finished, ~done, =finish, all done/finished/gone, =end, =complete, =completed, 🙌
-wait | Wait | scene | ~wait, be patient, hold on, wait turn, wait for turn, quiet/waiting hands, hands in lap, hang on
-ask-help | Ask for help | scene | =help, need/want/get help, help me/please, ask/tell/find/get teacher/adult/grownup, ask/tell/find/get grown up, help card
-take-turns | Take turns and share | scene | turn taking, my/your turn, =turn, share, sharing, =swap, share toys
-wave-goodbye | Wave goodbye | scene | goodbye, bye, bye bye, =wave, good bye, see you later/soon, say goodbye/bye
-hello | Wave hello | waving-hand | hello, =hi, greet, greeting, say hi/hello, say good morning, =welcome
-yes | Yes, thumbs up | thumbs-up | !yes, thumbs up, !ok, !okay, good job, well done, !good, !like
+all-done | All done or finished | scene | ~finished, ~done, =finish, all done/finished/gone, =end, =complete, =completed, 🙌, work finished/done, finished box/basket
+wait | Wait | scene | ~wait, be patient, hold on, wait turn, wait for turn, quiet/waiting hands, hands in lap, hang on, sit and wait, wait outside/here
+ask-help | Ask for help | scene | =help, need/want/get help, help me/please, ask/tell/find/get teacher/adult/grownup, ask/tell/find/get grown up, help card, ask for support, =assistance, =stuck, helper, =helping
+take-turns | Take turns and share | scene | turn taking, my/your turn, =turn, share, sharing, =swap, share toys, whose turn, =turns
+wave-goodbye | Wave goodbye | scene | goodbye, bye, bye bye, =wave, good bye, see you later/soon, say goodbye/bye, =farewell, wave bye
+hello | Wave hello | waving-hand | hello, =hi, greet, greeting, say hi/hello, say good morning, =welcome, good afternoon, morning greeting
+yes | Yes, thumbs up | thumbs-up | !yes, thumbs up, !ok, !okay, good job, well done, !good, !like, !yes please
 no | No | cross-mark | !no, no thanks, no thank you, !wrong, =cancelled, =canceled
 dislike | Thumbs down | thumbs-down | dislike, =dont like, yuck
 stop | Stop sign | stop-sign | =stop, =halt
 not-allowed | Not allowed | prohibited | forbidden, =not available
 tick | Tick or check mark | check-mark-button | checkmark, =correct, tick/check off
-more | More | plus | !more, =want more, !plus, addition, adding
+more | More | plus | !more, =want more, !plus, addition, adding, !more please
 less | Less | minus | !less, !minus, subtraction
 again | Again | counterclockwise-arrows-button | !again, =repeat, try again, change of plan, schedule change
 next | Next | right-arrow | !next, !then, !right, transition, move on, turn right
@@ -23,15 +23,14 @@ pause | Pause | pause-button |
 question | Question mark | red-question-mark | =question, !what, !why, mystery
 important | Exclamation mark | red-exclamation-mark | !important, !oops
 warning | Warning | | danger, careful, caution
-choose | Point to choose | index-pointing-up | =choose, =choice, =point, make choice, =pick one, =decide
+choose | Point to choose | index-pointing-up | =choose, =choice, =point, make choice, =pick one, =decide, =choosing
 thank-you | Please and thank you | palms-up-together | !please, thank you, =thanks, =manners
 clap | Clap hands | clapping-hands | applause
-high-five | High five | raised-hand | hi five, high 5, =hand
+high-five | High five | raised-hand | hi five, high 5, =hand, fist bump
 gentle-hands | Gentle hands | open-hands | kind/safe/nice/soft hands, be gentle, hands to self/yourself/myself
 handshake | Shake hands | | say sorry, =sorry, apologise, apologize
-fist-bump | Fist bump | oncoming-fist |
 sign-language | Sign language | love-you-gesture | makaton, bsl, asl, signing
-look | Look | eyes | =look, =eyes, good looking, eyes on teacher/me, eye contact
+look | Look | eyes | =look, =eyes, good looking, eyes on teacher/me, eye contact, =looking
 speech-bubble | Speech bubble | speech-balloon | =message, social story
 star | Reward star | | =star, gold star, reward, token, =prize, earn star, =points
 sticker-chart | Sticker reward chart | object | sticker, reward/star/token chart/board, =chart

@@ -1,5 +1,5 @@
 export const work = `
-work | Work briefcase | briefcase | go/leave/travel/back/off to/for work, =start work, =at work, =job, =shift, work experience, interview, briefcase, volunteering, clock in/out
+work | Work briefcase | briefcase | go/leave/travel/back/off to/for work, =start work, =at work, =job, =shift, work experience, interview, briefcase, volunteering, clock in/out, job search/application, apply for jobs, cv, resume, =working, internship, =placement, wfh, work from home, get to work
 office | Office | office-building | ~office, workplace
 desktop | Desktop computer | desktop-computer | =monitor, log on/in/off, login
 typing | Computer keyboard | keyboard | touch typing
@@ -10,22 +10,22 @@ letter | Letter or mail | envelope | =letter, =mail, =post, envelope, open/check
 postbox | Postbox or mailbox | | post/mail letter, letterbox, post box
 post-office | Post office | |
 parcel | Parcel or package | package | delivery, =box, cardboard box
-calendar | Calendar | spiral-calendar | ~appointment, planner, =date, days of week, =weekend, plan day/week, =today, =tomorrow
-checklist | Checklist or schedule | clipboard | ~list, to do list, todo, timetable, clipboard, check schedule, shopping/grocery list, agenda, =plan, meal plan
+calendar | Calendar | spiral-calendar | ~appointment, planner, =date, days of week, =weekend, plan day/week, =today, =tomorrow, book appointment, check diary/calendar, =month
+checklist | Checklist or schedule | clipboard | ~list, to do list, todo, timetable, clipboard, check schedule, shopping/grocery list, agenda, =plan, meal plan, check list/timetable/plan, =routine, visual schedule/timetable, make list, review goals, =priorities, write shopping list, write list
 notepad | Notepad | spiral-notepad | take notes
 reminder | Reminder pin | pushpin | ~reminder, noticeboard, bulletin board
 paperclip | Paperclip | | stationery
 filing-cabinet | Filing cabinet | file-cabinet | =admin
 presentation | Chart or presentation | bar-chart | presentation, graph, spreadsheet, =report
 newspaper | Newspaper | | =news, read news/newspaper/paper, paper round
-money | Money | dollar-banknote | cash, pocket money, allowance, budget, budgeting, wages, payday
+money | Money | dollar-banknote | cash, pocket money, allowance, budget, budgeting, wages, payday, count money, money skills, =savings, =finances, lunch/dinner money
 coin | Coin | | piggy bank
 bank-card | Pay by card | credit-card | ~pay, credit/debit/bank card, checkout, check out, =till, cashier
-bill | Bill or receipt | receipt | =bill, bills, pay bills/rent, invoice, taxes, =rent
+bills | Bill or receipt | receipt | bills, pay bills/rent, invoice, taxes, =rent, pay bill, =bill
 wallet | Purse or wallet | purse |
 bank | Bank | | banking
 cash-machine | Cash machine or ATM | atm-sign | cashpoint
-id-card | ID card | identification-card | =id, lanyard, id badge
+id-card | ID card | identification-card | =id, lanyard, id badge, name tag/badge, =badge, sign in
 stopwatch | Stopwatch | | pomodoro
 wifi | Wi-Fi | wireless | wifi
 vote | Vote | ballot-box-with-ballot | voting, election, school council
