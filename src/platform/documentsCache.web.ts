@@ -1,2 +1,6 @@
-/** The web build keeps no copies: exports go straight to the browser. */
-export function clearCache(): void {}
+export const PRINT_FRAME_ID = "print-frame";
+
+/** Exports go straight to the browser, so the frame that was last printed is the only copy. */
+export function clearCache(): void {
+  document.getElementById(PRINT_FRAME_ID)?.remove();
+}

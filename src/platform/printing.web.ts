@@ -1,11 +1,10 @@
 import { fileName } from "@/lib/print/fileName";
 import type { PrintJob } from "@/lib/print/markup";
 
+import { clearCache, PRINT_FRAME_ID } from "./documentsCache.web";
 import { shareFile } from "./sharing";
 
 export const MAKES_PDF_FILES: boolean = false;
-
-let lastFrame: HTMLIFrameElement | undefined;
 
 /** The print dialog offers "Save as PDF", and never tells what the user chose. */
 export async function savePdf(job: PrintJob): Promise<boolean> {
@@ -16,8 +15,8 @@ export async function savePdf(job: PrintJob): Promise<boolean> {
 /** expo-print would print the app's own page, so the markup is printed from a frame. */
 export async function printPages({ html }: PrintJob): Promise<void> {
   // Phone browsers read the frame after print() returns, so it stays until the next one.
-  lastFrame?.remove();
-  const frame = (lastFrame = document.createElement("iframe"));
+  clearCache();
+  const frame = Object.assign(document.createElement("iframe"), { id: PRINT_FRAME_ID });
   frame.style.cssText = "position:fixed;width:0;height:0;border:0;visibility:hidden";
   frame.sandbox.add("allow-same-origin", "allow-modals");
   frame.srcdoc = html;

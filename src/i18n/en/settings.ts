@@ -48,7 +48,7 @@ export const settings = {
   newer:
     "This backup was made by a newer version of the app. Update the app, then try again. Nothing was changed.",
   causes: {
-    notZip: "It is not a zip file, or it was cut short.",
+    notZip: "It is not a zip file, has a password or was cut short.",
     tooLarge: "It holds more than {{megabytes}} MB.",
     tooManyEntries: "It holds more than {{entries}} files.",
     unsafeName: "“{{subject}}” points outside its folder.",

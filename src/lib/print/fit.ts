@@ -44,9 +44,11 @@ export function fitFontSize(text: string, box: Box, largest: number): number {
 function emsWide(character: string): number {
   if (/^[ijl.,:;'!]$/.test(character)) return 0.4;
   if (/^[mwMW@%]/.test(character)) return 1.1;
+  if (/^[سشصضЖШЩЮжшщюÆŒ]/.test(character)) return 1.45;
   if (/^[a-z\d\u00df-\u00e5\u00e7-\u00ff]/.test(character)) return 0.7;
   if (/^[\u0021-\u007e\p{Script=Arabic}\p{Script=Hebrew}]/u.test(character)) return 0.85;
   if (/^[\p{Script=Latin}\p{Script=Cyrillic}\p{Script=Greek}]/u.test(character)) return 1;
+  if (/^[\p{Script=Tamil}\p{Script=Malayalam}]/u.test(character)) return 2.2;
   // An emoji is one wide glyph, while each sign of an Indic cluster may add width.
   if (/^[\p{Extended_Pictographic}\p{Regional_Indicator}]/u.test(character)) return 1.4;
   return Math.min(1.05 + 0.35 * ([...character].length - 1), 2.4);
