@@ -48,7 +48,7 @@ const environmentSchema = z.object({
   GATEWAY_IMAGE_URL: serviceUrl,
   GATEWAY_IMAGE_MODEL: z.string().optional(),
   GATEWAY_IMAGE_KEY: serviceKey,
-  GATEWAY_IMAGE_CONCURRENCY: whole(1, 1000, 16),
+  GATEWAY_IMAGE_CONCURRENCY: whole(1, 1000, 32),
   GATEWAY_IMAGE_SIZE: z
     .string()
     .regex(/^(none|\d{2,4}x\d{2,4})$/, "must be a size such as 512x512, or none")

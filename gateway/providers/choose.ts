@@ -7,9 +7,6 @@ import { createService } from "./service";
 import { textModel } from "./textModel";
 import type { Providers } from "./types";
 
-const MAX_TEXT_REPLY_BYTES = 256 * 1024;
-const MAX_IMAGE_REPLY_BYTES = 16 * 1024 * 1024;
-
 /** Text and pictures are chosen separately. There is no default vendor. */
 export function chooseProviders(config: Config): Providers {
   if (config.GATEWAY_STAND_IN) {
@@ -20,17 +17,14 @@ export function chooseProviders(config: Config): Providers {
   const cap = dailyCap(config.GATEWAY_DAILY_CAP);
   const text = serviceConfig(config, "TEXT");
   if (text) {
-    providers.labels = textModel(
-      createService({ ...text, name: "text", maxReplyBytes: MAX_TEXT_REPLY_BYTES, cap }),
-      config.GATEWAY_TEXT_MAX_TOKENS,
-    );
+    providers.labels = textModel(createService("text", text, cap), config.GATEWAY_TEXT_MAX_TOKENS);
   }
   const image = serviceConfig(config, "IMAGE");
   if (image) {
-    providers.picture = imageModel(
-      createService({ ...image, name: "image", maxReplyBytes: MAX_IMAGE_REPLY_BYTES, cap }),
-      { size: config.GATEWAY_IMAGE_SIZE, response_format: config.GATEWAY_IMAGE_RESPONSE_FORMAT },
-    );
+    providers.picture = imageModel(createService("image", image, cap), {
+      size: config.GATEWAY_IMAGE_SIZE,
+      response_format: config.GATEWAY_IMAGE_RESPONSE_FORMAT,
+    });
   }
   return providers;
 }

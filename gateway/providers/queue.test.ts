@@ -1,5 +1,5 @@
 import { GatewayError } from "../errors";
-import { createQueue } from "./queue";
+import { createQueue, createTurns } from "./queue";
 
 const never = new AbortController().signal;
 const pause = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
@@ -65,4 +65,15 @@ it("never sends a call that was abandoned while it waited", async () => {
   await jest.runAllTimersAsync();
   await calls;
   expect(abandoned).not.toHaveBeenCalled();
+});
+
+it("takes jobs in turn, but lets the next past one that stalls", async () => {
+  const inTurn = createTurns(1);
+  const next = jest.fn(async () => "done");
+  void inTurn(() => new Promise(() => {}));
+  const result = inTurn(next);
+  await jest.advanceTimersByTimeAsync(100);
+  expect(next).not.toHaveBeenCalled();
+  await jest.runAllTimersAsync();
+  expect(await result).toBe("done");
 });

@@ -3,6 +3,7 @@ import pLimit from "p-limit";
 import { GatewayError } from "../errors";
 
 const SLOW_DOWN_MS = 30_000;
+const LONGEST_TURN_MS = 500;
 
 export const isBusy = (error: unknown): boolean =>
   error instanceof GatewayError && error.code === "service_busy";
@@ -41,4 +42,21 @@ export function createQueue(concurrency: number): Queue {
       if (outcome) return outcome.result;
     }
   };
+}
+
+/** Runs a few jobs at a time. A slow one goes on without its turn, so it holds nobody up for long. */
+export function createTurns(
+  atOnce: number,
+): <Result>(job: () => Promise<Result>) => Promise<Result> {
+  const limit = pLimit(atOnce);
+  return (job) =>
+    new Promise((resolve, reject) => {
+      void limit(() => {
+        let timer: ReturnType<typeof setTimeout>;
+        return new Promise((endTurn) => {
+          timer = setTimeout(endTurn, LONGEST_TURN_MS);
+          job().then(resolve, reject).then(endTurn);
+        }).then(() => clearTimeout(timer));
+      });
+    });
 }

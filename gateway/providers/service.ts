@@ -3,8 +3,13 @@ import { parseJson, readBody } from "@/lib/suggestions/readBody";
 import type { ServiceConfig } from "../config";
 import { GatewayError } from "../errors";
 import type { Allowance } from "../guards/limits";
-import { createQueue, isBusy } from "./queue";
+import { createQueue, createTurns, isBusy } from "./queue";
 
+const READING = {
+  text: { maxReplyBytes: 256 * 1024, repliesAtOnce: Infinity },
+  // Reading one picture takes several copies of it, so the rest wait in their sockets.
+  image: { maxReplyBytes: 16 * 1024 * 1024, repliesAtOnce: 2 },
+};
 const MAX_REDIRECTS = 3;
 const MAX_ERROR_BYTES = 64 * 1024;
 const RETRY_AFTER = { fallback: 10, max: 3600 };
@@ -28,12 +33,16 @@ export type Service = {
   failure(problem: string): GatewayError;
 };
 
-type Options = ServiceConfig & { name: "text" | "image"; maxReplyBytes: number; cap: Allowance };
-
-export function createService(options: Options): Service {
-  const { name, model, key, cap, maxReplyBytes } = options;
-  const base = new URL(options.url);
-  const queue = createQueue(options.concurrency);
+export function createService(
+  name: "text" | "image",
+  config: ServiceConfig,
+  cap: Allowance,
+): Service {
+  const { model, key } = config;
+  const { maxReplyBytes, repliesAtOnce } = READING[name];
+  const base = new URL(config.url);
+  const queue = createQueue(config.concurrency);
+  const inTurn = createTurns(repliesAtOnce);
 
   function failure(problem: string): GatewayError {
     return new GatewayError("service_failed", { note: `the ${name} service ${problem}` });
@@ -75,37 +84,39 @@ export function createService(options: Options): Service {
     return failure(`answered ${status}`);
   }
 
-  async function read(url: URL, signal: AbortSignal, body?: string): Promise<Uint8Array> {
-    try {
-      const response = await send(url, body, signal);
-      if (!response.ok && body) throw await rejection(response);
-      const bytes = await readBody(response, maxReplyBytes);
-      // Never "busy": queueing the call again would pay for the picture twice.
-      if (!response.ok) throw failure(`answered ${response.status} to a download`);
-      if (!bytes) throw failure("sent too large a reply");
-      return bytes;
-    } catch (error) {
-      if (error instanceof GatewayError) throw error;
-      const code = (error as { cause?: { code?: string } }).cause?.code;
-      throw failure(`could not be reached or broke off (${code ?? "no error code"})`);
-    }
+  function unreachable(error: unknown): never {
+    if (error instanceof GatewayError) throw error;
+    const code = (error as { cause?: { code?: string } }).cause?.code;
+    throw failure(`could not be reached or broke off (${code ?? "no error code"})`);
+  }
+
+  async function receive(response: Response): Promise<Uint8Array> {
+    const bytes = await readBody(response, maxReplyBytes).catch(unreachable);
+    if (!bytes) throw failure("sent too large a reply");
+    return bytes;
   }
 
   return {
     model,
     failure,
-    download: async (address, signal) => read(onOwnOrigin(address, base), signal),
+    async download(address, signal) {
+      const response = await send(onOwnOrigin(address, base), undefined, signal).catch(unreachable);
+      const bytes = await receive(response);
+      // Never "busy": queueing the call again would pay for the picture twice.
+      if (!response.ok) throw failure(`answered ${response.status} to a download`);
+      return bytes;
+    },
     post(path, body, signal, digest) {
       const url = new URL(base);
       url.pathname = base.pathname.replace(/\/*$/, path);
       return queue(async () => {
         await cap.spend("paid");
-        return read(url, signal, JSON.stringify(body))
-          .then(parseJson)
-          .then(digest, async (error: unknown) => {
-            if (isBusy(error)) await cap.refund("paid");
-            throw error;
-          });
+        const response = await send(url, JSON.stringify(body), signal).catch(unreachable);
+        if (response.ok) return inTurn(() => receive(response).then(parseJson).then(digest));
+
+        const error = await rejection(response).catch(unreachable);
+        if (isBusy(error)) await cap.refund("paid");
+        throw error;
       }, signal);
     },
   };
