@@ -24,7 +24,9 @@ function mainPartAt(words: Word[], role: Role, isLast: boolean, reading: Reading
   const rules: ((word: Word, index: number) => boolean)[] = [
     (word, index) => {
       const { start } = leadInAt(words, index, reading);
-      return start > index && start < words.length && !grammar.links.has(word.key);
+      // "Is tidy" and "to eat" carry on the first part.
+      const carriesOn = grammar.links.has(word.key) || grammar.copulas.has(word.key);
+      return start > index && start < words.length && !carriesOn;
     },
     (word, index) =>
       grammar.verbLast

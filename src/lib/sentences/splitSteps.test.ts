@@ -69,6 +69,7 @@ const ENGLISH = {
     no ipad before homework ⇒ Homework | iPad
     tablet when homework is done ⇒ Homework | Tablet
     if you eat your dinner then you get ice cream ⇒ Eat your dinner | Ice cream
+    when your room is tidy you can ride your scooter ⇒ Your room is tidy | Ride your scooter
     after dinner bath ⇒ Dinner | Bath
     park, after lunch ⇒ Lunch | Park
     dinner, after dinner bath, then bed ⇒ Dinner | Bath | Bed

@@ -24,6 +24,11 @@ test.each(readSample("sentences.tsv"))("the sample %j is right", async (...row) 
   expect(await isRight(row)).toBe(true);
 });
 
+test("at least 85% of the second, model-labelled set is right", async () => {
+  const results = await Promise.all(readSample("sentences-fresh.tsv").map(isRight));
+  expect(results.filter(Boolean).length / results.length).toBeGreaterThanOrEqual(0.85);
+});
+
 test.each([
   ["gets ready for bed", "routine", "en", "Brush teeth"],
   ["help get ready for school", "routine", "en", "Go to school"],

@@ -12,7 +12,7 @@ const UNSPACED =
 const LETTER = `(?:(?![${UNSPACED}])[\\p{L}\\p{M}])`;
 const IS_LETTER = new RegExp(`^${LETTER}`, "u");
 const NAME_PART = new RegExp(
-  `${LETTER}+|[${UNSPACED}]+|\\p{N}+|\\p{Regional_Indicator}{2}|\\p{So}`,
+  `${LETTER}+|[${UNSPACED}]+|\\p{N}+|[\\u{1f1e6}-\\u{1f1ff}]{2}|\\p{So}`,
   "gu",
 );
 const IGNORED =

@@ -24,7 +24,7 @@ export const de: WordLists = {
     er/sie muss/soll/kann/darf | muss | müssen wir | musst/darfst/kannst/willst/möchtest/magst du
     kann/darf/muss ich | willst/möchtest/magst du lieber | was möchtest/willst du | lass uns
     was möchtest/willst du essen/trinken/spielen/machen | gibt es | gibt's | es gibt | zeit für/zum
-    wähle zwischen | heute | morgens | abends | am/jeden morgen/abend | entweder | bitte | ab`,
+    wähle zwischen | heute | morgens | abends | am/jeden morgen/abend | entweder | bitte | noch | ab`,
   subjects: "ich | du | er | sie | wir | mein sohn/kind | meine tochter",
   offers: "wähle | wählen | ich möchte/will | lieber",
   tails: "bitte | usw | mit | für | fertig ist/sind",

@@ -103,7 +103,7 @@ export const en: WordLists = {
     pe phonics piano pjs playground playtime pool potty preschool pudding pyjamas jammies recess school
     science shop shops shower snack soccer store stories story storytime supper tablet tea teeth
     television telly therapy time toilet trampoline tv work xbox youtube`,
-  articles: "a an the some",
+  articles: "a an the some any",
   links: `my your his her our their this that every each one two of to for with at in on into from by
     about under until till`,
   headings: `morning mornings afternoon evening night bedtime today tomorrow weekend day monday tuesday

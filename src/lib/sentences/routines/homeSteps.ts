@@ -8,11 +8,11 @@ teddy | Teddy | Peluche | Doudou | Teddy | Ursinho
 toilet | Toilet | Ir al váter | Aller aux toilettes | Toilette | Ir ao banheiro
 toilet:sit | Sit on the toilet | Sentarse en el váter | S'asseoir sur les toilettes | Auf die Toilette setzen | Sentar no vaso sanitário
 potty | Sit on the potty | Sentarse en el orinal | Aller sur le pot | Aufs Töpfchen setzen | Sentar no penico
-pants-down | Pants down | Bajar los pantalones | Baisser le pantalon | Hose runter | Abaixar a calça
-pants-up | Pants up | Subir los pantalones | Remonter le pantalon | Hose hoch | Subir a calça
+pants-down | Pants down | Bajar los pantalones | Baisser le pantalon | Hose runter | Baixar as calças
+pants-up | Pants up | Subir los pantalones | Remonter le pantalon | Hose hoch | Subir as calças
 wipe | Wipe | Limpiarse con papel | S'essuyer | Abwischen | Limpar com papel higiênico
 flush | Flush | Tirar de la cadena | Tirer la chasse | Spülung drücken | Dar descarga
-nappy:off | Nappy off | Quitar el pañal | Enlever la couche | Windel ausziehen | Tirar a fralda
+nappy:off | Nappy off | Quitar el pañal | Changer la couche | Windel ausziehen | Tirar a fralda
 nappy | Clean nappy | Pañal limpio | Couche propre | Frische Windel | Fralda limpa
 wet-wipes | Wet wipes | Toallitas | Lingettes | Feuchttücher | Lenços umedecidos
 sink:on | Turn on the tap | Abrir el grifo | Ouvrir le robinet | Wasserhahn aufdrehen | Abrir a torneira
@@ -20,7 +20,7 @@ sink:off | Turn off the tap | Cerrar el grifo | Fermer le robinet | Wasserhahn z
 wash-hands | Wash hands | Lavarse las manos | Se laver les mains | Hände waschen | Lavar as mãos
 wash-hands:wet | Wet hands | Mojarse las manos | Mouiller les mains | Hände nass machen | Molhar as mãos
 wash-hands:rub | Rub hands | Frotarse las manos | Frotter les mains | Hände reiben | Esfregar as mãos
-wash-hands:rinse | Rinse hands | Enjuagarse las manos | Rincer les mains | Hände abspülen | Enxaguar as mãos
+wash-hands:rinse | Rinse hands | Lavar las manos con agua | Laver les mains à l'eau | Hände abspülen | Lavar as mãos com água
 soap | Soap | Jabón | Savon | Seife | Sabonete
 dry-hands | Dry hands | Secarse las manos | Se sécher les mains | Hände abtrocknen | Secar as mãos
 wash-face | Wash face | Lavarse la cara | Se laver le visage | Gesicht waschen | Lavar o rosto
@@ -34,7 +34,7 @@ shower | Shower | Ducharse | Prendre une douche | Duschen | Chuveiro
 soap:wash | Wash with soap | Lavarse con jabón | Se laver avec du savon | Mit Seife waschen | Lavar com sabonete
 wash-hair | Wash hair | Lavarse el pelo | Se laver les cheveux | Haare waschen | Lavar o cabelo
 wash-hair:wet | Wet hair | Mojarse el pelo | Mouiller les cheveux | Haare nass machen | Molhar o cabelo
-wash-hair:rinse | Rinse hair | Enjuagarse el pelo | Rincer les cheveux | Haare ausspülen | Enxaguar o cabelo
+wash-hair:rinse | Rinse hair | Lavar el pelo con agua | Laver les cheveux à l'eau | Haare ausspülen | Lavar o cabelo com água
 shampoo | Shampoo | Champú | Shampoing | Shampoo | Xampu
 towel | Dry with a towel | Secarse con la toalla | Se sécher avec la serviette | Mit dem Handtuch abtrocknen | Secar com a toalha
 dry-hair | Dry hair | Secarse el pelo | Se sécher les cheveux | Haare föhnen | Secar o cabelo
@@ -45,12 +45,12 @@ blow-nose:tissue | Get a tissue | Pañuelo | Prendre un mouchoir | Taschentuch h
 bin | Put it in the bin | Tirar a la papelera | Jeter à la poubelle | In den Mülleimer | Jogar na lixeira
 sunscreen | Sun cream | Crema solar | Crème solaire | Sonnencreme | Protetor solar
 get-dressed | Get dressed | Vestirse | S'habiller | Anziehen | Vestir a roupa
-get-undressed | Get undressed | Desvestirse | Se déshabiller | Ausziehen | Tirar a roupa
-underwear | Underwear on | Ropa interior | Sous-vêtements | Unterwäsche anziehen | Roupa íntima
+get-undressed | Get undressed | Desvestirse | Se déshabiller | Ausziehen | Despir-se
+underwear | Underwear on | Ropa interior | Sous-vêtements | Unterwäsche anziehen | Cueca ou calcinha
 t-shirt | T-shirt on | Ponerse la camiseta | Mettre le tee-shirt | T-Shirt anziehen | Vestir a camiseta
-trousers | Trousers on | Ponerse los pantalones | Mettre le pantalon | Hose anziehen | Vestir a calça
+trousers | Trousers on | Ponerse los pantalones | Mettre le pantalon | Hose anziehen | Calças
 sweater | Jumper on | Ponerse el jersey | Mettre le pull | Pullover anziehen | Vestir o suéter
-socks | Socks on | Ponerse los calcetines | Mettre les chaussettes | Socken anziehen | Calçar as meias
+socks | Socks on | Ponerse los calcetines | Mettre les chaussettes | Socken anziehen | Meias
 shoes-on | Shoes on | Ponerse los zapatos | Mettre les chaussures | Schuhe anziehen | Calçar os sapatos
 shoes:off | Shoes off | Quitarse los zapatos | Enlever les chaussures | Schuhe ausziehen | Tirar os sapatos
 coat-on | Coat on | Ponerse el abrigo | Mettre le manteau | Jacke anziehen | Vestir o casaco

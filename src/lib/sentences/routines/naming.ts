@@ -31,7 +31,7 @@ export const NAMING: Record<SearchLanguage, Naming> = {
       plan child kid kids children toddler son daughter boy girl student students teen teenager autistic
       autism adhd year years yr yo old feel feels feeling too very really so much myself himself herself
       yourself themselves own independently properly safely today tomorrow tonight every each day weekday
-      come comes coming long shall lesson lessons journey check checkup happens expect lets its hes shes what's struggles`,
+      weekly come comes coming long shall lesson lessons journey check checkup happens expect lets its hes shes what's struggles`,
     details: "for with at on in because",
     makes: "make making",
     ending: /(?:ing|ed|es|(?<!s)s|(?<=...[^e])e)$/,

@@ -5,7 +5,7 @@ banana | Banana | Plátano | Banane | Banane | Banana
 orange | Orange | Naranja | Orange | Orange | Laranja
 pear | Pear | Pera | Poire | Birne | Pera
 strawberry | Strawberries | Fresas | Fraises | Erdbeeren | Morangos
-crackers | Crackers | Galletas saladas | Crackers | Cracker | Bolachas salgadas
+crackers | Crackers | Galletas saladas | Crackers | Cracker | Bolacha de água e sal
 yogurt | Yogurt | Yogur | Yaourt | Joghurt | Iogurte
 cheese | Cheese | Queso | Fromage | Käse | Queijo
 cereal | Cereal | Cereales | Céréales | Müsli | Cereal
@@ -22,7 +22,7 @@ juice | Juice | Zumo | Jus | Saft | Suco
 t-shirt:option | T-shirt | Camiseta | Tee-shirt | T-Shirt | Camiseta
 sweater:option | Jumper | Jersey | Pull | Pullover | Suéter
 trousers:option | Trousers | Pantalones | Pantalon | Hose | Calça
-shorts | Shorts | Pantalones cortos | Short | Kurze Hose | Bermuda
+shorts | Shorts | Pantalones cortos | Short | Shorts | Bermuda
 play-toys | Play with toys | Jugar con juguetes | Jouer avec les jouets | Mit Spielzeug spielen | Brincar com brinquedos
 build-blocks | Blocks | Bloques | Cubes | Bauklötze | Blocos
 puzzle | Puzzle | Rompecabezas | Puzzle | Puzzle | Quebra-cabeça
@@ -55,7 +55,7 @@ fidget-toy | Fidget toy | Juguete antiestrés | Jouet antistress | Fidget-Spielz
 happy | Happy | Feliz | Content | Fröhlich | Feliz
 sad | Sad | Triste | Triste | Traurig | Triste
 angry | Angry | Enfadado | En colère | Wütend | Com raiva
-scared | Scared | Asustado | Effrayé | Ängstlich | Com medo
+scared | Scared | Asustado | J'ai peur | Ängstlich | Com medo
 tired | Tired | Cansado | Fatigué | Müde | Cansado
 calm | Calm | Tranquilo | Calme | Ruhig | Calmo
 `;

@@ -99,7 +99,7 @@ export const OUTING_ROUTINES: Routine[] = [
   },
   {
     steps: "*swimsuit shower *swim towel get-dressed home",
-    en: "swim | pool | swimming pool",
+    en: "swim | pool | swimming pool/baths",
     es: "piscina | natación | nadar",
     fr: "piscine | natation | nager",
     de: "schwimmen | schwimmbad | schwimmkurs",

@@ -7,8 +7,8 @@ lunchbox | Lunchbox | Fiambrera | Boîte à lunch | Brotdose | Lancheira
 water-bottle | Water bottle | Botella de agua | Gourde | Trinkflasche | Garrafa de água
 pencil | Get a pencil | Lápiz | Prendre un crayon | Bleistift holen | Pegar o lápis
 school | Go to school | Ir a la escuela | Aller à l'école | Zur Schule gehen | Ir para a escola
-circle-time | Circle time | Hora del círculo | Regroupement | Morgenkreis | Rodinha
-desk-work | Desk work | Trabajo en mesa | Travail à table | Arbeit am Tisch | Trabalho de mesa
+circle-time | Circle time | Asamblea | Regroupement | Morgenkreis | Rodinha
+desk-work | Desk work | Trabajo en mesa | Travail à table | Arbeitsblatt | Trabalho de mesa
 playground | Playtime outside | Recreo | Récréation | Spielplatz | Recreio
 line-up | Line up | Hacer fila | Se mettre en rang | Anstellen | Fazer fila
 homework | Do homework | Hacer los deberes | Faire les devoirs | Hausaufgaben machen | Fazer a lição de casa
@@ -27,12 +27,12 @@ dentist | See the dentist | Ver al dentista | Voir le dentiste | Zum Zahnarzt | 
 open-wide | Open mouth wide | Abrir la boca | Ouvrir la bouche | Mund aufmachen | Abrir a boca
 doctor | See the doctor | Ver al médico | Voir le médecin | Zum Arzt | Ver o médico
 nurse | See the nurse | Ver a la enfermera | Voir l'infirmière | Zur Krankenschwester | Ver a enfermeira
-weigh | Stand on the scale | Subir a la báscula | Monter sur la balance | Auf die Waage | Subir na balança
-stethoscope | Listen to heart | Escuchar el corazón | Écouter le cœur | Herz abhören | Ouvir o coração
+weigh | Stand on the scale | Subir a la báscula | Se peser | Auf die Waage | Subir na balança
+stethoscope | Listen to heart | Estetoscopio | Stéthoscope | Stethoskop | Estetoscópio
 injection | Injection | Inyección | Piqûre | Spritze | Injeção
 plaster | Plaster | Tirita | Pansement | Pflaster | Curativo
 eye-test | Eye test | Revisión de la vista | Test de vue | Sehtest | Exame de vista
-haircut | Haircut | Corte de pelo | Coupe de cheveux | Haare schneiden | Cortar o cabelo
+haircut | Haircut | Corte de pelo | Couper les cheveux | Haare schneiden | Cortar o cabelo
 mirror | Look in the mirror | Mirarse en el espejo | Regarder dans le miroir | In den Spiegel schauen | Olhar no espelho
 car | Get in the car | Subir al coche | Monter en voiture | Ins Auto steigen | Entrar no carro
 car:ride | Car ride | Ir en coche | Trajet en voiture | Auto fahren | Andar de carro
@@ -41,7 +41,7 @@ seat-belt | Seat belt on | Ponerse el cinturón | Mettre la ceinture | Anschnall
 bus-stop | Wait at the bus stop | Parada de autobús | Arrêt de bus | Bushaltestelle | Ponto de ônibus
 bus | Get on the bus | Subir al autobús | Monter dans le bus | In den Bus steigen | Entrar no ônibus
 bus:off | Get off the bus | Bajar del autobús | Descendre du bus | Aus dem Bus steigen | Descer do ônibus
-station | Go to the station | Ir a la estación | Aller à la gare | Zum Bahnhof | Ir para a estação
+station | Go to the station | Estación de tren | Aller à la gare | Zum Bahnhof | Ir para a estação
 ticket | Show ticket | Enseñar el billete | Montrer le billet | Ticket zeigen | Mostrar o bilhete
 train | Get on the train | Subir al tren | Monter dans le train | In den Zug steigen | Entrar no trem
 train:off | Get off the train | Bajar del tren | Descendre du train | Aus dem Zug steigen | Descer do trem
@@ -52,7 +52,7 @@ airplane | Get on the plane | Subir al avión | Monter dans l'avion | Ins Flugze
 landing | Landing | Aterrizaje | Atterrissage | Landung | Aterrissagem
 stop | Stop | Parar | Stop | Stopp | Parar
 look | Look | Mirar | Regarder | Schauen | Olhar
-hold-hands | Hold hands | Dar la mano | Donner la main | An die Hand nehmen | Dar a mão
+hold-hands | Hold hands | Dar la mano | Donner la main | An die Hand nehmen | Mãos dadas
 cross-road | Cross the road | Cruzar la calle | Traverser la rue | Straße überqueren | Atravessar a rua
 walk | Walk | Caminar | Marcher | Gehen | Caminhar
 park | Go to the park | Ir al parque | Aller au parc | In den Park | Ir ao parque
@@ -64,7 +64,7 @@ choose | Choose | Elegir | Choisir | Auswählen | Escolher
 restaurant | Eat at the restaurant | Comer en el restaurante | Manger au restaurant | Im Restaurant essen | Comer no restaurante
 library | Go to the library | Ir a la biblioteca | Aller à la bibliothèque | In die Bücherei | Ir à biblioteca
 books | Get books | Libros | Livres | Bücher | Livros
-quiet-voice | Quiet voice | Hablar bajito | Parler doucement | Leise sein | Falar baixo
+quiet-voice | Quiet voice | Voz baja | Chuchoter | Leise sein | Falar baixo
 swimsuit | Swimsuit on | Ponerse el bañador | Mettre le maillot de bain | Badeanzug anziehen | Vestir a roupa de banho
 swim | Swim | Nadar | Nager | Schwimmen | Nadar
 beach | Go to the beach | Ir a la playa | Aller à la plage | Zum Strand | Ir à praia
