@@ -69,6 +69,7 @@ test.each([
   ["feed the cat", "routine", ["Feed the cat"]],
   ["does homework then watches TV", "firstThen", ["Does homework", "Watches TV"]],
   ["write a poem then lunch", "firstThen", ["Write a poem", "Lunch"]],
+  ["when lunch is ready, sit down", "firstThen", ["Lunch is ready", "Sit down"]],
   ["help, toilet", "choice", ["Help", "Toilet"]],
   ["Zib, Wug or Florp", "choice", ["Zib", "Wug", "Florp"]],
   ["where do you want to go, park or pool?", "choice", ["Park", "Pool"]],

@@ -72,7 +72,10 @@ async function listedSteps(request: Understood): Promise<string[] | null> {
   const { sentence, base, boardType, words, steps } = request;
   const [first] = steps;
   const prose = steps.filter((step) => isProse(step, request)).length;
-  const isMostlyProse = hasRole(words, "then") ? prose === steps.length : prose * 2 >= steps.length;
+  // One half of "when your room is tidy, scooter" may well be a statement.
+  const isMostlyProse = hasRole(words, "then", "when", "until")
+    ? prose === steps.length
+    : prose * 2 >= steps.length;
   if (!first || isMostlyProse || most(steps, isGibberish)) return null;
   const grammar = grammarFor(base);
   const finder = await loadFinder(base);
