@@ -13,7 +13,7 @@ import { dataModule, type Files } from "./output";
 import { type Listed, plainWords, readPhrases, withoutRepeats } from "./phrases";
 import { lookalikesOf } from "./realWords";
 
-const TASK_CATEGORIES = ["hygiene", "chores", "sport", "calm", "talk"];
+const TASK_CATEGORIES = ["hygiene", "chores", "sport", "calm", "talk", "school", "health"];
 const OCCASIONS = /^(eat-.*|sleep|nap|wave-goodbye)$/;
 /** Found only by their own words, so that "take" or "tablet" never offers them. */
 const MEDICINES = ["take-medicine", "pill", "inhaler", "injection"];

@@ -78,7 +78,7 @@ export function createReader({ grammar, words, lookalikes }: Lexicon): (label: s
     !realWords.has(text) &&
     !names.has(text) &&
     !listed.has(text) &&
-    [...inflections(text).keys()].every((form) => kinds.has(form));
+    [...inflections(text)].every(([form, how]) => how === "verb" || kinds.has(form));
 
   function isName(word: Word, place: number, all: Word[]): boolean {
     const before = all.slice(0, place).filter(({ text }) => text !== BREAK);
@@ -94,7 +94,7 @@ export function createReader({ grammar, words, lookalikes }: Lexicon): (label: s
     // German capitalises every noun, so a capital marks a name only in English.
     const mayCorrect = mayBeSlip(word) && !word.possessive && !(named && grammar.headLast);
     for (const correction of mayCorrect ? speller.corrections(text) : []) {
-      for (const form of inflections(correction).keys()) forms.set(form, "typo");
+      for (const form of inflections(correction).keys()) forms.set(form, forms.get(form) ?? "typo");
     }
 
     const readings = [...forms.keys()];

@@ -1,5 +1,5 @@
 export const clothes = `
-get-dressed | Get dressed in clothes | scene | dressed, =dressing, clothes, clothes on, get changed, =change, change clothes, outfit, dress myself/yourself/self, =get ready, choose/pick/lay clothes, get ready for school/work, wardrobe, closet
+get-dressed | Get dressed in clothes | scene | dressed, =dressing, clothes, clothes on, get changed, =change, change clothes, outfit, dress myself/yourself/self, =get ready, choose/pick/lay clothes, get ready for school/work, wardrobe, closet, out of pyjamas/pajamas/pjs
 get-undressed | Get undressed | scene | undress, undressed, clothes/pyjamas/pajamas/pjs/jammies/uniform off, take off clothes, remove clothes, =strip, strip off
 underwear | Underwear | object | underpants, undies, knickers, briefs, boxers, boxer shorts, panties, clean/fresh pants, bra, vest and pants
 t-shirt | T-shirt | | shirt, tshirt, tee shirt, =top, top on, polo shirt, =tee, =tops, button shirt, long sleeve
@@ -19,7 +19,7 @@ sandals | Sandals or flip-flops | thong-sandal | flip flops, flipflops, crocs, s
 boots | Boots | hiking-boot | walking/hiking/snow/winter boots
 rain-boots | Rain boots or wellies | object | wellingtons, wellington/welly boots, gumboots, galoshes, rainboots, puddles, puddle jumping
 slippers | Slippers | object | indoor/house shoes
-coat-on | Put coat on | scene | coat/jacket/raincoat on, zip coat/jacket, zip up, =zip, zipper, =buttons, wear coat/jacket
+coat-on | Put coat on | scene | coat/jacket/raincoat on, zip coat/jacket, =zip, zipper, =buttons, wear coat/jacket, dress/wrap up warm, ~zip up
 hang-coat | Hang up coat | scene | hang coat/jacket, coat/jacket on peg/hook, coat/jacket off/away, =peg, =hook, =hang up, cloakroom, cubby
 coat | Coat or jacket | | raincoat, rain coat/jacket, anorak, parka, waterproofs, snowsuit, windbreaker
 cap | Cap or hat | billed-cap | hat, baseball cap, beanie, woolly/winter hat

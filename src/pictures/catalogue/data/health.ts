@@ -18,7 +18,7 @@ x-ray | Bone or X-ray | bone | xray, =scan, mri, cat/ct scan
 eye-test | Eye test | eye | =eye, optician, optometrist, eye doctor/exam/drops/patch/check, vision test, contact lenses, contacts, check eyes, look in eyes
 ear | Ear | | hearing test, audiology, audiologist, check/clean ears, look in ears, ear drops/check, ears checked, =hearing, otoscope
 hearing-aid | Hearing aid | object | cochlear implant, cochlear
-talk | Talk or speech therapy | scene | ~talk, speech, =speak, speaking, slt, slp, =salt therapy, speech and language, speech therapist/pathologist, =chat, conversation, use words, talk to someone/adult/teacher/mum/mom/dad, talk about it/feelings, communication, =tell someone, =ask, =tell, talk it out, say how i feel, name feeling/feelings, check in chat, articulation, speech sounds/practice
+talk | Talk or speech therapy | scene | ~talk, speech, =speak, speaking, slt, slp, =salt therapy, speech and language, speech therapist/pathologist, =chat, conversation, use words, talk to someone/adult/teacher/mum/mom/dad, talk about it/feelings, communication, =tell someone, =tell, talk it out, say how i feel, name feeling/feelings, check in chat, articulation, speech sounds/practice
 occupational-therapy | Occupational therapy, OT | scene | ot, o t, occupational therapy/therapist, fine motor, threading, beads, thread beads, peg board, pegboard, finger gym, funky fingers
 physiotherapy | Physical therapy or physio | scene | pt, p t, physical therapist, physiotherapist, therapy/exercise/yoga/peanut/gym ball, physio exercises/stretches, standing frame
 use-talker | Use AAC talker | scene | talker, aac, communication/speech/aac device/aid/board/book, pecs, proloquo, proloquo2go, core board, touchchat

@@ -1,12 +1,12 @@
 export const home = `
-wake-up | Wake up | scene | wake, awake, waking, wakey, wakeup, =get up, =getting up, out of bed, rise and shine, good morning, =rise, !up, open eyes
-alarm-clock | Alarm clock | | alarm, set alarm, alarm off, snooze
+wake-up | Wake up | scene | wake, awake, waking, wakey, wakeup, =get up, =getting up, out of bed, rise and shine, good morning, =rise, !up, open eyes, eyes open, =up at, outta bed, get yourself/myself up
+alarm-clock | Alarm clock | | alarm, set alarm, alarm off, snooze, stop alarm
 open-curtains | Open the curtains | scene | curtains, blinds, drapes, open curtains/blinds, draw curtains, shades up, open shades
 make-bed | Make the bed | scene | make/tidy/straighten/strip/fix/change bed, bedding, =sheets, change sheets, bed sheets, duvet, comforter, pull up covers, bedmaking
 morning | Morning sunrise | sunrise | ~morning, sunrise, dawn
 bedtime-story | Bedtime story book | scene | bedtime/bed/night/goodnight story/book/reading, read/story/book in bed, read/story/book before bed
 sleep | Sleep in bed | scene | sleep, asleep, bedtime, go/get/climb/hop to/in/into bed, time for bed, in/into bed, night night, goodnight, good night, nite nite, tuck in, tucked in, beddy byes, sleepy time, sleepover, 😴, 🛌, sweet dreams, sleeping, close eyes and sleep, stay in bed, sleep tight, bye byes, go night night, bedtime routine
-nap | Nap or rest | zzz | nap, naptime, napping, snooze time, siesta, lie/lay down, rest time, =rest, doze, =have rest, resting
+nap | Nap or rest | zzz | nap, naptime, napping, snooze time, siesta, rest time, =rest, doze, =have rest, resting, ~lie/lay down
 bed | Bed | | bedroom, cot, crib, bunk, mattress, =my/your room
 pillow | Pillow | object | cushion, pillowcase
 lights-off | Lights off | object | light/lights/lamp off/out, turn/switch off/out light/lamp, dim lights, lights down/low, =dark, dark room
@@ -14,7 +14,7 @@ lights-on | Lights on | object | light/lights/lamp on, =light, =lights, light sw
 lamp | Lamp or night light | light-bulb | lamp, night light, nightlight, light bulb, lightbulb, night light on
 night | Night moon | crescent-moon | ~night, moon, nighttime, =tonight
 evening | Evening sunset | sunset | ~evening, sunset, dusk
-home | Home or house | house | ~home, ~house, go/going/back/come/head/get home, home time, hometime, dismissal, end of day, end of school, school ends/finishes, =flat, =apartment, =inside, =indoors, come in/inside, leave school, =go in, home again, arrive home, stay home/in, walk in house, picked up from school, school pickup, =pick up time
+home | Home or house | house | ~home, ~house, go/going/back/come/head/get home, home time, hometime, dismissal, end of day, end of school, school ends/finishes, =flat, =apartment, =inside, =indoors, come in/inside, leave school, =go in, home again, arrive home, stay home/in, walk in house, picked up from school, school pickup, =pick up time, take/takes me home
 door | Door | | open/close/shut door, front door, knock, doorbell, leave house/home, out door, =leave, =go out, =exit, answer door, doorstep, porch
 window | Window | | open/close window
 sofa | Sofa or couch | couch-and-lamp | settee, living/sitting/family/front room, lounge

@@ -4,7 +4,7 @@ eat-lunch | Eat lunch | scene | lunch, lunchtime, luncheon, lunch break, school 
 eat-dinner | Eat dinner | scene | dinner, supper, dinnertime, suppertime, teatime, tea time, eat tea, evening/family meal, ~meal, mealtime, ~eat, ~food, din dins, =dine, time for tea, have tea, =diner, tea at home, eat food
 eat-snack | Eat a snack | scene | snack, snacktime, snack break, elevenses, morning tea, nibbles, fruit time/break, cereal/granola/snack bar, =munch, fruit snacks
 drink-water | Drink water | scene | ~drink, =water, drink/sip/have/get water, glass/cup of water, thirsty, hydrate, water/drink break, =sip, cold drink, water fountain
-sit-at-table | Sit at the table | scene | sit at/to table, come/go to table, sit for dinner/lunch/breakfast, stay at table, sit at dinner table
+sit-at-table | Sit at the table | scene | sit at/to table, come/go to table, stay at table, sit at dinner table, =leave table, =get down from table
 cook | Cook or bake | scene | cook, bake, cookery, make/cook/prepare/prep/start dinner/lunch/supper/meal/food, help with dinner, help in kitchen, meal prep, =stir, =mix, ~kitchen, food tech, recipe, bake/make cake/cookies/biscuits/cupcakes, =whisk, ingredients, cooking, baking, chop, chop vegetables/veggies, batch cook, =peel, mixing, stirring, chopping
 lunchbox | Lunchbox | object | lunch box/bag, packed lunch, pack lunch, snack box, make/prep packed lunch
 water-bottle | Water bottle | object | drink/drinks bottle, =bottle, fill/refill bottle, fill water bottle, flask, thermos

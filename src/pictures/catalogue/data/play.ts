@@ -8,7 +8,7 @@ play-dough | Play dough | scene | playdough, playdoh, play doh/doo, dough, clay,
 blow-bubbles | Blow bubbles | scene | bubbles, bubble wand/machine, pop bubbles
 sand-play | Sand play | scene | sand, sandpit, sandbox, sand pit/box/tray/castle, sandcastle, kinetic sand, messy play, =dig, sensory bin/tray, tuff tray, digging
 water-play | Water play | sweat-droplets | water table/tray, =splash, splash pad/park, sprinkler, play with/in water, water balloons, =paddling, water fight, =pouring
-play-ball | Play ball | scene | ~ball, play/throw/kick/roll/bounce/catch ball, play catch, =catch, ball games, ball pit/pool, =throw, =kick, ball skills, pass ball, beanbag toss, bean bag toss, throwing, =catching, =kicking
+play-ball | Play ball | scene | ~ball, play/throw/kick/roll/bounce/catch ball, play catch, =catch, ball games, ball pit/pool, =throw, =kick, ball skills, pass ball, beanbag toss, bean bag toss, throwing, =catching, =kicking, play with ball
 swing | Swing | scene | swings, swingset, swing set, hammock, sensory/therapy/platform swing, swinging
 trampoline | Jump on trampoline | scene | trampoline, trampolining, =bounce, trampette, rebound, bouncy castle, bounce house, trampoline park, jump/bounce on trampoline, bouncing
 dance | Dance | scene | dancing, dance party, zumba, boogie, just dance, 💃, 🕺

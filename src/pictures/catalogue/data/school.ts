@@ -1,22 +1,22 @@
 export const school = `
 school | School | | preschool, pre school, nursery, kindergarten, kindy, daycare, day care, playgroup, creche, pre k, ~school, go/back/off to school, after school club, =drop off, afterschool, childminder, arrive at school, school day/time, start school
 classroom | Classroom | object | =class, =lesson, homeroom, form/tutor time/room, registration, =register, attendance, roll call
-circle-time | Circle time on carpet | scene | circle time, =circle, carpet, =rug, morning meeting/circle, =group, group/mat/rug time, sit on carpet/rug/mat/floor, small group, show and tell, criss cross, calendar time, hello song, =gather, attention autism, bucket time, good morning song, news time, class meeting, pshe, sel
-line-up | Line up in queue | scene | line up, queue, =line, in line, lineup, wait/stand/walk in line
+circle-time | Circle time on carpet | scene | circle time, =circle, carpet, =rug, morning meeting/circle, group/mat/rug time, sit on carpet/rug/mat/floor, small group, show and tell, criss cross, calendar time, hello song, =gather, attention autism, bucket time, good morning song, news time, class meeting, pshe, sel, !group, for circle
+line-up | Line up in queue | scene | line up, queue, =line, in line, lineup, wait/stand/walk in line, line leader
 assembly | School assembly | scene | assembly, collective worship, =hall, singing/celebration assembly
 raise-hand | Raise your hand | scene | raise hand, hand/hands up, quiet hand, ask/answer question, 🙋
-sit-down | Sit down on chair | scene | =sit, sit down/still/nicely, take seat, sit on/in chair/seat, stay seated, good sitting, go to seat, find seat, =sitting, bottom on chair, sit up
+sit-down | Sit down on chair | scene | =sit, take seat, sit on/in chair/seat, stay seated, good sitting, go to seat, find seat, =sitting, bottom on chair, sit up, ~sit down/still/nicely
 listen | Listen | scene | ~listen, listening ears, good listening, listen to teacher, pay attention, listening, follow directions/instructions
-desk-work | Desk work | scene | desk, =work time, do/finish work, table work/time/top, tabletop, seat/class/school/independent/morning work, seatwork, classwork, schoolwork, workstation, work station/box/task, task box, teacch, =task, work with teacher, =centers, =centres, =stations, =learning, sit at desk, =1 1, one to one, one on one, learning time, =activity, busy box/bag, =sorting, matching, =iep, file folder, aba, =intervention, targets, topic work, =project, quiet work, focus time, deep work, =work, table task/activity
+desk-work | Desk work | scene | desk, =work time, do/finish work, table work/time/top, tabletop, seat/class/school/independent/morning work, seatwork, classwork, schoolwork, workstation, work station/box/task, task box, teacch, work with teacher, =centers, =centres, =stations, =learning, sit at desk, =1 1, one to one, one on one, learning time, busy box/bag, =sorting, matching, =iep, file folder, aba, =intervention, targets, topic work, =project, quiet work, focus time, deep work, =work, table task/activity, !activity, !task, task work
 homework | Homework | scene | home work/learning, hw, study, revision, revise, assignment, coursework, tutoring, tuition
-worksheet | Worksheet | memo | ~worksheet, work sheet, workbook, =test, quiz, exam, assessment, fill in/out form, =forms, paperwork
+worksheet | Worksheet | memo | ~worksheet, work sheet, =test, quiz, exam, assessment, fill in/out form, =forms, paperwork, ~workbook
 read | Read a book | scene | read, =book, read/look book, story, storytime, story book, storybook, guided/silent/quiet reading, reading book/corner, literacy, =english, ela, language arts, comprehension, choose/pick book, =chapter, comic, read aloud, storey time, stories, read to self, novel, reader, phonics book, read together
 books | Books | | textbook, bookshelf, bookcase, book fair/shop/store, bookshop, bookstore
 open-book | Open book | | dictionary, kindle, magazine
 library | Library books | object | library, library book, return/change books, liberry, media center
-write | Writing with a pencil | scene | write, handwriting, =trace, tracing, mark making, essay, write name/story/sentence/letters, sentences, grammar, fine writing, writers/writing workshop, =journal writing
+write | Writing with a pencil | scene | write, handwriting, =trace, tracing, mark making, essay, write name/story/sentence/letters, sentences, grammar, fine writing, writers/writing workshop, =journal writing, letter formation, pencil control/grip
 phonics | Phonics letters ABC | input-latin-letters | phonics, abc, alphabet, letters, spelling, =spell, sight/tricky words, letter sounds, word work, =words, vocabulary, read write inc, rwi, spelling test, flashcards, flash cards, letter of day/week, =sounds, phonix, =blending, cvc words, name recognition, =spellings
-maths | Maths or math | abacus | mathematics, numeracy, sums, arithmetic, abacus, times tables, number work, algebra, fractions, calculator, math/maths test, math/maths facts/game/games/centers/centres, number bonds/line/work, mathletics, ttrs, numbots, kumon
+maths | Maths or math | abacus | mathematics, numeracy, sums, arithmetic, abacus, times tables, number work, algebra, fractions, calculator, math/maths test, math/maths facts/game/games/centers/centres, number bonds/line/work, mathletics, ttrs, numbots, kumon, addition, subtraction
 numbers | Numbers | input-numbers | 123
 science | Science | microscope | microscope, biology, =stem, nature study, =investigation
 chemistry | Science experiment | test-tube | experiment, test tube, =lab
@@ -36,7 +36,7 @@ music | Music | musical-notes | listen to music/songs, music therapy, playlist, 
 sing | Sing a song | scene | sing, song, choir, chorus, nursery rhymes, rhyme time, sing along, singalong, singing, =hum, humming
 drama | Drama or theatre | performing-arts | theater, acting, school play, pantomime, panto, =show, rehearsal, role play, puppet show
 exercise | PE or exercise | scene | pe, p e, phys ed, physical education, gym, star jumps, jumping jacks, movement/motor break, workout, work out, fitness, =sport, warm up, gross motor, =movement, sensory circuit, =jump, =move, gym class, wake and shake, gonoodle, go noodle, aerobics, games lesson, gymnastics, tumbling, obstacle course, move body, jumping, =skip, skipping, jump rope, squats, sit ups, =burpees, crossfit, cardio, adapted pe, hopscotch, hula hoop, parachute games, animal walks, bear crawl/walk, crab walk, frog jumps
-playground | Playground slide | playground-slide | playground, recess, slide, playtime, break time, breaktime, play outside/out, outside/outdoor play/time, ~outside, ~outdoors, climbing frame, jungle gym, monkey bars, play area/park, soft play, =yard time, seesaw, morning break, lunch/lunchtime recess/play, play time, play ground, =climb, roundabout, adventure playground
+playground | Playground slide | playground-slide | playground, recess, slide, playtime, break time, breaktime, play outside/out, outside/outdoor play/time, ~outside, ~outdoors, climbing frame, jungle gym, monkey bars, play area/park, soft play, =yard time, seesaw, morning break, lunch/lunchtime recess/play, play time, play ground, =climb, roundabout, adventure playground, go out to play, go play outside
 use-computer | Use the computer | scene | computer, computing, ict, =pc, typing, coding, computer lab/suite, =technology, =tech, =online, internet
 laptop | Laptop computer | | chromebook, macbook, zoom, zoom call/meeting, online class/lesson/meeting
 pencil | Pencil | | pencil case, sharpen pencil

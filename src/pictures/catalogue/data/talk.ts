@@ -1,7 +1,7 @@
 export const talk = `
 all-done | All done or finished | scene | ~finished, ~done, =finish, all done/finished/gone, =end, =complete, =completed, 🙌, work finished/done, finished box/basket
 wait | Wait | scene | ~wait, be patient, hold on, wait turn, wait for turn, quiet/waiting hands, hands in lap, hang on, sit and wait, wait outside/here
-ask-help | Ask for help | scene | =help, need/want/get help, help me/please, ask/tell/find/get teacher/adult/grownup, ask/tell/find/get grown up, help card, ask for support, =assistance, =stuck, helper, =helping
+ask-help | Ask for help | scene | =help, need/want/get help, help me/please, ask/tell/find/get teacher/adult/grownup, ask/tell/find/get grown up, help card, ask for support, =assistance, =stuck, helper, =helping, for help
 take-turns | Take turns and share | scene | turn taking, my/your turn, =turn, share, sharing, =swap, share toys, whose turn, =turns
 wave-goodbye | Wave goodbye | scene | goodbye, bye, bye bye, =wave, good bye, see you later/soon, say goodbye/bye, =farewell, wave bye
 hello | Wave hello | waving-hand | hello, =hi, greet, greeting, say hi/hello, say good morning, =welcome, good afternoon, morning greeting
@@ -11,8 +11,8 @@ dislike | Thumbs down | thumbs-down | dislike, =dont like, yuck
 stop | Stop sign | stop-sign | =stop, =halt
 not-allowed | Not allowed | prohibited | forbidden, =not available
 tick | Tick or check mark | check-mark-button | checkmark, =correct, tick/check off
-more | More | plus | !more, =want more, !plus, addition, adding, !more please
-less | Less | minus | !less, !minus, subtraction
+more | More | plus | !more, =want more, !plus, adding, !more please
+less | Less | minus | !less, !minus
 again | Again | counterclockwise-arrows-button | !again, =repeat, try again, change of plan, schedule change
 next | Next | right-arrow | !next, !then, !right, transition, move on, turn right
 back | Back | left-arrow | !back, !left, !go back, turn left
@@ -33,5 +33,5 @@ sign-language | Sign language | love-you-gesture | makaton, bsl, asl, signing
 look | Look | eyes | =look, =eyes, good looking, eyes on teacher/me, eye contact, =looking
 speech-bubble | Speech bubble | speech-balloon | =message, social story
 star | Reward star | | =star, gold star, reward, token, =prize, earn star, =points
-sticker-chart | Sticker reward chart | object | sticker, reward/star/token chart/board, =chart
+sticker-chart | Sticker reward chart | object | sticker, reward/star/token chart/board, =chart, sticker reward
 `;

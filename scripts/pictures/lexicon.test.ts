@@ -1,0 +1,17 @@
+import { SEARCH_LANGUAGES } from "@/constants/pictures";
+import { TRANSLATED_COLUMNS } from "@/pictures/vocabulary";
+
+import { ENTRIES, isOwnArt } from "./entries";
+import { ownPhrases } from "./lexicon";
+
+test.each(SEARCH_LANGUAGES)("in %s, no phrase is listed for two pictures", (language) => {
+  const phrases = ownPhrases(language).map(({ words, concept }) => [words.join(" "), concept]);
+  const owners = new Map(phrases);
+  expect(phrases.filter(([text, concept]) => owners.get(text) !== concept)).toEqual([]);
+});
+
+test.each(TRANSLATED_COLUMNS)("in %s, every picture that we draw has words", (language) => {
+  const withWords = new Set(ownPhrases(language).map(({ concept }) => concept));
+  const without = ENTRIES.filter((entry, concept) => isOwnArt(entry) && !withWords.has(concept));
+  expect(without).toEqual([]);
+});
