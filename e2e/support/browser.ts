@@ -10,7 +10,7 @@ export function findChromium(): string | undefined {
   if (chosen && !existsSync(chosen)) throw new Error(`CHROMIUM_PATH names no file: ${chosen}`);
   if (chosen) return chosen;
 
-  const folders = (process.env.PATH ?? "").split(delimiter).filter(Boolean);
+  const folders: string[] = (process.env.PATH ?? "").split(delimiter).filter(Boolean);
   const onPath = programs.flatMap((program) => folders.map((folder) => join(folder, program)));
   return [...onPath, chromium.executablePath()].find(existsSync);
 }
