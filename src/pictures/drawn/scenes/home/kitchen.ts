@@ -1,0 +1,93 @@
+import {
+  arrow,
+  bowl,
+  capsule,
+  COLOURS,
+  cup,
+  darker,
+  fine,
+  lighter,
+  line,
+  oval,
+  patch,
+  place,
+  plate,
+  shift,
+  solid,
+  table,
+  TABLE_TOP,
+  tableTop,
+  type Drawings,
+  type Point,
+} from "../../kit";
+import { chefsHat, medicineBottle } from "./foodProps";
+
+const { white, wood, cream, green, pink } = COLOURS;
+
+export const KITCHEN: Drawings = {
+  "sit-at-table": ({ child }) => {
+    const kid = child({ pose: "sit-side" });
+    const top = TABLE_TOP - 6;
+    return [
+      place(table(100, -top), [72, 0]),
+      place(plate(), [72, top - 3], { scale: 0.85 }),
+      place(cup(COLOURS.yellow), [108, top]),
+      kid.draw({ right: { to: [40, top - 6], angle: 90, elbow: shift(kid.rightShoulder, 4, 13) } }),
+      arrow([-56, -158], [-50, -108], green, -8),
+    ];
+  },
+
+  cook: ({ child }) => {
+    const kid = child({ pose: "close-up", face: "smile", gaze: [0.3, 1] });
+    const rim = kid.base - 17;
+    const hand: Point = [28, rim - 23];
+    const top = kid.neck[1];
+    const apron = [
+      line(white, 2.6, `M-9 ${top + 2}L-11 ${top + 17}M9 ${top + 2}L11 ${top + 17}`),
+      solid(white, `M-13 ${top + 15}H13L18 ${kid.base}H-18Z`),
+    ];
+    const batter = [
+      fine(patch(cream, oval(0, -18.6, 20, 4)), line(COLOURS.yellow, 1, "M-12-19q6-3 12-1")),
+    ];
+    const woodenSpoon = solid(
+      wood,
+      capsule(shift(hand, 9, -14), [13, rim - 2], 2.4),
+      oval(11, rim, 7, 5),
+    );
+    return kid.draw({
+      worn: apron,
+      between: [
+        kid.onHead(place(chefsHat(), [0, kid.look.hairStyle === "coily" ? -34 : -25])),
+        place(tableTop(132), [0, kid.base]),
+        place(bowl(pink, batter), [0, kid.base + 10], { scale: 1.45 }),
+        solid(cream, oval(46, kid.base - 1, 6, 7.6)),
+        fine(solid(lighter(wood, 0.4), oval(54, kid.base + 4, 7.6, 5.6))),
+      ],
+      left: { to: [-32, rim + 7], hand: "relaxed", angle: 110, elbow: [-42, rim - 6] },
+      right: { to: hand, hand: "grip", angle: -55, elbow: [46, rim - 7], holds: woodenSpoon },
+    });
+  },
+
+  "take-medicine": ({ child }) => {
+    const kid = child({ pose: "close-up", face: "talking", gaze: [-0.6, 0.6] });
+    const hand = shift(kid.mouth, -45, 12);
+    const spoonful = [
+      solid(white, capsule([-8, 0], [22, -2], 2), "M19-4H39Q38 4 29 4T19-4Z"),
+      patch(darker(pink, 0.12), oval(29, -4.4, 9, 2.6)),
+    ];
+    return kid.draw({
+      between: [
+        place(tableTop(136), [8, kid.base]),
+        place(medicineBottle(), [52, kid.base + 6], { scale: 1.05 }),
+      ],
+      left: {
+        to: hand,
+        hand: "grip",
+        angle: 0,
+        elbow: shift(kid.leftShoulder, -20, 20),
+        holds: place(spoonful, hand),
+      },
+      right: { to: [12, kid.base - 2], angle: -120, elbow: [29, kid.base - 15] },
+    });
+  },
+};
