@@ -1,0 +1,121 @@
+import {
+  arrow,
+  breeze,
+  COLOURS,
+  FACES,
+  fine,
+  finger,
+  lighter,
+  line,
+  mirrored,
+  place,
+  shift,
+  type Drawings,
+} from "../../kit";
+import { bothArms } from "../feelings/gestures";
+import { earDefenders, exerciseMat, squashedBall } from "./comfortProps";
+import { eyeClosing, quietSign, tenCard } from "./signs";
+
+export const STRATEGIES: Drawings = {
+  "deep-breaths": ({ child }) => {
+    const kid = child({ pose: "close-up", face: "blowing", turn: 0.6, tilt: -4 });
+    return [
+      kid.draw({
+        left: { to: shift(kid.chest, 0, 1), hand: "flat", angle: 65 },
+        right: { to: shift(kid.tummy, 2, 2), hand: "flat", angle: -90 },
+      }),
+      place(breeze(), shift(kid.rightCheek, 10, 2)),
+    ];
+  },
+
+  "count-to-ten": ({ child }) => {
+    const kid = child({ pose: "close-up", face: { ...FACES.calm, mouth: "talk" } });
+    return [
+      kid.draw(
+        bothArms(kid, (shoulder, side) => ({
+          to: shift(shoulder, side * 33, -15),
+          elbow: shift(shoulder, side * 23, 15),
+          hand: "open",
+          angle: side * 8,
+        })),
+      ),
+      place(tenCard(), shift(kid.tummy, 0, -1)),
+    ];
+  },
+
+  "wear-headphones": ({ child, look, style }) => {
+    const kid = child({ pose: "bust", face: "content" });
+    const top = look.hairStyle === "coily" ? -52 : look.hairStyle === "bald" ? -36 : -42;
+    return [kid.draw(), kid.onHead(earDefenders(top, style === "realistic" ? 28 : 31))];
+  },
+
+  "squeeze-ball": ({ child }) => {
+    const kid = child({ pose: "close-up", face: "busy" });
+    const middle = shift(kid.chest, 0, 11);
+    return [
+      kid.draw(
+        bothArms(kid, (shoulder, side) => ({
+          to: shift(middle, side * 18, 1),
+          elbow: shift(shoulder, side * 17, 24),
+          hand: "grip",
+          angle: side * -70,
+          holds: side < 0 ? place(squashedBall(), middle) : [],
+        })),
+      ),
+      mirrored(arrow(shift(middle, 68, -2), shift(middle, 45, -2), COLOURS.red)),
+    ];
+  },
+
+  stretch: ({ child, wheelchair }) => {
+    const kid = child({
+      pose: wheelchair ? "close-up" : "floor",
+      face: "calm",
+      lean: wheelchair ? 10 : 20,
+      tilt: 18,
+    });
+    const hand = shift(kid.leftShoulder, wheelchair ? -7 : -2, -57);
+    return [
+      !wheelchair && place(exerciseMat(136), [8, 0]),
+      kid.draw({
+        left: { to: hand, elbow: shift(kid.leftShoulder, -14, -26), hand: "flat", angle: 36 },
+        right: wheelchair
+          ? { to: shift(kid.tummy, 19, 0), elbow: shift(kid.rightShoulder, 19, 13), hand: "fist" }
+          : { to: shift(kid.rightShoulder, 16, 42), hand: "flat", angle: 130, elbow: "out" },
+      }),
+      arrow(shift(hand, -28, 20), shift(hand, 38, -29), COLOURS.green, 34),
+    ];
+  },
+
+  "quiet-voice": ({ child, look }) => {
+    const kid = child({
+      pose: "close-up",
+      face: { eyes: "open", brows: "raised", mouth: "smile" },
+    });
+    return [
+      kid.draw({
+        right: {
+          to: shift(kid.mouth, 4.6, 13),
+          elbow: shift(kid.rightShoulder, 9, 25),
+          hand: "point",
+          angle: 0,
+          holds: [],
+        },
+      }),
+      // A lit edge parts the finger from a dark face.
+      look.deepSkin &&
+        fine(
+          line(
+            lighter(look.skin, 0.4),
+            0.9,
+            finger(shift(kid.mouth, 0, 7), shift(kid.mouth, 0, -2), 2.2),
+          ),
+        ),
+      place(quietSign(), shift(kid.rightEar, 35, -14), { scale: 0.88 }),
+    ];
+  },
+
+  "close-eyes": ({ child }) => {
+    const kid = child({ pose: "bust", face: "calm" });
+    return [kid.draw(), place(eyeClosing(), shift(kid.rightEar, 38, -4), { scale: 0.95 })];
+  },
+};
