@@ -1,3 +1,6 @@
 import type { Drawings } from "../../kit";
+import { ACTIVE_PLAY } from "./active";
+import { SCREEN_PLAY } from "./screens";
+import { TABLE_PLAY } from "./tabletop";
 
-export const PLAY: Drawings = {};
+export const PLAY: Drawings = { ...TABLE_PLAY, ...ACTIVE_PLAY, ...SCREEN_PLAY };

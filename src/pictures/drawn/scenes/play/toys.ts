@@ -26,10 +26,10 @@ const { red, blue, yellow, green, sky, charcoal, white, wood, pink, purple, oran
 const SAND = "#F3D07F";
 
 /** Facing right, standing on the origin, 56 long. */
-export const toyTrain = (): Art => [
+export const toyTrain = (boiler: string = blue, cab: string = red): Art => [
   inked(solid(yellow, "M12-24L10-37H22L20-24Z")),
-  solid(blue, box(-6, -27, 32, 19, 7)),
-  solid(red, box(-26, -38, 22, 30, 2)),
+  solid(boiler, box(-6, -27, 32, 19, 7)),
+  solid(cab, box(-26, -38, 22, 30, 2)),
   inked(solid(green, box(-29, -42, 28, 6, 3))),
   patch(sky, box(-21, -32, 12, 10, 2)),
   solid(yellow, box(-28, -13, 57, 6, 3)),
