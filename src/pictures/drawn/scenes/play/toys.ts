@@ -44,7 +44,7 @@ export const toyPlane = (): Art => [
   solid(yellow, "M-26-5L8-9C28-10 28 9 8 9Q-10 8-26-1Z"),
   patch(blue, "M3-8Q10-17 17-7Z"),
   inked(solid(red, "M-2-1H12L0 16H-9Z")),
-  tube(charcoal, 2.6, "M26-11V11"),
+  tube(charcoal, 2.6, "M24-11V11M22 0H26"),
   shine(1.2, "M-14-3L2-5"),
 ];
 
