@@ -30,8 +30,18 @@ window.addEventListener("beforeunload", (event) => {
   if (current?.warnsOnClose()) event.preventDefault();
 });
 
+/** After a link or a bookmark, Back would leave the page without an event to catch. */
+function putHomeUnderneath(): void {
+  const entry = window.navigation?.currentEntry;
+  if (!entry || window.navigation.entries()[entry.index - 1]?.sameDocument) return;
+  const [state, address] = [history.state, location.href];
+  history.replaceState(null, "", "/");
+  history.pushState(state, "", address);
+}
+
 /** Keeps the browser on `path` whatever Back and Forward do, until the result is called. */
 export function holdBrowserHistory(hold: HistoryHold): () => void {
+  if (location.pathname === hold.path) putHomeUnderneath();
   current = hold;
   returning = false;
   return () => {

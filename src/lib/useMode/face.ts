@@ -27,7 +27,7 @@ export function planFace(labels: MeasuredLabel[], card: Size, fontScale: number)
   const mark = Math.round(clamp(shortSide * 0.17, 28, 64));
   const width = card.width - 2 * padding;
   const height = card.height - 2 * padding;
-  const wanted = clamp(Math.sqrt(card.width * card.height) * 0.11, 18, 64) * fontScale;
+  const wanted = clamp(Math.sqrt(card.width * card.height) * 0.12, 18, 64) * fontScale;
   const largestWords = Math.max(wanted, clamp(shortSide * 0.28, 24, 120) * fontScale);
   const shared = { padding, mark, largestWords };
 
@@ -51,7 +51,7 @@ export function planFace(labels: MeasuredLabel[], card: Size, fontScale: number)
 
   const beside = (fontSize: number, share: number): FacePlan => {
     const picture = Math.floor(Math.min(height, width * share));
-    const words = { width: width - mark - 2 * padding, height };
+    const words = { width: width - mark - 3 * padding, height };
     const label = { width: words.width - picture - padding, height };
     const text = wrapLabels(labels, label.width, fontSize);
     const fits = label.width >= 3 * fontSize && text.height <= height;

@@ -4,11 +4,14 @@ import type { Size } from "./geometry";
 
 export const LINE_HEIGHT = 1.25;
 export const SMALLEST_FONT = 11;
+export const READABLE_FONT = 17;
 
 /** The runs of a label that stay on one line, as the width of each character in ems. */
 export type MeasuredLabel = { ems: number[]; length: number; spaceAfter: number }[];
 
 const SPACE = 0.3;
+/** In ems. Keeping a longer word on one line would make it too small to read. */
+const LONGEST_WHOLE_WORD = 13;
 const BREAKS_ANYWHERE =
   /^[\u3000-\u9fff\uff00-\uffef\p{Extended_Pictographic}\p{Regional_Indicator}]/u;
 
@@ -50,7 +53,7 @@ export function measureLabel(text: string): MeasuredLabel {
   return runs;
 }
 
-/** The height that the tallest of `labels` needs, and whether any word has to be split. */
+/** The height that the tallest of `labels` needs, and whether an ordinary word is split. */
 export function wrapLabels(
   labels: MeasuredLabel[],
   width: number,
@@ -64,7 +67,7 @@ export function wrapLabels(
       if (used > 0 && used + length > room) [lines, used] = [lines + 1, 0];
       if (length <= room) used += length;
       else {
-        splitsWord = true;
+        splitsWord ||= length <= LONGEST_WHOLE_WORD;
         for (const em of ems) {
           if (used + em > room) [lines, used] = [lines + 1, 0];
           used += em;

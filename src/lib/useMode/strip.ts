@@ -1,10 +1,9 @@
 import { type FacePlan, planFace } from "./face";
 import { clamp, GAP, isWide, type Rect, type Size, split, whole } from "./geometry";
-import type { MeasuredLabel } from "./labelFit";
+import { type MeasuredLabel, READABLE_FONT } from "./labelFit";
 
 /** Room around the cards for the ring on the current one. */
 export const STRIP_EDGE = 8;
-const READABLE_FONT = 17;
 
 export type StripPlan = {
   horizontal: boolean;
@@ -38,7 +37,7 @@ export function planStrip(
   const [along, across] = horizontal ? [area.width, area.height] : [area.height, area.width];
 
   const least = horizontal ? clamp(across * 0.4, 140, 240) : clamp(across * 0.28, 92, 160);
-  const room = (along + GAP) / (least + GAP);
+  const room = (along + GAP) / ((finished ? Math.max(72, least * 0.7) : least) + GAP);
   const longest = Math.min(along, across * 1.35);
   const sized = (shown: number): { card: Size; face: FacePlan } => {
     const length = Math.floor(Math.min(longest, (along + GAP) / shown - GAP));
@@ -51,7 +50,7 @@ export function planStrip(
   let shown = labels.length <= room ? labels.length : Math.max(1, Math.floor(room - 0.4) + 0.4);
   let { card, face } = sized(shown);
   // Long labels and large text show fewer steps at once instead of shrinking.
-  while (shown > 1 && (face.fontSize < READABLE_FONT * fontScale || face.picture < 64)) {
+  while (shown > 1 && (face.fontSize < READABLE_FONT * fontScale || face.picture < 56)) {
     shown = Math.max(1, Math.ceil(shown - 1.5) + 0.4);
     ({ card, face } = sized(shown));
   }

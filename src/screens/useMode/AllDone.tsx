@@ -13,6 +13,8 @@ import type { Stage } from "./stage";
 import { CARD_RADIUS } from "./StepCard";
 import { useSoonAfter } from "./useSoonAfter";
 
+const BORDER = 5;
+
 /** Mount it when one step is left, and its picture is ready by the time it is `shown`. */
 export const AllDone = memo(function AllDone({
   stage,
@@ -31,7 +33,11 @@ export const AllDone = memo(function AllDone({
       // These words are in the app's language, whatever the board's.
       stage: { ...stage, board: { ...stage.board, language: i18n.language }, rightToLeft: false },
       step: { label, picture: builtinPicture("all-done", stage.board.style) },
-      plan: planFace([measureLabel(label)], rect, stage.fontScale),
+      plan: planFace(
+        [measureLabel(label)],
+        { width: rect.width - 2 * BORDER, height: rect.height - 2 * BORDER },
+        stage.fontScale,
+      ),
     }),
     [i18n.language, label, rect, stage],
   );
@@ -51,7 +57,7 @@ const styles = StyleSheet.create({
   place: { position: "absolute", pointerEvents: "none" },
   card: {
     borderRadius: CARD_RADIUS,
-    borderWidth: 5,
+    borderWidth: BORDER,
     borderColor: quietPalette.check,
     backgroundColor: quietPalette.card,
   },

@@ -34,6 +34,7 @@ export const Face = memo(function Face({
   const done = state === "done";
   const row = rightToLeft ? styles.rowFromRight : styles.row;
   const corner = { top: padding, [rightToLeft ? "left" : "right"]: padding };
+  const edge = { [rightToLeft ? "marginLeft" : "marginRight"]: padding };
   const language = { lang: board.language, dir: rightToLeft ? "rtl" : "ltr" };
 
   return (
@@ -77,7 +78,7 @@ export const Face = memo(function Face({
           </Text>
         </View>
       )}
-      <View style={!beside && [styles.corner, corner]}>
+      <View style={beside ? edge : [styles.corner, corner]}>
         <Mark state={state} size={plan.mark} rightToLeft={rightToLeft} />
       </View>
     </View>

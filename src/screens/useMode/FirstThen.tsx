@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text } from "react-native";
-import Animated, { Easing, useAnimatedStyle, withTiming } from "react-native-reanimated";
+import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
 import { planFace } from "@/lib/useMode/face";
 import { inReadingOrder } from "@/lib/useMode/geometry";
@@ -37,6 +37,12 @@ export function FirstThen({ stage, session }: { stage: Stage; session: Session }
   );
 }
 
+/** A late first frame is given a time below zero, which would show as a small bounce. */
+function slowingDown(time: number): number {
+  "worklet";
+  return 1 - (1 - Math.max(0, time)) ** 2;
+}
+
 function StepPanel({
   stage,
   index,
@@ -56,7 +62,7 @@ function StepPanel({
   const { left, top, width, height } = inReadingOrder(panel.area, stage.size, stage.rightToLeft);
   // Reanimated goes straight to the end when the device asks for reduced motion.
   const place = useAnimatedStyle(() => {
-    const timing = { duration: 260, easing: Easing.out(Easing.quad) };
+    const timing = { duration: 260, easing: slowingDown };
     return {
       left: withTiming(left, timing),
       top: withTiming(top, timing),

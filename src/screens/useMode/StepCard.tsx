@@ -58,7 +58,6 @@ export const StepCard = memo(function StepCard({
         styles.card,
         rect ? [styles.placed, rect] : styles.filling,
         state === "done" && styles.done,
-        state === "coming" && styles.coming,
       ]}
       {...web}
     >
@@ -86,7 +85,6 @@ const styles = StyleSheet.create({
   placed: { position: "absolute" },
   filling: { flex: 1 },
   done: { backgroundColor: quietPalette.doneCard },
-  coming: { opacity: 0.82 },
   ring: {
     position: "absolute",
     inset: -RING,
