@@ -11,9 +11,11 @@ const send = (name: string, pageX = 40, pageY = 40) =>
   fireEvent(screen.getByRole("button", { name: "Exit" }), name, { nativeEvent: { pageX, pageY } });
 const wait = (ms: number) => act(() => jest.advanceTimersByTime(ms));
 
-beforeEach(() => {
+beforeEach(async () => {
   onExit.mockClear();
   render(<ExitButton rect={{ left: 12, top: 12, width: 64, height: 64 }} onExit={onExit} />);
+  // The icon font loads.
+  await act(async () => {});
 });
 
 test("a trembling hold leaves at 1.5 seconds", () => {
