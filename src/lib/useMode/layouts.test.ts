@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { type FacePlan, planFace, wordsFontSize } from "./face";
 import { planFrame } from "./frame";
