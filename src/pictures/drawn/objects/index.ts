@@ -1,9 +1,24 @@
-import { circle, COLOURS, mirrored, solid, towel, tube, type Drawings } from "../kit";
+import type { Drawings } from "../kit";
+import { AIDS } from "./aids";
+import { APPLIANCES } from "./appliances";
+import { CLOTHES } from "./clothes";
+import { FOOD } from "./food";
+import { HOME } from "./home";
+import { PLACES } from "./places";
+import { SCHOOL } from "./school";
+import { TOILETING } from "./toileting";
+import { TRAVEL } from "./travel";
+import { WASHING } from "./washing";
 
 export const OBJECTS: Drawings = {
-  towel: () => [
-    tube(COLOURS.steel, 4.5, "M-40 0H40"),
-    mirrored(solid(COLOURS.grey, circle(41, 0, 5))),
-    towel(),
-  ],
+  ...WASHING,
+  ...TOILETING,
+  ...CLOTHES,
+  ...HOME,
+  ...FOOD,
+  ...APPLIANCES,
+  ...AIDS,
+  ...SCHOOL,
+  ...PLACES,
+  ...TRAVEL,
 };

@@ -1,0 +1,218 @@
+import {
+  blank,
+  bowl,
+  box,
+  bubble,
+  circle,
+  COLOURS,
+  darker,
+  drop,
+  fine,
+  glow,
+  groundShadow,
+  inked,
+  lighter,
+  line,
+  mirrored,
+  oval,
+  patch,
+  pictogramOnly,
+  place,
+  puff,
+  restyle,
+  rich,
+  shine,
+  solid,
+  through,
+  times,
+  towards,
+  tube,
+  within,
+  type Art,
+  type Drawings,
+} from "../kit";
+import { tShirt } from "../scenes/dressing/props";
+import { grid, panel, steam, texture } from "./details";
+
+const {
+  white,
+  china,
+  steel,
+  grey,
+  charcoal,
+  red,
+  orange,
+  yellow,
+  green,
+  leaf,
+  blue,
+  sky,
+  purple,
+  brown,
+  cream,
+} = COLOURS;
+
+const feet = (x: number): Art => [
+  groundShadow(0, x * 2 + 24),
+  mirrored(solid(charcoal, box(x - 5, -5, 10, 5, 1.5))),
+];
+
+const dial = (x: number, y: number, radius: number, colour: string = charcoal): Art => [
+  inked(solid(colour, circle(x, y, radius))),
+  blank(line(white, radius * 0.28, `M${x} ${y}v${-radius * 0.65}`)),
+];
+
+/** Standing on the origin, 15 tall. */
+const flame = (): Art => [
+  inked(solid(orange, "M0 0C-7 0-7-7-3-10Q-1-12 0-15C8-8 7 0 0 0Z")),
+  fine(patch(yellow, drop(0, -3.6, 2.4))),
+];
+
+export const APPLIANCES: Drawings = {
+  fridge: () => [
+    place(feet(20), [-12, 0]),
+    solid(lighter(steel, 0.35), box(-42, -112, 60, 109, 7)),
+    solid(china, box(-42, -112, 60, 30, 7)),
+    inked(solid(grey, box(-37, -103, 4, 15, 2))),
+    line(
+      blue,
+      1.8,
+      ...[0, 60, 120].map((angle) =>
+        through(towards([-9, -97], angle, 9), towards([-9, -97], angle, -9)),
+      ),
+    ),
+    fine(patch(lighter(sky, 0.45), box(-37, -78, 50, 70, 3))),
+    glow(white, 0.9, oval(-12, -70, 24, 12)),
+    solid(white, "M-32-54V-68l3-5v-3h6v3l3 5V-54Z"),
+    fine(patch(blue, box(-32, -66, 12, 7))),
+    solid(yellow, "M-14-54V-62L3-70L9-62V-54Z"),
+    fine(patch(darker(yellow, 0.2), circle(-6, -59, 1.8), circle(3, -60, 2.2))),
+    inked(solid(red, circle(-26, -38, 6.5))),
+    solid(leaf, puff(-2, -40, 9, 7, 7)),
+    fine(line(green, 1.6, "M-26-44l2-3")),
+    line(grey, 2, "M-37-53H13M-37-31H13"),
+    fine(
+      solid(orange, circle(-24, -21, 5), circle(-13, -21, 5)),
+      solid(purple, oval(2, -21, 7, 4.5)),
+    ),
+    solid(sky, box(-35, -21, 46, 12, 2.5)),
+    solid(china, "M18-80L46-85Q49-85 49-81V2Q49 6 46 5L18-4Z"),
+    fine(
+      solid(orange, "M26-50V-64l2-4v-4h4v4l2 4V-50Z"),
+      solid(green, box(37, -66, 7, 16, 2)),
+      solid(red, "M30-16V-30l2-6h4l2 6V-16Z"),
+    ),
+    solid(sky, "M22-55L45-56V-47L22-47Z", "M22-21L45-18V-9L22-13Z"),
+    shine(1.6, "M-28-108H8"),
+  ],
+
+  microwave: () => [
+    feet(40),
+    solid(lighter(steel, 0.4), box(-54, -68, 108, 65, 7)),
+    blank(solid(charcoal, box(-48, -62, 74, 53, 5))),
+    fine(patch("#FFDF8A", box(-43, -57, 58, 43, 3))),
+    glow(white, 0.9, oval(-14, -42, 28, 15)),
+    fine(patch(white, oval(-14, -19, 23, 3.4))),
+    place(bowl(red, fine(patch(orange, oval(0, -19, 19, 3.6)))), [-14, -19], { scale: 0.75 }),
+    place(restyle(steam(), { colour: orange }), [-14, -40], { scale: 0.58 }),
+    inked(solid(steel, box(18.5, -55, 4, 39, 2))),
+    solid(charcoal, box(31, -61, 18, 10, 2)),
+    fine(line(leaf, 1.8, "M35-56h3M42-56h3")),
+    patch(
+      grey,
+      ...grid(3, 3, (column, row) => box(31.4 + column * 6.3, row * 6 - 46, 4.6, 4, 1.2)),
+    ),
+    dial(40, -18, 6.5),
+    shine(1.6, "M-39-42l10-11M-46-65H0"),
+  ],
+
+  oven: () => [
+    feet(30),
+    solid(charcoal, box(-36, -84, 30, 6, 2), box(6, -84, 30, 6, 2)),
+    tube(charcoal, 3.4, "M-34-97H-46"),
+    solid(red, "M-35-101H-7V-89q0 5-5 5H-30q-5 0-5-5Z"),
+    solid(darker(red), "M-36-101Q-21-110-6-101Z", circle(-21, -107, 2.6)),
+    [13, 29, 21].map((x) => place(flame(), [x, -84], { scale: x === 21 ? 1.15 : 0.75 })),
+    solid(china, box(-41, -80, 82, 77, 5)),
+    fine(patch(steel, "M-41-63V-75q0-5 5-5H36q5 0 5 5V-63Z")),
+    pictogramOnly(line(grey, 1.6, "M-41-63H41")),
+    [-27, -9, 9, 27].map((x) => dial(x, -71.5, 4.6)),
+    inked(solid(grey, box(-29, -58, 58, 4.4, 2.2))),
+    solid(charcoal, box(-33, -49, 66, 39, 5)),
+    fine(patch("#FFA646", box(-28, -44, 56, 29, 3))),
+    glow(cream, 0.95, oval(0, -33, 27, 12)),
+    blank(patch(brown, "M-18-26C-18-42 18-42 18-26Z", "M-21-25H21L17-19H-17Z")),
+    fine(line(cream, 1.5, "M-8-34l-2 4M0-35v5M8-34l2 4"), patch(white, "M-21-26H21L17-19H-17Z")),
+    blank(line(charcoal, 1.4, "M-27-17.5H27")),
+    shine(1.6, "M-25-34l7-7"),
+  ],
+
+  dishwasher: () => [
+    groundShadow(0, 108, 12),
+    solid(lighter(steel, 0.35), box(-42, -88, 84, 84, 5)),
+    dial(30, -80, 4.4),
+    patch(grey, box(-34, -82, 24, 4, 2)),
+    fine(patch(green, circle(10, -80, 2), circle(18, -80, 2))),
+    panel(darker(blue, 0.35), box(-36, -72, 72, 64, 3)),
+    [yellow, red, leaf].map((colour, index) =>
+      place(
+        [tube(colour, 2.4, "M6-11c8 0 8 8 0 8"), solid(colour, "M-7-15H7V-3q0 3-3 3H-4q-3 0-3-3Z")],
+        [index * 22 - 24, -51],
+      ),
+    ),
+    line(china, 2, "M-35-50H35"),
+    [-20, -7, 6, 19].map((x) => [
+      solid(white, oval(x, -27, 13, 17)),
+      line(sky, 1.3, oval(x, -27, 7.5, 11)),
+    ]),
+    fine(
+      line(steel, 1.8, "M-35-19H35M-35-11H35", ...times(8, (index) => `M${index * 10 - 35}-19v8`)),
+    ),
+    solid(china, "M-41-8H41L53 8H-53Z"),
+    solid(steel, box(-54, 7, 108, 6, 3)),
+    fine(patch(steel, "M-9-3H9L11 3H-11Z")),
+    bubble(49, -62, 6.5),
+    bubble(51, -44, 4),
+    bubble(-50, -38, 5),
+  ],
+
+  "washing-machine": () => [
+    feet(30),
+    solid(white, box(-42, -100, 84, 97, 7)),
+    line(steel, 1.4, "M-41-79H41"),
+    panel(sky, box(-35, -94, 24, 9, 2.5)),
+    dial(4, -89.5, 6, grey),
+    patch(green, circle(21, -89.5, 2.6)),
+    patch(red, circle(31, -89.5, 2.6)),
+    solid(steel, circle(0, -42, 32)),
+    panel(lighter(sky, 0.3), circle(0, -42, 25)),
+    fine(within(circle(0, -42, 25), patch(blue, "M-26-42q13-9 26 0t26 0V-14H-26Z"))),
+    place(inked(tShirt(red)), [-4, -56], { scale: 0.58, angle: -16 }),
+    fine(
+      patch(
+        white,
+        circle(-16, -32, 3.2),
+        circle(-9, -24, 2.2),
+        circle(17, -36, 2.6),
+        circle(9, -61, 2.2),
+      ),
+    ),
+    inked(solid(grey, box(27, -50, 5, 16, 2.5))),
+    rich(line(steel, 0.8, box(24, -14, 12, 7, 1.5))),
+    shine(2.2, "M-20-49q3-10 12-14"),
+  ],
+
+  iron: () => [
+    line(charcoal, 2.4, "M44-36C62-40 50-12 60-8"),
+    solid(steel, "M-53-8H44V-3q0 3-3 3H-48Q-54-1-53-8Z"),
+    tube(purple, 10, "M-20-34C-12-54-4-56 8-56H30Q38-56 39-46L40-28"),
+    solid(purple, "M-51-8C-46-28-28-38-8-36H44V-8Z"),
+    fine(patch(white, "M-51-8Q-49-15-45-20H44V-8Z"), patch(sky, "M-26-25Q-16-32-4-31H14V-25Z")),
+    pictogramOnly(line(grey, 1.6, "M-45-19H44")),
+    inked(solid(orange, box(-6, -66, 13, 6, 2.5), box(4, -42, 16, 6, 2))),
+    fine(patch(red, circle(32, -28, 2.6))),
+    texture(steel, ...times(9, (index) => `M${index * 9 - 38}-4h3`)),
+    shine(2, "M-15-45Q-9-57 4-58H26"),
+    place(steam(), [-42, -44], { scale: 0.8, angle: -14 }),
+  ],
+};
