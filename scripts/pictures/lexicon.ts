@@ -2,8 +2,13 @@ import MiniSearch from "minisearch";
 
 import { SEARCH_LANGUAGES, type SearchLanguage } from "@/constants/pictures";
 import { categories } from "@/i18n/en/categories";
-import { INDEX_OPTIONS, type Lexicon, NO_PICTURE } from "@/pictures/search/lexicon";
-import type { Phrase, Role } from "@/pictures/search/lexicon";
+import {
+  INDEX_OPTIONS,
+  type Lexicon,
+  NO_PICTURE,
+  type Phrase,
+  type Role,
+} from "@/pictures/search/lexicon";
 import { smallWords } from "@/pictures/search/reader";
 import { GRAMMARS, TRANSLATED_COLUMNS, TRANSLATIONS, WITHOUT_PICTURE } from "@/pictures/vocabulary";
 

@@ -6,10 +6,10 @@ const idsIn = (svg) => [...svg.matchAll(/ id="([^"]+)"/g)].map(([, id]) => id);
 
 let draw;
 let directory;
-beforeEach(() => {
+beforeEach(async () => {
   jest.resetModules();
-  draw = require("./draw");
-  directory = require("./generated/directory");
+  draw = await import("./draw");
+  directory = await import("./generated/directory");
 });
 
 test("a picture can be peeked at once it has loaded", async () => {

@@ -43,7 +43,7 @@ function looseness(tokens: Token[], placing: number[], strength: Strength): numb
   const extra = between.filter(({ kind }) => kind !== "determiners" && kind !== "joins");
   if (inOrder && extra.length === 0) return 0;
 
-  // "Put on your clean shoes" holds "shoes on", but "play at school" holds no "school play".
+  // "Put on your new shoes" holds "shoes on", but "play at school" holds no "school play".
   const canReorder =
     own[0]?.kind === "content" &&
     own.every(({ kind, isParticle }) => kind === "content" || isParticle) &&

@@ -48,7 +48,7 @@ function isWholeLabel({ places }: Candidate, tokens: Token[]): boolean {
 }
 
 /** A noun that is not the subject: "chicken" in "chicken pox", or "train" in "train the puppy". */
-function useOf(candidate: Candidate, tokens: Token[]): "modifier" | "verb" | "subject" {
+function partPlayed(candidate: Candidate, tokens: Token[]): "modifier" | "verb" | "subject" {
   const [token, next] = [tokens[candidate.end], tokens[candidate.end + 1]];
   if (candidate.role !== "thing" || candidate.places.length > 1 || !next || token?.possessive) {
     return "subject";
@@ -59,7 +59,8 @@ function useOf(candidate: Candidate, tokens: Token[]): "modifier" | "verb" | "su
 
 function rankOf(candidate: Candidate, tokens: Token[], headLast: boolean): number {
   const own = tokensOf(candidate, tokens);
-  if (own[0]?.inOtherStep || (headLast && useOf(candidate, tokens) === "verb")) return RANK.aside;
+  if (own[0]?.inOtherStep || (headLast && partPlayed(candidate, tokens) === "verb"))
+    return RANK.aside;
   if (own.every(({ text }) => isEmoji(text))) return RANK.emoji;
   if (!own.some(isContent)) return RANK.fillerOnly;
   if (candidate.strength !== "sure") return candidate.hasTypo ? RANK.fillerOnly : RANK.vague;
@@ -96,7 +97,7 @@ export function choose(found: Candidate[], tokens: Token[], headLast: boolean): 
     possible.filter(({ strength }) => strength !== "alone" || allUnderstood),
     tokens,
   )
-    .filter((candidate) => !headLast || useOf(candidate, tokens) !== "modifier")
+    .filter((candidate) => !headLast || partPlayed(candidate, tokens) !== "modifier")
     .map((candidate) => ({ candidate, rank: rankOf(candidate, tokens, headLast) }))
     .filter(({ rank }) => rank > RANK.emoji || !hasNegation)
     .filter(({ rank }) => rank > RANK.fillerOnly || rank === RANK.emoji || allUnderstood);

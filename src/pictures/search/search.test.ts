@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { CONCEPTS } from "../catalogue";
 import { LEXICON_LOADERS } from "../generated/lexicons";
@@ -12,7 +12,7 @@ const found = async (query, language = "en") =>
 
 describe("match", () => {
   test.each([
-    ["Put on your clean shoes", "shoes-on"],
+    ["Put on your new shoes", "shoes-on"],
     ["Sam brushes his teeth", "brush-teeth"],
     ["tooth brush", "toothbrush"],
     ["storytime", "read"],

@@ -14,12 +14,10 @@ export const BREAK = ",";
 /** No label or query is nearly this long, and the limit bounds the work on a pasted page. */
 const MAX_CHARACTERS = 240;
 
-const PICTOGRAPH = "[\\u2300-\\u2bff\\u{1f000}-\\u{1faff}]";
-const EMOJI = new RegExp(`^${PICTOGRAPH}`, "u");
-const PIECES = new RegExp(
-  `${PICTOGRAPH}(?:\\u200d${PICTOGRAPH})*|[\\p{L}\\d]+(?:'\\p{L}+)*'?|[,;:.!?()/>|]|\\s[-–—]\\s`,
-  "gu",
-);
+const EMOJI = /^[\u2300-\u2bff\u{1f000}-\u{1faff}]/u;
+/** An emoji with any that are joined to it, a word with its apostrophes, or a clause break. */
+const PIECES =
+  /[\u2300-\u2bff\u{1f000}-\u{1faff}](?:\u200d.)*|[\p{L}\d]+(?:'\p{L}+)*'?|[,;:.!?()/>|]|\s[-–—]\s/gu;
 const INVISIBLE = /[\u0300-\u036f\u00ad\u200b\u2060\ufeff\ufe0f]|\ud83c[\udffb-\udfff]/g;
 const CLOCK_TIME = /\b\d{1,2}(?:[:.h]\d\d(?: ?[ap]\.?m\b\.?)?| ?[ap]\.?m\b\.?|h\b)/gi;
 const NUMBER_WITH_UNIT = /\b(\d+)(min(?:ute)?s?|sec(?:ond)?s?|hrs?|hours?|x|ml|mg)\b/gi;
