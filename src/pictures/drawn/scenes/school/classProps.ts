@@ -1,0 +1,94 @@
+import {
+  box,
+  capsule,
+  circle,
+  COLOURS,
+  darker,
+  edged,
+  faint,
+  fine,
+  inked,
+  line,
+  mirrored,
+  oval,
+  patch,
+  rich,
+  shine,
+  skinShape,
+  solid,
+  star,
+  tube,
+  type Art,
+  type Stage,
+} from "../../kit";
+
+const { red, yellow, blue, wood, steel, charcoal, orange, white } = COLOURS;
+
+/** A round rug on the floor, centred on the origin. */
+export const roundRug = (): Art => [
+  solid(blue, oval(0, 0, 146, 80)),
+  fine(patch(yellow, oval(0, 0, 130, 67))),
+  fine(patch(COLOURS.cream, oval(0, 0, 88, 44))),
+  fine(patch(red, oval(0, 0, 30, 15))),
+  rich(faint(0.6, line(white, 1.2, oval(0, 0, 138, 73), oval(0, 0, 23, 11)))),
+];
+
+/** A school hall's stage with its curtains, whose front edge is centred on the origin. */
+export const hallStage = (): Art => [
+  fine(solid(COLOURS.cream, box(-104, -130, 208, 130))),
+  mirrored([
+    solid(red, "M112-130H62Q66-70 96-50Q84-24 86 0H112Z"),
+    line(darker(red, 0.3), 1.6, "M82-118Q84-78 101-56"),
+    rich(line(darker(red, 0.3), 1.2, "M98-118Q98-80 106-56M102-44Q96-22 98-3")),
+    fine(solid(yellow, box(93, -54, 20, 7, 3))),
+  ]),
+  solid(darker(red, 0.14), `M-114-144H114v16${"q-19 16-38 0".repeat(6)}Z`),
+  solid(wood, box(-116, -2, 232, 16, 3)),
+  rich(faint(0.35, line(darker(wood, 0.5), 0.7, "M-108 3h80m20 5h100"))),
+];
+
+/** Standing on the origin, with a microphone. */
+export const lectern = (): Art => [
+  line(charcoal, 2, "M-20-38Q-24-52-16-58"),
+  patch(charcoal, capsule([-16, -58], [-12, -61], 3.4)),
+  solid(darker(wood, 0.14), "M-21-36H21L17 0H-17Z"),
+  solid(wood, box(-27, -42, 54, 9, 3)),
+  fine(patch(yellow, star(0, -18, 8))),
+];
+
+/** Held at the origin, with the middle of its head 22 above. */
+export const microphone = (): Art => [
+  solid(charcoal, capsule([0, 17], [0, -14], 3, 4.6)),
+  solid(steel, circle(0, -22, 9)),
+  { ...line(COLOURS.grey, 0.8, "M-8-25H8M-8-19H8M-3-30V-14M3-30V-14"), thin: true },
+  shine(1.4, "M-6-24q1-4 4-4.5"),
+];
+
+/** Standing on the origin. */
+export const cone = (): Art => [
+  solid(orange, "M-13-3L-3.5-36Q0-39 3.5-36L13-3Z", box(-18, -5, 36, 5, 2)),
+  patch(white, "M-9.6-15L-7-24H7L9.6-15Z"),
+];
+
+/** Centred on the origin, lying across. */
+export const dumbbell = (): Art => [
+  tube(steel, 4, "M-12 0H12"),
+  inked(mirrored(solid(COLOURS.purple, box(9, -11, 10, 22, 4)))),
+];
+
+/** An ear on the right of a head, centred on the origin, 44 tall. */
+export const bigEar = (look: Stage["look"]): Art => [
+  edged(skinShape(look, "M-13-8C-13-28 17-28 17-7C17 4 9 7 7 14C4 25-11 24-12 13Z")),
+  {
+    ...line(darker(look.skin, 0.42), 2, "M-7-8C-6-19 11-19 10-6Q9 0 4 3M-7-3Q2-4 0 4Q-1 9-6 9"),
+    print: look.featurePrint,
+  },
+];
+
+/** Shut, standing on the origin, 88 by 216. */
+export const door = (): Art => [
+  solid(darker(COLOURS.sky, 0.3), box(-44, -216, 88, 216, 4)),
+  solid(COLOURS.sky, box(-37, -209, 74, 209, 2)),
+  fine(line(darker(COLOURS.sky, 0.2), 1.6, box(-26, -196, 52, 76, 3), box(-26, -82, 52, 68, 3))),
+  inked(solid(charcoal, circle(26, -101, 5))),
+];
