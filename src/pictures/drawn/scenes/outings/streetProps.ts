@@ -1,0 +1,147 @@
+import {
+  blank,
+  box,
+  capsule,
+  circle,
+  COLOURS,
+  darker,
+  faint,
+  fine,
+  groundShadow,
+  inked,
+  lighter,
+  line,
+  mix,
+  patch,
+  pictogramOnly,
+  place,
+  puff,
+  rich,
+  shift,
+  shine,
+  solid,
+  through,
+  times,
+  tube,
+  xy,
+  type Art,
+  type Point,
+} from "../../kit";
+
+const { red, green, yellow, orange, charcoal, steel, grey, white, sky, wood, blue } = COLOURS;
+
+/** From the front, for a child sitting on the origin. */
+export const passengerSeat = (): Art => [
+  solid(darker(steel, 0.25), box(-42, -176, 84, 62, 22)),
+  solid(steel, box(-50, -124, 100, 92, 20)),
+  fine(line(darker(steel, 0.2), 1.4, "M-35-114V-52M35-114V-52")),
+  solid(darker(steel, 0.25), box(-54, -52, 108, 32, 13)),
+  rich(faint(0.5, line(white, 0.8, "M-44-56V-106q0-12 12-13M-47-28H47"))),
+];
+
+/** A strap from over the right shoulder to a buckle by the left hip, and another across the lap. */
+export const seatBelt = (shoulder: Point, buckle: Point): Art => [
+  inked(
+    tube(
+      charcoal,
+      9,
+      through(shift(shoulder, 20, -22), buckle),
+      `M${xy(buckle)}Q0 ${buckle[1] + 10} 36 ${buckle[1] + 3}`,
+    ),
+  ),
+  rich(line(grey, 0.6, through(shift(shoulder, 20, -22), buckle))),
+  place(
+    [
+      solid(COLOURS.china, box(-7.5, -10, 15, 12, 3)),
+      blank(solid(charcoal, box(-10, -1, 20, 21, 5))),
+      patch(red, box(-6.5, 2, 13, 9, 2)),
+    ],
+    buckle,
+    { angle: 48, scale: 1.15 },
+  ),
+];
+
+/** From the side, standing on the origin, 76 long. */
+export const smallCar = (): Art => [
+  solid(
+    red,
+    "M-38-12V-20Q-38-27-29-28L-22-42Q-20-45-16-45H8Q12-45 14-42L23-29Q38-27 38-18V-12Q38-8 34-8H-34Q-38-8-38-12Z",
+  ),
+  patch(sky, "M-22-29L-17-40H-6V-29ZM-2-29V-40H9L16-29Z"),
+  solid(charcoal, circle(-21, -8, 8.5), circle(21, -8, 8.5)),
+  blank(patch(steel, circle(-21, -8, 3.4), circle(21, -8, 3.4))),
+  shine(1.4, "M-31-22H24"),
+];
+
+/** Black and white stripes across a road, centred on the origin. */
+export const zebraCrossing = (): Art => [
+  solid(charcoal, "M-116-24H116L136 30H-136Z"),
+  blank(
+    patch(
+      white,
+      ...times(5, (index) => {
+        const x = index * 46 - 105;
+        return `M${x} -19h26L${(x + 26) * 1.16} 25h-30Z`;
+      }),
+    ),
+  ),
+];
+
+/** A crossing's signal showing the green figure, standing on the origin. */
+export const crossingLight = (): Art => [
+  tube(grey, 7, "M0 0V-140"),
+  solid(charcoal, box(-25, -224, 50, 94, 10)),
+  blank(
+    fine(patch(mix(red, charcoal, 0.55), circle(0, -200, 18))),
+    pictogramOnly(line(white, 2, circle(0, -200, 15))),
+  ),
+  blank(patch(green, circle(0, -155, 19))),
+  inked(
+    patch(white, circle(1, -166, 3.4)),
+    line(white, 3.2, "M0-160L-1-152L-7-143M-1-152L6-143M-7-154L0-160L7-155"),
+  ),
+];
+
+const groceries = (): Art => [
+  solid(wood, capsule([20, -70], [12, -118], 8)),
+  line(darker(wood, 0.35), 1.4, "M9-114l7-3M11-105l7-3"),
+  solid(white, "M30-70V-108L36-117V-122H48V-117L54-108V-70Z"),
+  fine(patch(blue, box(30, -106, 24, 11), box(36, -122, 12, 4))),
+  fine(solid(green, puff(74, -106, 11, 10, 7))),
+  line(COLOURS.brown, 2, "M63-107l2-5"),
+  solid(red, circle(62, -96, 11)),
+  fine(solid(orange, circle(76, -88, 9)), solid(yellow, box(18, -82, 50, 24, 4))),
+];
+
+/** Facing right on the origin, with its handle at (-14, -98). `reach` takes the handle further back. */
+export function trolley(reach = 0): Art {
+  const basket = "M0-90H92L82-48H10Z";
+  return [
+    groundShadow(46, 100),
+    groceries(),
+    pictogramOnly(solid(white, basket)),
+    line(
+      grey,
+      1.8,
+      "M3-76H88M7-62H85",
+      ...times(4, (index) => `M${18 + index * 18.6} -90L${24 + index * 14.6} -48`),
+    ),
+    tube(grey, 3.8, basket, `M${-14 - reach} -98H-8Q-2-98 0-90M10-48L16-32L8-18H84`),
+    tube(red, 7, `M${-19 - reach} -98h11`),
+    solid(charcoal, circle(14, -8, 8), circle(76, -8, 8)),
+    blank(patch(steel, circle(14, -8, 3), circle(76, -8, 3))),
+  ];
+}
+
+/** A doorway to the outdoors, standing on the origin, with its door swung open on the right. */
+export const openDoorway = (): Art => [
+  solid(darker(wood, 0.2), box(-50, -214, 100, 214, 4)),
+  solid(lighter(sky, 0.3), box(-42, -206, 84, 206)),
+  fine(
+    patch(COLOURS.leaf, "M-42-52Q0-68 42-56V0H-42Z"),
+    patch(COLOURS.cream, "M-30 0Q14-26 20-60H32Q40-26 30 0Z"),
+  ),
+  solid(wood, "M42-206L78-222V14L42 0Z"),
+  fine(line(darker(wood, 0.2), 1.5, "M50-194L70-202V-122L50-120ZM50-84L70-82V-6L50-13Z")),
+  inked(solid(charcoal, circle(69, -102, 4.4))),
+];

@@ -1,0 +1,131 @@
+import {
+  arrow,
+  backpack,
+  COLOURS,
+  place,
+  ripples,
+  shift,
+  type Art,
+  type Drawings,
+  type Point,
+  type Stage,
+} from "../../kit";
+import { bicycle, handCycle, helmet } from "./cycles";
+import {
+  crossingLight,
+  openDoorway,
+  passengerSeat,
+  seatBelt,
+  smallCar,
+  trolley,
+  zebraCrossing,
+} from "./streetProps";
+
+function pedalling({ child, look, style }: Stage): Art {
+  const lift = style === "realistic" ? 38 : 26;
+  const pedals: [Point, Point] = [
+    [20, -21],
+    [8, -41],
+  ];
+  const kid = child({
+    pose: "sit-side",
+    face: "happy",
+    ownSeat: true,
+    at: [0, -lift],
+    lean: 15,
+    tilt: -12,
+    feet: [shift(pedals[0], -4, -9), shift(pedals[1], -2, -9)],
+  });
+  const grip = shift(kid.hips, 46, -22);
+  return [
+    bicycle(kid.hips, grip, pedals),
+    kid.draw({
+      left: { to: shift(grip, -2, 0), hand: "grip" },
+      right: { to: shift(grip, 9, -2), hand: "grip", behind: true },
+      between: kid.onHead(helmet(look)),
+    }),
+  ];
+}
+
+function handCycling({ child, look }: Stage): Art {
+  const kid = child({
+    pose: "floor-side",
+    face: "happy",
+    transferred: true,
+    at: [0, -27],
+    lean: -3,
+  });
+  const grip: Point = [38, -76];
+  const { back, front } = handCycle(grip);
+  return [
+    back,
+    kid.draw({
+      left: { to: grip, hand: "grip" },
+      right: { to: shift(grip, 7, -6), hand: "grip", behind: true },
+      between: kid.onHead(helmet(look)),
+    }),
+    front,
+  ];
+}
+
+export const TRAVEL_SCENES: Drawings = {
+  "ride-bike": (stage) => (stage.wheelchair ? handCycling(stage) : pedalling(stage)),
+
+  "seat-belt": ({ child }) => {
+    const kid = child({ pose: "sit", ownSeat: true, transferred: true });
+    return [
+      passengerSeat(),
+      kid.draw({
+        worn: seatBelt(kid.rightShoulder, shift(kid.hips, -22, -9)),
+        left: { to: shift(kid.leftShoulder, -38, 2), hand: "thumbs-up", angle: -90 },
+        right: { to: shift(kid.hips, 34, 1), elbow: "out" },
+      }),
+      place(smallCar(), [90, -140]),
+    ];
+  },
+
+  "cross-road": ({ child, adult, wheelchair }) => {
+    const kid = child({ pose: "walk", at: [wheelchair ? 26 : 24, 12] });
+    const grownUp = adult({ pose: "walk", at: [-76, 0] });
+    const hands = shift(kid.leftShoulder, -40, wheelchair ? -16 : -2);
+    return [
+      place(zebraCrossing(), [-4, 0], { scale: 1.1 }),
+      place(crossingLight(), [110, -22]),
+      grownUp.draw({
+        right: { to: shift(hands, -2, -4), hand: "flat", elbow: "in", behind: true },
+      }),
+      kid.draw({ left: { to: hands, hand: "grip" } }),
+    ];
+  },
+
+  "go-shopping": ({ child, wheelchair }) => {
+    const kid = child({ pose: "walk", lean: 6 });
+    const reach = wheelchair ? 18 : 0;
+    const handle: Point = [43, -88];
+    return [
+      place(trolley(reach), [56 + reach * 0.9, 0], { scale: 0.9 }),
+      kid.draw({
+        left: { to: shift(handle, -5, 0), hand: "grip" },
+        right: { to: shift(handle, 4, -2), hand: "grip", elbow: "in", behind: true },
+      }),
+    ];
+  },
+
+  "wave-goodbye": ({ child, wheelchair }) => {
+    const kid = child({ pose: "walk", face: "happy", turn: -0.8, outfit: "coat", gaze: [-1, 0] });
+    const hand = shift(kid.leftShoulder, -46, -24);
+    return [
+      place(openDoorway(), [52, 0]),
+      kid.draw({
+        behind: !wheelchair && place(backpack(), shift(kid.tummy, -25, -6), { angle: 6 }),
+        left: { to: hand, hand: "open", angle: -18 },
+      }),
+      place(
+        [ripples([0, 0], -85, 14, COLOURS.blue), ripples([0, 0], -15, 16, COLOURS.blue)],
+        hand,
+        { scale: 1.5 },
+      ),
+      arrow([40, -102], [90, -102], COLOURS.green, 0, 8),
+    ];
+  },
+};
