@@ -41,7 +41,8 @@ wait | ~esperar | ~attendre, patienter | ~warten | ~esperar, aguardar
 ask-help | ayuda, =ayudar | aide, =aider | hilfe, =helfen | ajuda, =ajudar
 take-turns | turno, compartir | chacun tour, mon/ton tour, partager | abwechseln, teilen, =dran | minha/sua/tua vez, partilhar, compartilhar, revezar
 wave-goodbye | adiós, despedir | au revoir | tschüss, verabschieden, winken | tchau, adeus, despedir
-hello | hola, saludar | bonjour, salut | hallo, begrüßen | olá, oi
+wave-hello | hola, saludar | bonjour, salut | hallo, begrüßen | olá, oi
+think | ~pensar | ~penser, réfléchir | nachdenken, ~denken | ~pensar
 yes | !sí | !oui | !ja | !sim
 no | !no | !non | !nein | !não
 stop | =parar, =stop | =stop, =arrêter | =stopp, =halt | =parar, =pare

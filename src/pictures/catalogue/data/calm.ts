@@ -16,7 +16,7 @@ close-eyes | Close your eyes | scene | close/shut/rest eyes, eyes closed, medita
 visual-timer | Visual timer | object | timer, set timer, time timer, =minutes, =more minutes, minute warning
 sand-timer | Sand timer or hourglass | hourglass-not-done | egg timer
 sensory-room | Sensory room | object | sensory, snoezelen, bubble tube, sensory play/lights, lava lamp
-think | Think | thought-balloon | ~think, happy thoughts, think of happy place, happy place, imagine, daydream, reflect, stop and think
+think | Think | scene | ~think, happy thoughts, think of happy place, happy place, imagine, daydream, reflect, stop and think
 glitter | Sparkles or glitter | sparkles | glitter jar/bottle, calm jar, sensory bottle
 lotus | Lotus flower | |
 wind-chime | Wind chime | | chimes

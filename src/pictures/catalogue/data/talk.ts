@@ -4,7 +4,7 @@ wait | Wait | scene | ~wait, be patient, hold on, wait turn, wait for turn, quie
 ask-help | Ask for help | scene | =help, need/want/get help, help me/please, ask/tell/find/get teacher/adult/grownup, ask/tell/find/get grown up, help card, ask for support, =assistance, =stuck, helper, =helping, for help
 take-turns | Take turns and share | scene | turn taking, my/your turn, =turn, share, sharing, =swap, share toys, whose turn, =turns
 wave-goodbye | Wave goodbye | scene | goodbye, bye, bye bye, =wave, good bye, see you later/soon, say goodbye/bye, =farewell, wave bye
-hello | Wave hello | waving-hand | hello, =hi, greet, greeting, say hi/hello, say good morning, =welcome, good afternoon, morning greeting
+wave-hello | Wave hello | scene | 👋, hello, =hi, greet, greeting, say hi/hello, say good morning, =welcome, good afternoon, morning greeting
 yes | Yes, thumbs up | thumbs-up | !yes, thumbs up, !ok, !okay, good job, well done, !good, !like, !yes please
 no | No | cross-mark | !no, no thanks, no thank you, !wrong, =cancelled, =canceled
 dislike | Thumbs down | thumbs-down | dislike, =dont like, yuck
