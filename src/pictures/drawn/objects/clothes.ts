@@ -72,6 +72,8 @@ function pleatedSkirt(colour: string): Art {
   const hem = (index: number): Point => [index * 20 - 50, 66 - (index - 2.5) ** 2 * 1.5];
   const waist = (index: number): Point => [index * 9.2 - 23, 6];
   return [
+    // Backs the pleats, so that no hairline of card shows between them.
+    patch(colour, `${through(waist(0), waist(5), ...times(6, (index) => hem(5 - index)))}Z`),
     times(5, (index) =>
       solid(
         index % 2 ? darker(colour, 0.14) : colour,

@@ -1,4 +1,5 @@
 import {
+  blank,
   box,
   capsule,
   circle,
@@ -139,9 +140,11 @@ export const FOOD: Drawings = {
     const slice = "M-34-14C-52-24-44-46 0-46S52-24 34-14V36Q34 42 28 42H-28Q-34 42-34 36Z";
     return place(
       [
-        place(solid(darker(CRUST, 0.2), slice), [6, 4]),
-        solid(CRUST, slice),
-        place(panel(GOLDEN, slice), [0, -1], { scale: 0.86 }),
+        fine(place(solid(darker(CRUST, 0.2), slice), [6, 4])),
+        inked(solid(CRUST, slice)),
+        pictogramOnly(blank(place(patch(white, slice), [0, -1], { scale: 0.86 }))),
+        fine(place(patch(GOLDEN, slice), [0, -1], { scale: 0.86 })),
+        pictogramOnly(line(CRUST, 2.4, "M-26-22l12-11M-20-12L2-33M2 30L21 11M16 31l6-6")),
         glow(CRUST, 0.85, oval(0, 0, 31, 38)),
         fine(
           line(

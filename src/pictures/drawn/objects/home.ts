@@ -2,9 +2,10 @@ import {
   blank,
   box,
   circle,
-  cloud,
   COLOURS,
   darker,
+  drop,
+  edged,
   faint,
   fine,
   glow,
@@ -16,7 +17,6 @@ import {
   mirrored,
   moon,
   musicNote,
-  oval,
   patch,
   pictogramOnly,
   place,
@@ -109,7 +109,7 @@ export const HOME: Drawings = {
     return [
       place(
         [
-          solid(lighter(sky, 0.35), cover),
+          edged(solid(sky, cover)),
           fine(
             within(
               cover,
@@ -124,7 +124,6 @@ export const HOME: Drawings = {
             0.18,
             patch(blue, "M-49 22Q0 34 49 20Q53 27 52 33Q46 35 40 31Q0 40-40 31Q-46 35-52 33Z"),
           ),
-          glow(blue, 0.3, oval(0, 0, 26, 16)),
           mirrored(line(darker(sky, 0.25), 1.5, "M45-27l-9 7M45 27l-9-7")),
           pictogramOnly(line(grey, 1.6, "M-16 4q16 10 32 0")),
         ],
@@ -169,7 +168,7 @@ export const HOME: Drawings = {
     fine(
       place(musicNote(white), [-22, -5.6], { scale: 0.46 }),
       place(heart(white), [0, 17], { scale: 0.5 }),
-      place(cloud(), [0, -6], { scale: 0.25 }),
+      patch(white, drop(0, -4.6, 3.4)),
       line(white, 2, "M17 14h8M17 20h8"),
     ),
     fine(patch(white, circle(-6, 35, 1.5), circle(0, 35, 1.5), circle(6, 35, 1.5))),

@@ -147,8 +147,8 @@ export const PLACES: Drawings = {
       ),
       line(grey, 2.8, "M12-62H28M12-53H28M12-44H28"),
       tube(steel, 3.8, "M12-38V-78C12-90 0-90 0-78V-66", "M28-38V-78C28-90 16-90 16-78V-66"),
-      tube(white, 7, oval(-21, -38, 12, 8.5)),
-      line(red, 6, "M-33-39v2M-9-39v2M-23-46.5h4M-23-29.5h4"),
+      tube(COLOURS.yellow, 6, oval(-20, -37, 13, 10)),
+      fine(line(red, 5.6, "M-33-38v2M-7-38v2M-22-47h4M-22-27h4")),
     ];
   },
 };

@@ -22,7 +22,7 @@ import {
   type Drawings,
 } from "../kit";
 import { glueBottle } from "../scenes/school/artProps";
-import { panel, seam, texture } from "./details";
+import { seam, texture } from "./details";
 
 const {
   white,
@@ -76,7 +76,7 @@ export const SCHOOL: Drawings = {
     groundShadow(0, 104),
     solid(wood, box(-48, -102, 96, 102, 4)),
     times(3, (shelf) => [
-      panel(darker(wood, 0.5), box(-42, shelf * 32 - 96, 84, 27, 1)),
+      patch(darker(wood, 0.5), box(-42, shelf * 32 - 96, 84, 27, 1)),
       place(shelfOfBooks(shelf), [0, shelf * 32 - 69]),
     ]),
     texture(wood, "M-45-92v40m0 8v34M45-88v60M-30-66.5h40M-12-34.5h44"),

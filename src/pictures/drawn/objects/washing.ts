@@ -38,7 +38,6 @@ import {
   type Point,
   type Stage,
 } from "../kit";
-import { hairFromBehind } from "../scenes/hygiene/props";
 import { grid, panel, seam, texture } from "./details";
 
 const {
@@ -82,7 +81,20 @@ function pasteTube(): Art {
   ];
 }
 
-const mitt = (look: Stage["look"]): Art => {
+/** The picture on the label, which tells shampoo from hand soap. */
+const latheredHead = (): Art => [
+  inked(
+    solid(
+      COLOURS.brown,
+      "M-15-6C-15-22 15-22 15-6Q15 4 18 11Q14 15 9 13H-9Q-14 15-18 11Q-15 4-15-6Z",
+    ),
+  ),
+  blank(patch("#F6C79B", "M-11 0Q-2-1 3-7Q6-2 11 0C12 19-12 19-11 0Z")),
+  line(charcoal, 1.1, "M-7 3.5q2 2 4 0M3 3.5q2 2 4 0M-3 9q3 2.6 6 0"),
+  solid(lighter(sky, 0.5), puff(0, -18, 13, 6, 7)),
+];
+
+const handWithNails = (look: Stage["look"]): Art => {
   const tips: [Point, Point][] = [
     [
       [-10, -6],
@@ -159,7 +171,7 @@ export const WASHING: Drawings = {
     shine(2.2, "M-40-43Q-33-35-20-33M-8-22V-10"),
   ],
 
-  shampoo: ({ look }) => [
+  shampoo: () => [
     groundShadow(-18, 52),
     tube(steel, 5, "M-18-78V-93"),
     inked(
@@ -171,7 +183,7 @@ export const WASHING: Drawings = {
     ),
     solid(pink, "M-26-76H-10C4-74 7-62 7-50V-8Q7 0-1 0H-35Q-43 0-43-8V-50C-43-62-40-74-26-76Z"),
     fine(patch(white, box(-38, -59, 40, 50, 12))),
-    place([hairFromBehind(look), foam(0, -20, 17, 8)], [-18, -29], { scale: 0.68 }),
+    place(latheredHead(), [-18, -28]),
     shine(2.2, "M-37-62q2-7 9-10"),
     foam(24, -11, 17, 9),
     bubble(28, -40, 10),
@@ -232,19 +244,19 @@ export const WASHING: Drawings = {
   },
 
   "nail-clippers": ({ look }) => [
-    place(mitt(look), [-24, 22], { angle: 8 }),
+    place(handWithNails(look), [-15, 14], { angle: 8, scale: 0.8 }),
     place(
       [
-        solid(darker(steel, 0.16), "M0 2.5Q1 12 11 12L68 5V0L14 6.5Q7 7 5 2.5Z"),
-        solid(steel, "M0-2.5Q1-12 11-12L68-3Q73 1 68 5L14-6Q7-7 5-2.5Z"),
+        solid(grey, "M0 2.5Q1 12 11 12L68 5V0L14 6.5Q7 7 5 2.5Z"),
+        solid(darker(steel, 0.12), "M0-2.5Q1-12 11-12L68-3Q73 1 68 5L14-6Q7-7 5-2.5Z"),
         inked(solid(grey, box(12, -17, 4.6, 31, 2))),
-        solid(lighter(steel, 0.25), "M9-17Q8-12 14-12H24L66-36Q70-43 61-43L22-20Z"),
+        solid(blue, "M9-17Q8-12 14-12H24L66-36Q70-43 61-43L22-20Z"),
         patch(charcoal, circle(64, 0.5, 1.6)),
         texture(steel, "M48-33l3 4M52-35.5l3 4M56-38l3 4"),
         shine(1.3, "M24-18L44-30M22-8L56-3"),
       ],
-      [-4, -25],
-      { angle: -12, scale: 0.88 },
+      [1, -20],
+      { angle: -20 },
     ),
   ],
 };
