@@ -18,7 +18,11 @@ const phone = (platform) => ({
   resolver: "react-native-worklets/jest/resolver",
   testMatch: ["<rootDir>/src/{screens,components,hooks,store,platform}/**/*.test.{ts,tsx}"],
   setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/phone/setup.js"],
-  moduleNameMapper: alias,
+  moduleNameMapper: {
+    ...alias,
+    // Metro takes the source too. The worklets plugin cannot read the package's built files.
+    "^react-native-draggable-flatlist$": "react-native-draggable-flatlist/src/index.tsx",
+  },
   transformIgnorePatterns,
 });
 

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 
 import { palette, radius, size, space, type } from "@/styles/theme";
@@ -14,16 +14,16 @@ export function Field({
   trailing,
   style,
   ...input
-}: TextInputProps & {
-  ref?: Ref<TextInput>;
+}: Omit<TextInputProps, "onFocus" | "onBlur"> & {
   label: string;
   bare?: boolean;
   error?: string | null | false;
   trailing?: ReactNode;
 }): ReactElement {
+  const [focused, setFocused] = useState(false);
   return (
     <Section heading={bare ? undefined : label}>
-      <View style={[styles.box, Boolean(error) && styles.invalid]}>
+      <View style={[styles.box, focused && styles.focused, Boolean(error) && styles.invalid]}>
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
@@ -31,6 +31,8 @@ export function Field({
           keyboardAppearance="dark"
           placeholderTextColor={palette.quietText}
           style={[styles.input, style]}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
           {...input}
         />
         {trailing}
@@ -49,6 +51,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.card,
   },
+  focused: { borderColor: palette.primary },
   invalid: { borderColor: palette.danger },
   input: {
     ...type.body,
@@ -57,6 +60,8 @@ const styles = StyleSheet.create({
     minHeight: size.button,
     paddingHorizontal: space.lg,
     paddingVertical: space.lg,
-    borderRadius: radius.card,
+    // The box shows focus, so that the ring takes in the trailing button too.
+    outlineWidth: 0,
+    boxShadow: "none",
   },
 });

@@ -16,6 +16,12 @@ export function PictureArt({ content }: { content: PictureContent }): ReactEleme
   return <Image source={content.uri} alt="" cachePolicy="memory" style={styles.photo} />;
 }
 
+/** As large as lets the longest word stay on one line, within reason. */
+function wordsSize(label: string, side: number): number {
+  const longest = Math.max(...label.split(" ").map((word) => word.length));
+  return side / Math.min(9, Math.max(5, longest * 0.72));
+}
+
 /** A picture on its light card. It is decoration: the control around it carries the name. */
 export const PictureCard = memo(function PictureCard({
   picture,
@@ -31,7 +37,7 @@ export const PictureCard = memo(function PictureCard({
   round?: boolean;
 }): ReactElement {
   const content = usePictureContent(picture, likeness);
-  const padding = content.kind === "file" || round ? 0 : size * 0.05;
+  const padding = content.kind === "file" ? 0 : size * (round ? 0.1 : 0.04);
   return (
     <View
       aria-hidden
@@ -42,7 +48,7 @@ export const PictureCard = memo(function PictureCard({
         <Text
           allowFontScaling={false}
           numberOfLines={3}
-          style={[styles.words, { fontSize: size / 5.5 }]}
+          style={[styles.words, { fontSize: wordsSize(label, size) }]}
         >
           {label}
         </Text>

@@ -69,6 +69,9 @@ export function Sheet({
           >
             <BottomSheet
               enablePanDownToClose
+              // Unclipped, so that a browser cannot scroll its container towards a focused control.
+              detached
+              enableOverDrag={false}
               enableContentPanningGesture={false}
               accessible={false}
               accessibilityRole="none"

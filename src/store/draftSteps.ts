@@ -52,7 +52,7 @@ export function addTypedSteps(): EntryProblem | null {
   const { draft } = useDraft.getState();
   if (!draft || !tidy(draft.entry)) return null;
   if (draft.entry.length > ENTRY_LIMITS.characters) return "tooMuchText";
-  const labels = splitSteps(draft.entry, draft.language);
+  const labels = splitSteps(draft.entry, draft.language, draft.type);
   if (labels.length === 0) return "noStepsInText";
   if (draft.steps.length + labels.length > ENTRY_LIMITS.steps) return "tooMuchText";
 

@@ -13,14 +13,15 @@ import { storage } from "./device";
 export { screen };
 
 /**
- * Starts the whole app on Home with `data` stored, or as a fresh install. expo-router's own
+ * Starts the whole app on Home with `data` or raw entries stored, or as a fresh install. expo-router's own
  * renderRouter would swap Reanimated for a partial mock and freeze the timers.
  */
-export async function launch(data?: SavedData) {
+export async function launch(data?: SavedData | Map<string, string>) {
   closeDraft();
   storage.entries.clear();
   storage.writesLeft = Infinity;
-  if (data) browserCopies(storage.entries).commit(() => data);
+  if (data instanceof Map) data.forEach((value, key) => storage.entries.set(key, value));
+  else if (data) browserCopies(storage.entries).commit(() => data);
   loadSavedData();
   process.env.EXPO_ROUTER_IMPORT_MODE = "sync";
   render(
@@ -39,11 +40,11 @@ export const stored = () => browserCopies(storage.entries).load().data as SavedD
 export const settle = (ms = 0) => act(() => new Promise<void>((done) => setTimeout(done, ms)));
 
 export async function tap(name: string | RegExp, role = "button") {
-  fireEvent.press(await screen.findByRole(role, { name }, { timeout: 20_000 }));
+  fireEvent.press(await screen.findByRole(role, { name }, { timeout: 10_000 }));
   await settle();
 }
 
 export async function type(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label, {}, { timeout: 20_000 }), text);
+  fireEvent.changeText(await screen.findByLabelText(label, {}, { timeout: 10_000 }), text);
   await settle();
 }

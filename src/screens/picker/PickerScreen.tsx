@@ -92,7 +92,6 @@ function Picker({ draft, step }: { draft: Draft; step: DraftStep }): ReactElemen
 
   return (
     <>
-      {" "}
       <ScreenFrame title={t("picker.title")} footer={keyboardOpen ? [] : sources} onBack={close}>
         {(scrolling) => (
           <PictureGrid

@@ -1,4 +1,6 @@
 import "@/i18n";
+// Listeners on the window run in the order added, and this one must come before the router's.
+import "@/platform/browserHistory";
 
 import { Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
