@@ -105,6 +105,7 @@ export const settings = {
     noto: "Noto Emoji © Google, Apache 2.0 licence",
     emojibase:
       "Keywords from Emojibase © Miles Johnson, MIT licence, with data © Unicode, Inc., Unicode licence",
+    scowl: "Spelling from the SCOWL word lists © Kevin Atkinson",
     ionicons: "Ionicons © Ionic, MIT licence",
   },
 };

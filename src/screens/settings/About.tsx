@@ -6,7 +6,7 @@ import { Group, GroupText } from "@/components/Group";
 import { type } from "@/styles/theme";
 
 const CREDITS = [
-  ["fluent", "noto", "ionicons", "emojibase"],
+  ["fluent", "noto", "scowl", "ionicons", "emojibase"],
   ["drawings", "realistic"],
 ] as const;
 
