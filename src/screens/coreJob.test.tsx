@@ -197,9 +197,7 @@ test("a draft survives the app being killed behind the camera", async () => {
   await launch(onDisk);
   await screen.findByLabelText("Step 1 label", {}, { timeout: 10_000 });
   expect(labels()).toEqual(["Grandad", "Bus"]);
-  expect(useDraft.getState().draft.steps[0].picture.kind).toBe(
-    process.env.EXPO_OS === "android" ? "photo" : "builtin",
-  );
+  expect(useDraft.getState().draft.steps[0].picture.kind).toBe("photo");
 });
 
 test("every control on the builder's screens has a role and a name, and a state where it has one", async () => {
