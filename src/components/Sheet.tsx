@@ -7,7 +7,6 @@ import { useTranslation } from "react-i18next";
 import {
   KeyboardAvoidingView,
   Modal,
-  Pressable,
   StyleSheet,
   Text,
   useWindowDimensions,
@@ -59,7 +58,13 @@ export function Sheet({
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.fill}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
+        {/* Not a Pressable, which would take keyboard focus. */}
+        <View
+          aria-hidden
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+          style={styles.scrim}
+        />
         <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
           <View
             style={[
