@@ -60,8 +60,6 @@ const styles = StyleSheet.create({
     minHeight: size.button,
     paddingHorizontal: space.lg,
     paddingVertical: space.lg,
-    // The box shows focus, so that the ring takes in the trailing button too.
-    outlineWidth: 0,
-    boxShadow: "none",
+    borderRadius: radius.card,
   },
 });
