@@ -26,7 +26,7 @@ export function StyleChooser({
 }): ReactElement {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
-  const size = Math.floor(Math.min(width / 3 - 36, height / 5));
+  const size = Math.floor(Math.min(width / 3 - 36, height / 5, 160));
   const name = heading ?? t("styles.heading");
   return (
     <Section heading={name}>
