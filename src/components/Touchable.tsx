@@ -10,22 +10,20 @@ import {
 
 import { tick } from "@/platform/haptics";
 
-/** The base of every control. A quiet one, for Use Mode, neither shrinks nor ticks. */
+/** The base of the builder's controls: it shrinks slightly when pressed, and ticks. */
 export function Touchable({
   role = "button",
-  quiet = false,
   disabled,
   style,
   onPress,
   ...rest
 }: Omit<PressableProps, "style" | "onPress"> & {
   ref?: Ref<View>;
-  quiet?: boolean;
   style?: StyleProp<ViewStyle>;
   onPress?: () => void;
 }): ReactElement {
   const press = (): void => {
-    if (!quiet) tick();
+    tick();
     onPress?.();
   };
   // react-native-web answers Space only on buttons, but it is the key for radios and switches.
@@ -41,11 +39,7 @@ export function Touchable({
       role={role}
       disabled={disabled}
       onPress={press}
-      style={({ pressed }) => [
-        style,
-        pressed && !quiet && styles.pressed,
-        disabled && styles.disabled,
-      ]}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...keyboard}
       {...rest}
     />
