@@ -22,6 +22,8 @@ const TASK_CATEGORIES = ["hygiene", "chores", "sport", "calm", "talk", "school",
 const OCCASIONS = /^(eat-.*|sleep|nap|wave-goodbye)$/;
 /** Found only by their own words, so that "take" or "tablet" never offers them. */
 const MEDICINES = ["take-medicine", "pill", "inhaler", "injection"];
+/** Unicode's name for these is no name for a relative: "el niño" is the child, not a brother. */
+const RELATIVES_ART = ["boy", "girl", "child"];
 
 function roleOf({ key, art, category }: Entry): Role {
   if (category === "feelings" || OCCASIONS.test(key)) return "occasion";
@@ -62,9 +64,10 @@ function buildLexicon(language: SearchLanguage): Lexicon {
   const each = (cells: (string | undefined)[]): Listed[] =>
     cells.flatMap((cell, concept) => readPhrases(cell ?? "", concept, grammar));
 
-  const names = ENTRIES.map(({ name }, n) =>
-    language === "en" ? name.replaceAll(" or ", ",") : unicode[n]?.label.replace(/[,/]/g, " "),
-  );
+  const names = ENTRIES.map(({ name, art }, n) => {
+    if (language === "en") return name.replaceAll(" or ", ",");
+    return RELATIVES_ART.includes(art) ? undefined : unicode[n]?.label.replace(/[,/]/g, " ");
+  });
   const keys = language === "en" ? ENTRIES.map(({ key }) => key) : [];
   const own = [...ownPhrases(language), ...each(keys)];
   const emoji = [

@@ -75,5 +75,5 @@ export const ENGLISH_WITHOUT_PICTURE = `wine, beer, alcohol, vodka, whisky, gin,
   chickenpox, =take tablet, ice breaker, brain storm, rain check, fire exit,
   apple store, sea salt, pig tails, mouse mat, dog tired, turtle neck, hair spray, egg shell,
   ring binder, key words, fish oil,
-  feed baby, change baby, sleeping bag, bus lane, nail biting, catch up, kick off, stand up, run out, table of contents, duct/duck tape,
+  sleeping bag, bus lane, nail biting, catch up, kick off, stand up, run out, table of contents, duct/duck tape,
   block b/c/d, hot potato, period 1/2/3/4/5/6/7/8, first/second/third/last/free period, tooth pick`;

@@ -75,6 +75,10 @@ grandma | ~abuela, ~abuelos, ~yaya, casa de abuela/abuelos | ~mamie, ~grand-mèr
 grandpa | ~abuelo, casa del abuelo | ~papi, ~papy, ~grand-père | ~opa, ~großvater | ~avô, ~vovô, casa do avô/vovô
 people | ~familia | ~famille | ~familie | ~família
 teacher | ~maestra, ~maestro, ~profesora, ~profe | ~maîtresse, ~maître, ~professeur | ~lehrerin, ~lehrer | ~professora, ~professor
+brother | ~hermano, ~hermanito | ~frère | ~bruder, ~geschwister | ~irmão, ~irmãozinho
+sister | ~hermana, ~hermanita | ~sœur | ~schwester | ~irmã, ~irmãzinha
+baby | ~bebé | ~bébé | ~baby | ~bebê, ~neném
+cousin | ~primo, ~prima | ~cousin, ~cousine | ~cousin, ~cousine | ~primo, ~prima
 park | parque | parc, square | park | parque, praça
 garden | jardín | jardin | garten | jardim, quintal
 go-shopping | compra, comprar, supermercado, tienda, =súper | courses, supermarché, magasin | einkaufen, supermarkt, einkauf | compras, supermercado, mercado, loja

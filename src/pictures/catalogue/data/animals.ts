@@ -7,6 +7,7 @@ service-dog | Assistance dog | | therapy dog
 rabbit | Rabbit or bunny | | feed rabbit/bunny, easter, easter bunny, hutch, 🐰
 hamster | Hamster | | guinea pig, gerbil, feed hamster, feed guinea pig
 mouse | Mouse | | mice
+rat | Rat | |
 fish | Fish | | goldfish, feed fish
 bird | Bird | | budgie, feed birds, birdwatching, bird watching/feeder
 parrot | Parrot | |
@@ -59,6 +60,7 @@ beaver | Beaver | |
 bat | Bat | | =bat
 frog | Frog | | toad, tadpole
 snake | Snake | |
+lizard | Lizard | | gecko, bearded dragon
 crocodile | Crocodile | | alligator
 whale | Whale | spouting-whale |
 dolphin | Dolphin | |

@@ -22,5 +22,7 @@ lotus | Lotus flower | |
 wind-chime | Wind chime | | chimes
 feather | Feather | |
 volume-down | Volume down | speaker-low-volume | turn it down, quieter, turn down volume/music/tv
+volume-up | Volume up | speaker-high-volume | louder, turn up volume/music/tv
 mute | Sound off | muted-speaker | no noise/sound
+notifications-off | Notifications off | bell-with-slash | do not disturb, mute/silence notifications
 `;

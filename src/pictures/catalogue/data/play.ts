@@ -29,6 +29,8 @@ dinosaur | Dinosaur | sauropod | dino
 t-rex | T. rex | | trex, tyrannosaurus
 unicorn | Unicorn | |
 dragon | Dragon | |
+princess | Princess | |
+fairy | Fairy | woman-fairy | =fairy
 rocket | Space rocket | | =space, spaceship
 magic | Magic wand | magic-wand | magician, magic trick/show
 superhero | Superhero | man-superhero | spiderman, batman

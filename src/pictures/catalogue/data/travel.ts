@@ -16,6 +16,7 @@ airport | Airport, plane taking off | airplane-departure | airport, takeoff, dep
 landing | Plane landing | airplane-arrival | =landing, arrivals
 passport | Passport control | passport-control | =security, airport security
 suitcase | Suitcase or luggage | luggage | pack suitcase/case, baggage, =travel, overnight bag
+baggage-claim | Baggage claim | | baggage reclaim/carousel, luggage carousel
 helicopter | Helicopter | |
 boat | Boat | sailboat | sailing, sailboat
 ferry | Ferry | |
