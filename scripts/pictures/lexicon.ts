@@ -16,7 +16,7 @@ import { emojiWords } from "./emojiWords";
 import { ENTRIES, type Entry, readTable } from "./entries";
 import { dataModule, type Files } from "./output";
 import { type Listed, plainWords, readPhrases, withoutRepeats } from "./phrases";
-import { lookalikesOf } from "./realWords";
+import { isEnglishWord, lookalikesOf } from "./realWords";
 
 const TASK_CATEGORIES = ["hygiene", "chores", "sport", "calm", "talk", "school", "health"];
 const OCCASIONS = /^(eat-.*|sleep|nap|wave-goodbye)$/;
@@ -95,10 +95,13 @@ function buildLexicon(language: SearchLanguage): Lexicon {
   });
 
   const words = [...new Set(phrases.flatMap((phrase) => phrase.words))];
+  const isBorrowed = (word: string): boolean =>
+    !isEnglishWord(word) && !byFirstWord.get(word)?.some(([rest]) => rest.length === 0);
   return {
     grammar,
     phrasesByFirstWord: [...byFirstWord],
     words,
+    borrowed: language === "en" ? words.filter(isBorrowed) : [],
     roles: ENTRIES.map(roleOf),
     lookalikes:
       language === "en" ? lookalikesOf(new Set([...words, ...smallWords(grammar)])) : null,

@@ -4,7 +4,7 @@ import { ENGLISH } from "@/pictures/vocabulary/english";
 
 export type Listed = { words: string[]; concept: number; strength: Strength };
 
-const MARKS: Record<string, Strength> = { "~": "vague", "=": "alone", "!": "whole" };
+const MARKS: Record<string, Strength> = { "^": "action", "~": "vague", "=": "alone", "!": "whole" };
 /** Left out of English phrases, since a label may have them or not. */
 const OPTIONAL = ["a", "an", "the", "and"];
 

@@ -5,7 +5,7 @@ import type { Form, Token } from "./reader";
 export type Candidate = {
   concept: number;
   role: Role;
-  strength: Strength;
+  strength: Exclude<Strength, "action">;
   /** Places of its tokens, in the label's order. */
   places: number[];
   start: number;
@@ -51,11 +51,19 @@ function looseness(tokens: Token[], placing: number[], strength: Strength): numb
   const isHarmless = ({ kind, forms, possessive }: Token): boolean =>
     possessive || kind === "filler" || kind === "name" || (kind === "content" && forms.size === 0);
   const holds =
-    strength === "sure" &&
+    (strength === "sure" || strength === "action") &&
     own.some(({ kind }) => kind === "content") &&
     (inOrder || canReorder) &&
     extra.every(isHarmless);
   return holds ? LOOSE_DISTANCE : null;
+}
+
+/** In "splash water on your face", "on" belongs to the face, so no water is turned on. */
+function endsInPreposition(tokens: Token[], placing: number[]): boolean {
+  const end = placing.at(-1) ?? 0;
+  const [last, next] = [tokens[end], tokens[end + 1]];
+  if (!last?.isParticle || last.kind !== "links" || end !== Math.max(...placing)) return false;
+  return placing.length > 1 && (next?.kind === "determiners" || next?.kind === "content");
 }
 
 /** Every listed phrase that the tokens hold. */
@@ -65,11 +73,13 @@ export function findCandidates(
   roles: Role[],
 ): Candidate[] {
   const found: Candidate[] = [];
-  function add([, concept, strength]: Phrase, placing: number[], forms: Form[], gap: number): void {
-    const role = roles[concept] ?? "thing";
+  function add([, concept, listed]: Phrase, placing: number[], forms: Form[], gap: number): void {
+    const role = listed === "action" ? "scene" : (roles[concept] ?? "thing");
+    const strength = listed === "action" ? "sure" : listed;
     // "Reading" is "read", but "training" is no train and "booking" is no book.
     const isNoun = role === "thing" || role === "person";
     if (forms.join() === "verb" && (isNoun || strength === "alone" || strength === "whole")) return;
+    if (forms.join() === "singular" && strength === "alone") return;
     const places = [...placing].sort((a, b) => a - b);
     found.push({
       concept,
@@ -90,7 +100,7 @@ export function findCandidates(
         const [rest, , strength] = phrase;
         for (const placing of placings(tokens, rest, [place])) {
           const gap = looseness(tokens, placing, strength);
-          if (gap === null) continue;
+          if (gap === null || endsInPreposition(tokens, placing)) continue;
           const forms = [first, ...rest].flatMap(
             (word, n) => tokens[placing[n] ?? 0]?.forms.get(word) ?? [],
           );

@@ -70,16 +70,17 @@ function rankOf(candidate: Candidate, tokens: Token[], headLast: boolean): numbe
 /** Whether the later of two equal phrases is what the label is about. */
 function yieldsTo(first: Candidate, next: Candidate, tokens: Token[], headLast: boolean): boolean {
   const between = tokens.slice(first.end + 1, next.start);
+  const isObject = between.every(({ kind }) => kind === "determiners");
+  // "Flush the feeding tube" has nothing to do with the toilet.
+  if (isObject && next.concept === NO_PICTURE && first.places.length === 1) return true;
   // "Eat an orange" is the orange, while "draw a dog" is drawing.
-  if (isVagueVerb(first)) {
-    return between.every(({ kind }) => kind === "determiners") && next.role !== "person";
-  }
+  if (isVagueVerb(first)) return isObject && next.role !== "person";
   if (first.role === "scene" || !headLast) return false;
   return between.every(isContent) && (!isVagueVerb(next) || first.role === "person");
 }
 
-/** The concept that a label is about, or null where that is in doubt. */
-export function choose(found: Candidate[], tokens: Token[], headLast: boolean): number | null {
+/** The phrase that a label is about, or null where that is in doubt. */
+export function choose(found: Candidate[], tokens: Token[], headLast: boolean): Candidate | null {
   const possible = found.filter(
     (candidate) =>
       !tokens[candidate.start]?.negated &&
@@ -105,9 +106,9 @@ export function choose(found: Candidate[], tokens: Token[], headLast: boolean): 
   const top = Math.max(...ranked.map(({ rank }) => rank));
   const [first, ...later] = ranked.filter(({ rank }) => rank === top).map((one) => one.candidate);
   if (!first) return null;
-  const { concept } = later.reduce(
+  const chosen = later.reduce(
     (best, next) => (yieldsTo(best, next, tokens, headLast) ? next : best),
     first,
   );
-  return concept === NO_PICTURE ? null : concept;
+  return chosen.concept === NO_PICTURE ? null : chosen;
 }

@@ -32,12 +32,12 @@ async function loadLanguage(code: SearchLanguage): Promise<Language> {
 
 function createFinder(english: Language, own: Language | undefined): Finder {
   function match(label: string): Concept | null {
-    if (own === english) return english.match(label);
+    if (own === english) return english.match(label)?.concept ?? null;
     // Plenty of people type English, or English brand names, on a phone set to another language.
     const fluency = english.fluency(label);
     const isEnglish =
       fluency >= FLUENT && fluency > (own?.fluency(label) ?? 0) && !FALSE_FRIENDS.test(label);
-    return (isEnglish ? english : own)?.match(label) ?? null;
+    return (isEnglish ? english : own)?.match(label)?.concept ?? null;
   }
 
   function search(query: string, limit = DEFAULT_LIMIT): Concept[] {
@@ -68,6 +68,11 @@ export async function matchInAnyLanguage(label: string): Promise<Concept | null>
   const readers = all.filter((language) => language.fluency(label) === best);
   // English lists the most words, so when it knows these and picks nothing ("bad"), that counts.
   if (readers.includes(english) && !english.match(label)) return null;
-  const [only, ...others] = new Set(readers.flatMap((language) => language.match(label) ?? []));
+  const picks = readers.flatMap((language) => language.match(label) ?? []);
+  // A language that knows the whole phrase, as in "tee-shirt", beats one that knows a word of it.
+  const longest = Math.max(...picks.map(({ words }) => words));
+  const [only, ...others] = new Set(
+    picks.filter(({ words }) => words === longest).map(({ concept }) => concept),
+  );
   return others.length === 0 ? (only ?? null) : null;
 }

@@ -4,11 +4,12 @@ import { type Concept, CONCEPTS } from "../catalogue";
 import { findCandidates } from "./candidates";
 import { choose } from "./choose";
 import { INDEX_OPTIONS, type Lexicon } from "./lexicon";
-import { createReader, type Form } from "./reader";
+import { ANY_NAME, createReader, type Form, type Token } from "./reader";
 
 /** Matching and search in one language. */
 export type Language = {
-  match(label: string): Concept | null;
+  /** The confident pick, and how many of the label's words name it. */
+  match(label: string): { concept: Concept; words: number } | null;
   /** How much the label looks like this language: 1 when every word is one of its listed words. */
   fluency(label: string): number;
   search(query: string): Concept[];
@@ -22,6 +23,8 @@ const FAMILIARITY: Record<Form, number> = {
   verb: 0.8,
   typo: 0.5,
 };
+/** A capitalised word that we don't know may be a name, or another language's noun. */
+const UNKNOWN_NAME = 0.7;
 const MAX_QUERY_WORDS = 6;
 const MIN_FUZZY_LENGTH = 4;
 
@@ -30,18 +33,31 @@ export function createLanguage(lexicon: Lexicon): Language {
   const phrases = new Map(lexicon.phrasesByFirstWord);
   const index = MiniSearch.loadJS(lexicon.index, INDEX_OPTIONS);
   const realWords = new Set(lexicon.lookalikes);
+  const borrowed = new Set(lexicon.borrowed);
 
-  function match(label: string): Concept | null {
+  function match(label: string): ReturnType<Language["match"]> {
     const tokens = read(label);
     const candidates = findCandidates(tokens, phrases, lexicon.roles);
     const chosen = choose(candidates, tokens, lexicon.grammar.headLast);
-    return chosen === null ? null : (CONCEPTS[chosen] ?? null);
+    const concept = chosen && CONCEPTS[chosen.concept];
+    return concept ? { concept, words: chosen.places.length } : null;
+  }
+
+  function familiarity({ kind, forms, isHalf }: Token): number {
+    if (kind === "name") return UNKNOWN_NAME;
+    const scores = [...forms].map(([word, form]) =>
+      borrowed.has(word) ? FAMILIARITY.typo : FAMILIARITY[form],
+    );
+    return Math.max(0, ...scores) * (isHalf ? FAMILIARITY.verb : 1);
   }
 
   function fluency(label: string): number {
     const scores = read(label)
-      .filter(({ text, kind }) => /^\p{L}/u.test(text) && kind !== "name")
-      .map(({ forms }) => Math.max(0, ...[...forms.values()].map((form) => FAMILIARITY[form])));
+      .filter(
+        ({ text, kind, forms }) =>
+          /^\p{L}/u.test(text) && !(kind === "name" && forms.has(ANY_NAME)),
+      )
+      .map(familiarity);
     return scores.length > 0 ? scores.reduce((sum, score) => sum + score) / scores.length : 1;
   }
 

@@ -13,12 +13,14 @@ export type Grammar = {
   /** Words that say nothing about which picture is meant. */
   filler: string[];
   negators: string[];
-  /** "After" and its kin: what follows them is another step. */
+  /** "After", "when" and their kin: what follows them is another step. */
   otherStep: string[];
   /** What follows one of these is somebody's name. */
   titles: string[];
   /** First names that are also, or are close to, a picture's word. */
   names: string[];
+  /** Nouns that may end a compound written as one word, as "Hose" ends "Matschhose". */
+  compoundHeads: string[];
   /** Pairs of endings, as typed and as listed. */
   numberEndings: [string, string][];
   verbEndings: [string, string][];
@@ -29,10 +31,11 @@ export type Grammar = {
 };
 
 /**
- * `sure` names its picture wherever it stands. `vague` gives way to a sure phrase. `alone` also
- * needs every other word of the label to be understood, and `whole` must be the entire label.
+ * `sure` names its picture wherever it stands, and `action` also beats the noun after it, as in
+ * "microwave leftovers". `vague` gives way to a sure phrase. `alone` also needs every other word of
+ * the label to be understood, and `whole` must be the entire label.
  */
-export type Strength = "sure" | "vague" | "alone" | "whole";
+export type Strength = "action" | "sure" | "vague" | "alone" | "whole";
 
 /**
  * How a picture's words behave in a sentence. Scenes and tasks are named by verbs. An occasion is a
@@ -50,6 +53,8 @@ export type Lexicon = {
   phrasesByFirstWord: [string, Phrase[]][];
   /** Every word of every phrase. */
   words: string[];
+  /** Those that are not this language's own, as in "fromage frais". */
+  borrowed: string[];
   roles: Role[];
   /** Real words that look like typos of ours; null where we have no dictionary to tell. */
   lookalikes: string[] | null;

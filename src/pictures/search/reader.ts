@@ -19,7 +19,10 @@ export type Token = Word & {
 };
 
 /** Stands for a first name in a phrase, as in "play with someone". */
-const ANY_NAME = "someone";
+export const ANY_NAME = "someone";
+/** Stands for any other name, as in "watch something". */
+const ANY_TITLE = "something";
+const MIN_COMPOUND_START = 3;
 
 export function smallWords(grammar: Grammar): string[] {
   return [...SMALL_KINDS.flatMap((kind) => grammar[kind]), ...grammar.particles];
@@ -32,16 +35,26 @@ function withEndings(word: string, endings: [string, string][]): string[] {
     .filter((form) => form.length >= 3 || word.length <= 3);
 }
 
+/** Whether the other step opened at `place` runs to the end of its clause. */
+function fillsClause(tokens: Token[], place: number): boolean {
+  const isContent = ({ kind }: Token): boolean => kind === "content";
+  const comma = tokens.findIndex(({ kind }, at) => at > place && kind === "break");
+  return (
+    tokens.slice(0, place).some(isContent) || (comma > 0 && tokens.slice(comma).some(isContent))
+  );
+}
+
 /** Marks what "no" and "after" reach. */
 function markScopes(tokens: Token[]): Token[] {
   let negated = false;
   let inOtherStep = false;
+  let toClauseEnd = false;
   return tokens.map((token, place) => {
     if (token.kind === "break" || token.kind === "joins") negated = inOtherStep = false;
     const marked = { ...token, negated, inOtherStep };
-    // "After dinner brush teeth": the other step ends with its first full word.
-    if (token.kind === "content") inOtherStep = false;
-    if (token.kind === "otherStep") inOtherStep = true;
+    // "After dinner brush teeth": with no comma, the other step ends with its first full word.
+    if (token.kind === "content" && !toClauseEnd) inOtherStep = false;
+    if (token.kind === "otherStep") [inOtherStep, toClauseEnd] = [true, fillsClause(tokens, place)];
     const followsContent = tokens[place - 1]?.kind === "content" && token.text === "stop";
     if (token.kind === "negators" && !followsContent) negated = true;
     return marked;
@@ -104,15 +117,26 @@ export function createReader({ grammar, words, lookalikes }: Lexicon): (label: s
       (readings.length > 0 && readings.every((form) => kinds.has(form)));
     const kind =
       kinds.get(text) ?? (isFiller ? "filler" : named && !forms.size ? "name" : "content");
-    if (kind === "name" && names.has(text)) forms.set(ANY_NAME, "exact");
+    if (kind === "name") forms.set(names.has(text) ? ANY_NAME : ANY_TITLE, "exact");
     const isParticle = grammar.particles.includes(text);
     return { ...word, kind, isParticle, forms, negated: false, inOtherStep: false };
   }
 
+  /** "Matschhose" is trousers, while "Klavierstunde", whose head says nothing, is the piano. */
+  function splitCompound(text: string): string[] | null {
+    const head = grammar.compoundHeads.find(
+      (noun) => text.endsWith(noun) && text.length >= noun.length + MIN_COMPOUND_START,
+    );
+    if (head === undefined) return null;
+    return kinds.has(head) ? [text.slice(0, -head.length), head] : [head];
+  }
+
   function unglue(word: Word): Word[] {
-    const halves = mayBeSlip(word) && !word.capitalised ? speller.halves(word.text) : null;
+    if (!mayBeSlip(word)) return [word];
+    const halves = word.capitalised ? null : speller.halves(word.text);
     const isTypo = halves !== null && speller.corrections(word.text).length > 0;
-    return halves && !isTypo ? halves.map((text) => ({ ...word, text })) : [word];
+    const parts = splitCompound(word.text) ?? (isTypo ? null : halves);
+    return parts?.map((text) => ({ ...word, text, isHalf: true })) ?? [word];
   }
 
   return (label) => markScopes(splitWords(label, grammar).flatMap(unglue).map(toToken));

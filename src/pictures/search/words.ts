@@ -6,6 +6,8 @@ export type Word = {
   /** Capitalised where the words around it are not, as a name is. */
   capitalised: boolean;
   possessive: boolean;
+  /** Part of a typed word that the reader split, as "bath" is of "bathtime". */
+  isHalf?: boolean;
 };
 
 /** Stands for punctuation that ends a clause. */
@@ -24,6 +26,8 @@ const NUMBER_WITH_UNIT = /\b(\d+)(min(?:ute)?s?|sec(?:ond)?s?|hrs?|hours?|x|ml|m
 const ELISION = /(^|[^\p{L}'])([cdjlmnst]|qu)'(?=\p{L}{2})/giu;
 /** "P.E." and "T.V" */
 const DOTTED_INITIALS = /\b([a-z])\.([a-z])\b\.?/gi;
+/** "Buddy (dog)" */
+const GLOSS = /(\p{L}+) ?\(((?:\p{L}+ )?\p{L}+)\)/gu;
 
 export const isEmoji = (text: string): boolean => EMOJI.test(text);
 
@@ -49,9 +53,18 @@ function fold(text: string, respellings: Grammar["respellings"]): string {
     .replace(ELISION, "$1$2 ");
 }
 
+/** Brackets that say who a name is belong to its clause. */
+function openGlosses(text: string, names: string[]): string {
+  return text.replace(GLOSS, (whole, name: string, gloss: string, at: number) =>
+    names.includes(name.toLowerCase()) || (at > 0 && /^[A-Z][a-z]/.test(name))
+      ? `${name} ${gloss}`
+      : whole,
+  );
+}
+
 /** Splits text as people type it into plain words, emoji and clause breaks. */
-export function splitWords(text: string, { respellings }: Grammar): Word[] {
-  const pieces = fold(text, respellings).match(PIECES) ?? [];
+export function splitWords(text: string, { respellings, names }: Grammar): Word[] {
+  const pieces = openGlosses(fold(text, respellings), names).match(PIECES) ?? [];
   const hasLowerCaseWord = pieces.some((piece) => /^[a-z]/.test(piece));
   return pieces.map((piece, place) => {
     const isBreak = !isEmoji(piece) && !/^[\p{L}\d]/u.test(piece);

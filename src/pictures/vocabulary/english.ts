@@ -22,14 +22,15 @@ const QUALITIES = `please ok okay yes yay all more very really so just also too 
   nice nicely new old big little small large short long quick quickly slow slowly gently carefully
   quietly properly fresh warm cool dirty own favourite favorite fave special best other both left
   right front back top bottom red blue green yellow pink purple black white brown grey gray soft
-  tight sweet healthy yummy fun extra few bit lots much many together alone here there ready when if how what
+  tight sweet healthy yummy fun extra few bit lots much many together alone here there ready how what
   independently maybe usual regular main mini tiny full whole`;
 
 /** Nouns that end a compound without changing its picture, as in "piano lesson". */
 const WEAK_HEADS = `lesson lessons class classes club session sessions group training appointment appt
   activity activities routine trip ride journey match recital performance team slice slices piece
   pieces bites sticks bar pot pack packet portion box area corner room centre center station stuff
-  things kit day rehearsal project unit program programme hour course duty job helper pickup dropoff`;
+  things kit day rehearsal project unit program programme hour course duty job helper pickup dropoff
+  cage edge side end part practice visit challenge`;
 
 export const ENGLISH: Grammar = {
   determiners: list(
@@ -41,11 +42,11 @@ export const ENGLISH: Grammar = {
   particles: list("on off up down out away in"),
   filler: list([LIGHT_VERBS, PEOPLE, TIMES, QUALITIES, WEAK_HEADS].join(" ")),
   negators: list("no not dont doesnt didnt cant cannot wont never without stop avoid skip quit"),
-  otherStep: list("after before until till while during instead"),
+  otherStep: list("after before until till while during instead when whenever if because unless"),
   titles: list("mr mrs ms miss mx sir dr aunt auntie aunty uncle"),
   names: list(`
-    abby aiden alex alfie amy ann anna archie ash ava bea bella ben benny beth betty bill billy
-    blake bob bonnie bobby brad brady bree brian brook brooke callum carl carla carly carol carrie
+    abby aiden alex alfie amy ann anna archie ash ava bea bailey bella ben benny beth betty bill billy
+    blake bob bonnie bobby brad brady bree brian brook brooke buddy buster callum carl carla carly carol carrie
     carter casey cass cathy charlie chase cherry chloe chris clay cody cole colin cora daisy dan
     dana danny dave dawn dean drew dylan eddie ella ellie emma eric erin ethan evan eve evie finn
     fran freddie freya gabe gary george grace greg gus hal hannah harper harry hattie hazel heath
@@ -60,6 +61,7 @@ export const ENGLISH: Grammar = {
     shaun shawn sky skye sofia sophie stan stella steve sue summer sunny tara ted teddy tess theo
     tia tilly tim timmy tina toby todd tom tommy tony trent tyler violet wade walt wendy will
     willow zac zach zara zoe`),
+  compoundHeads: [],
   numberEndings: pairs("s> es> ies>y ves>f >s sh>shes ch>ches x>xes y>ies"),
   verbEndings: pairs(`ing> ing>e ed> ed>e ied>y bbing>b dding>d gging>g mming>m nning>n pping>p
     tting>t bbed>b gged>g mmed>m pped>p tted>t`),
@@ -76,4 +78,5 @@ export const ENGLISH_WITHOUT_PICTURE = `wine, beer, alcohol, vodka, whisky, gin,
   apple store, sea salt, pig tails, mouse mat, dog tired, turtle neck, hair spray, egg shell,
   ring binder, key words, fish oil,
   sleeping bag, bus lane, nail biting, catch up, kick off, stand up, run out, table of contents, duct/duck tape,
-  block b/c/d, hot potato, period 1/2/3/4/5/6/7/8, first/second/third/last/free period, tooth pick`;
+  block b/c/d, hot potato, period 1/2/3/4/5/6/7/8, first/second/third/last/free period, tooth pick,
+  feeding/g tube, flush tube/line/port, exit ticket, time sheet, timesheet, morning bins/tubs`;

@@ -2,7 +2,7 @@
 export const AT_HOME = `
 wake-up | despertar, levantar, despierta, buenos días, levantar de cama | réveiller, =lever, lève, debout, =réveil, sortir lit | aufstehen, aufwachen, wecken, steh auf, guten morgen | acordar, =levantar, despertar, bom dia
 open-curtains | cortinas, abrir cortinas, persiana | rideaux, ouvrir rideaux, volets | vorhänge, vorhang, gardinen, rollladen | cortinas, abrir cortinas, persiana
-make-bed | hacer/haz/tender/hago cama | faire/fais lit | bett machen | fazer/arrumar cama
+make-bed | hacer/haz/tender/hago cama, sábanas | faire/fais lit, draps | bett machen, bett beziehen, bettwäsche | fazer/arrumar cama, lençol, lençóis
 bedtime-story | cuento de buenas noches, cuento para dormir | histoire du soir | gutenachtgeschichte, gute nacht geschichte | história para dormir, história de ninar
 sleep | dormir, duerme, acostar, a cama, buenas noches | dormir, dors, dodo, coucher, au lit, bonne nuit | schlafen, ins/zu bett, schlafenszeit, gute nacht, einschlafen | dormir, deitar, para/pra cama, boa noite, nanar
 nap | siesta | sieste | mittagsschlaf, nickerchen, mittagsruhe | sesta, soneca, cochilo
@@ -12,9 +12,10 @@ lights-off | apagar luz | éteindre/éteins lumière | licht aus/ausmachen/aussc
 lights-on | encender/prender/enciende luz, =luz | allumer lumière, =lumière | licht an/anmachen, =licht | acender/ligar luz, =luz
 home | ~casa, volver a casa | ~maison, rentrer | nach hause, zuhause, zu hause, heim, heimgehen, ~haus | ~casa, voltar para casa
 table | ~mesa | ~table | ~tisch | ~mesa
-charger | cargador, cargar | chargeur, charger, recharger | ladegerät, ladekabel, aufladen | carregador, carregar
+charger | cargador, cargar | chargeur, charger, recharger | ladegerät, ladekabel, aufladen, handy/tablet/akku laden/aufladen | carregador, carregar
 phone | móvil, celular | =portable, smartphone | handy, smartphone | telemóvel, celular
 phone-call | llamar, llamada, teléfono | appeler, téléphoner, téléphone | anrufen, telefonieren, telefon | telefonar, telefone, chamada
+radio | radio, audiolibro | radio, livre audio | radio, hörspiel, hörbuch, toniebox | rádio, audiolivro
 toilet | váter, inodoro, wc, retrete, pis, pipí, caca, ir/voy/vamos al baño, aseo | toilettes, wc, pipi, caca | toilette, klo, wc, pipi, pinkeln, kacka | banheiro, casa de banho, sanita, vaso sanitário, xixi, chichi, cocô, privada
 potty | orinal, bacinica | =pot, sur pot | töpfchen | penico, bacio
 pants-down | bajar pantalón/pantalones | baisser pantalon/culotte | hose runter/herunterziehen/runterziehen | baixar/abaixar calças
@@ -23,7 +24,7 @@ wipe | papel higiénico, limpiarse, limpiar culo/culete | papier toilette, =essu
 flush | tirar de cadena, cisterna, jalar cadena | chasse, tirer chasse, chasse d'eau | =spülen, spülung, klo spülen | descarga, autoclismo
 nappy | pañal | =couche, changer couche | windel, wickeln | fralda
 wet-wipes | toallitas | lingettes | feuchttücher | toalhitas, lenços umedecidos
-wash-hands | lavar manos, lavado de manos, =lavar | laver mains, lavage mains, =laver | hände waschen, händewaschen, =waschen | lavar mãos, =lavar
+wash-hands | lavar manos, lavado de manos, =lavar, mojar/frotar/enjuagar/enjabonar manos | laver mains, lavage mains, =laver, mouiller/frotter/rincer/savonner mains | hände waschen, händewaschen, =waschen, hände nass/reiben/abspülen/einseifen, hände mit seife/wasser waschen | lavar mãos, =lavar, molhar/esfregar/enxaguar/ensaboar mãos
 soap | jabón | savon | seife, einseifen | sabão, sabonete
 dry-hands | secar manos | sécher/essuyer mains | hände abtrocknen/trocknen | secar/enxugar mãos
 sink | lavabo, grifo | lavabo, robinet, évier | waschbecken, wasserhahn | lavatório, pia, torneira
@@ -34,29 +35,29 @@ rinse-spit | enjuagar, escupir | rincer, cracher | ausspülen, ausspucken, spuck
 floss | hilo/seda dental | fil dentaire | zahnseide | fio dental
 bath | =baño, bañar, bañera, tina | bain, baignoire | bad, baden, badewanne | banho, banheira
 shower | ducha, duchar | douche, doucher | dusche, duschen | duche, ducha, chuveiro
-wash-hair | lavar pelo/cabello/cabeza | laver cheveux | haare waschen | lavar cabelo/cabeça
+wash-hair | lavar pelo/cabello/cabeza, mojar/enjuagar/aclarar pelo/cabello | laver cheveux, mouiller/rincer cheveux | haare waschen, haare nass/ausspülen/abspülen/einschäumen | lavar cabelo/cabeça, molhar/enxaguar cabelo
 shampoo | champú | shampoing, shampooing | shampoo | champô, xampu, shampoo
 towel | toalla, =secar | serviette, =sécher | handtuch, abtrocknen | toalha, =secar
 dry-hair | secar pelo/cabello, secador | sécher cheveux | föhnen, föhn, haare trocknen/föhnen | secar cabelo, secador
 brush-hair | peinar, cepillar pelo/cabello | coiffer, peigner, brosser cheveux | kämmen, haare bürsten/kämmen | pentear, escovar/pentear cabelo
 hairbrush | cepillo de/del pelo | brosse à cheveux | haarbürste, bürste | escova de cabelo
-deodorant | desodorante | déodorant, déo | deo, deodorant | desodorante, desodorizante
+deodorant | desodorante, colonia, perfume | déodorant, déo, parfum | deo, deodorant, parfüm | desodorante, desodorizante, perfume
 nail-clippers | uñas, cortaúñas | ongles | nägel, fingernägel, nagelschere | unhas
 blow-nose | sonar nariz, sonarse, pañuelo, mocos | moucher, mouchoir | nase putzen, taschentuch, schnäuzen | assoar, assoar nariz, lenço
 cover-cough | toser, tos, estornudar | tousser, toux, éternuer | husten, niesen | tossir, tosse, espirrar
 sunscreen | crema/protector solar, bloqueador | crème solaire | sonnencreme | protetor/creme solar
 lotion | =crema | =crème | eincremen, =creme | =creme, hidratante
 shave | afeitar | raser | rasieren | barbear, fazer barba
-get-dressed | vestir, vístete, ropa, cambiar de ropa | habiller, vêtements, habits, habillage | ~anziehen, zieh an, umziehen, kleidung, klamotten | ~vestir, roupa, trocar de roupa
-get-undressed | desvestir, desnudar, quitar ropa | déshabiller | ~ausziehen, zieh aus | despir, tirar roupa
+get-dressed | ~vestir, vístete, ropa, cambiar de ropa | habiller, vêtements, habits, habillage | ~anziehen, zieh an, umziehen, kleidung, klamotten | ~vestir, roupa, trocar de roupa
+get-undressed | desvestir, desnudar, quitar ropa, quitar pijama | déshabiller, enlever pyjama | ~ausziehen, zieh aus, schlafanzug/pyjama ausziehen | despir, tirar roupa, tirar pijama
 underwear | ropa interior, calzoncillos, bragas, braguitas, calzones | culotte, slip, caleçon, sous-vêtements | unterhose, unterwäsche, schlüpfer | cuecas, calcinha, roupa interior
 t-shirt | camiseta, camisa, playera, remera | t-shirt, tee-shirt, chemise | t-shirt, hemd | camiseta, camisa, t-shirt
 trousers | pantalón, vaqueros | pantalon, jean | hose, jeans | calças
 skirt | falda | jupe | rock | saia
-sweater | jersey, suéter, sudadera | pull, sweat, gilet | pullover, pulli | camisola, suéter, moletom
+sweater | jersey, suéter, sudadera | pull, sweat, gilet, pull-over | pullover, pulli | camisola, suéter, moletom
 school-uniform | uniforme | uniforme | schuluniform | uniforme, farda
 socks | calcetines, medias | chaussettes | socken, strümpfe | meias
-shoes-on | poner/ponte/pongo zapatos/zapatillas, calzar | mettre/mets chaussures, chausser, lacets | schuhe anziehen/an | calçar, calçar/colocar sapatos/tênis
+shoes-on | poner/ponte/pongo zapatos/zapatillas, calzar, cordones, atar zapatos | mettre/mets chaussures, chausser, lacets | schuhe anziehen/an, schuhe binden/zubinden, schnürsenkel | ~calçar, calçar/colocar sapatos/tênis, cadarço, atacadores, amarrar sapatos/tênis
 shoes | zapatos, zapatillas, deportivas | chaussures, baskets, souliers | schuhe, turnschuhe | sapatos, sapatilhas, =tênis
 rain-boots | botas de agua/lluvia | bottes de pluie | gummistiefel | galochas
 slippers | pantuflas, zapatillas de casa | chaussons, pantoufles | hausschuhe | chinelos, pantufas
@@ -68,7 +69,12 @@ pyjamas-on | poner/ponte/pongo pijama | mettre/mets pyjama, en pyjama | schlafan
 pyjamas | pijama | pyjama | schlafanzug, pyjama | pijama
 glasses | gafas, lentes, anteojos | lunettes | brille | óculos
 backpack | mochila | cartable, ~sac, sac à dos | rucksack, schulranzen, ranzen, schultasche, ~tasche | mochila
-pack-bag | preparar/hacer mochila | préparer/faire cartable/sac | ranzen/tasche/rucksack/schulranzen packen | arrumar/preparar mochila
+pack-bag | preparar/hacer mochila, libros/cuadernos/estuche en mochila | préparer/faire cartable/sac, cahiers/livres/trousse dans cartable/sac | ranzen/tasche/rucksack/schulranzen packen | arrumar/preparar mochila, caderno/livros/estojo na mochila
+boots | botas | bottes | stiefel | botas, calçar botas
+scarf | bufanda | écharpe | schal | cachecol
+gloves | guantes | gants, moufles | handschuhe | luvas
+shorts | pantalón/pantalones corto/cortos | short | shorts, kurze hose | bermuda, calções, shorts
+swimsuit | bañador, traje de baño | maillot, maillot de bain | badeanzug, badehose, badesachen, schwimmsachen | maiô, sunga, roupa/fato de banho
 eat-breakfast | desayuno, desayunar | petit déjeuner/déj | frühstück, frühstücken | pequeno almoço, café da manhã
 eat-lunch | almuerzo, almorzar, ~comida, comedor | déjeuner, cantine, repas de midi | mittagessen, mittag, mensa | almoço, almoçar, cantina
 eat-dinner | cena, cenar, ~comer | dîner, souper, ~repas, ~manger | abendessen, abendbrot, ~essen | jantar, janta, ~comer, ~refeição
@@ -78,7 +84,7 @@ sit-at-table | sentar/siéntate a/en mesa | à table | am/an tisch sitzen/setzen
 cook | cocinar, hornear | cuisiner, =cuisine | kochen, backen | cozinhar
 lunchbox | fiambrera, lonchera | boîte à goûter/lunch | brotdose, brotbox | lancheira, marmita
 water-bottle | botella de agua, cantimplora | gourde, bouteille d'eau | trinkflasche, wasserflasche | garrafa de água, garrafinha
-restaurant | restaurante, cafetería | restaurant, resto | restaurant, essen gehen | restaurante, lanchonete
+restaurant | restaurante, cafetería | restaurant, resto | restaurant, essen gehen | restaurante, lanchonete, comer no restaurante
 milk | leche | lait | milch | leite
 juice | zumo, jugo | jus | saft, apfelsaft, orangensaft | sumo, suco
 hot-drink | café, té, chocolate caliente | café, thé, chocolat chaud, tisane | kaffee, tee, kakao | café, chá
@@ -90,6 +96,8 @@ crackers | galletas saladas | crackers, biscottes | cracker, knäckebrot | bolac
 fridge | nevera, frigorífico, refrigerador | frigo, réfrigérateur | kühlschrank | geladeira, frigorífico
 microwave | microondas | micro-ondes | mikrowelle | micro-ondas, microondas
 oven | horno | four | ofen, backofen, herd | forno, fogão
+plate | ~plato, cubiertos, tenedor | ~assiette, couverts, fourchette | ~teller, besteck, gabel | ~prato, talheres, garfo
+cup | ~vaso, ~taza | ~gobelet, ~verre, ~tasse | ~becher, ~tasse, ~glas | ~copo, ~caneca
 apple | manzana, ~fruta | pomme, ~fruit, compote | apfel, ~obst | maçã, ~fruta
 banana | plátano, banana | banane | banane | banana
 orange | naranja, mandarina | =orange, clémentine | =orange, mandarine, apfelsine | laranja, tangerina
@@ -108,24 +116,30 @@ cake | pastel, tarta, ~postre | gâteau, ~dessert | kuchen, ~nachtisch | bolo, ~
 chocolate | chocolate | chocolat | schokolade | chocolate
 sweets | caramelo, chuches, dulces | bonbon | süßigkeiten, bonbon, gummibärchen | doces, rebuçado
 ice-cream | helado | glace | eis | sorvete, gelado
-tidy-toys | =recoger, =ordenar, recoger/guardar/ordenar juguetes/habitación/cuarto | =ranger, ranger jouets/chambre, rangement | aufräumen, spielzeug/zimmer aufräumen, räum auf | =arrumar, arrumar/guardar brinquedos/quarto
+fries | patatas/papas fritas | frites | pommes | batata/batatas frita/fritas
+potato | patata, =papas, puré | pomme/pommes de terre, patate, purée | kartoffel, kartoffelbrei | batata, purê
+croissant | cruasán | croissant, pain au chocolat, chocolatine | croissant, hörnchen | croissant
+tidy-toys | =recoger, =ordenar, recoger/guardar/ordenar juguetes/habitación/cuarto, guardar/recoger libros | =ranger, ranger jouets/chambre, rangement, ranger livres | aufräumen, spielzeug/zimmer aufräumen, räum auf, bücher/spielzeug wegräumen/aufräumen | =arrumar, arrumar/guardar brinquedos/quarto, guardar/arrumar livros
 set-table | poner/pon mesa | mettre/mets table/couvert | tisch decken | pôr/arrumar/colocar mesa
-clear-table | recoger/quitar mesa | débarrasser | abräumen, tisch abräumen | tirar/levantar mesa
+clear-table | recoger/quitar mesa, plato al/en fregadero, llevar plato | débarrasser, assiette dans évier | abräumen, tisch abräumen, teller in spüle/küche, teller wegbringen/wegräumen | tirar/levantar mesa, prato para/na pia, levar prato
 wipe-table | limpiar mesa | essuyer/nettoyer table | tisch abwischen | limpar mesa
 wash-dishes | lavar/fregar platos | vaisselle | abwaschen, abwasch, geschirr, geschirr spülen | louça, loiça
 dishwasher | lavavajillas | lave-vaisselle | spülmaschine, geschirrspüler | lava-louças, máquina da loiça
-laundry | ropa sucia, colada, lavar ropa | linge, lessive | wäsche, wäschekorb | roupa suja, lavar roupa
+laundry | ropa sucia, colada, lavar ropa, tender ropa | linge, lessive | wäsche, wäschekorb | roupa suja, lavar roupa, estender/pendurar roupa
 washing-machine | lavadora | machine à laver, lave-linge | waschmaschine | máquina de lavar
-fold-clothes | doblar, doblar/guardar ropa | plier, plier linge/vêtements | wäsche falten/zusammenlegen | dobrar, dobrar/guardar roupa
+fold-clothes | doblar, doblar/guardar ropa, ordenar armario | plier, plier linge/vêtements, ranger armoire/vêtements | wäsche falten/zusammenlegen, schrank aufräumen | dobrar, dobrar/guardar roupa, arrumar armário
 iron | planchar, plancha | repasser, repassage | bügeln, bügeleisen | passar roupa, passar a ferro
 take-out-rubbish | basura | poubelle | müll | lixo
 sweep | barrer | balayer, passer balai | fegen, kehren | varrer
 vacuum | aspirar, aspiradora | aspirateur | staubsaugen, staubsauger, saugen | aspirar, aspirador
-feed-pet | comer/comida al gato, alimentar al gato | nourrir chat | katze füttern, =füttern | alimentar gato, comida ao/do gato
+feed-pet | comer/comida al gato, alimentar al gato, comer/comida a mascota, alimentar a mascota | nourrir chat, nourrir animal/animaux, manger au chat | katze füttern, =füttern, haustier/tiere füttern | alimentar gato, comida ao/do gato, alimentar animal/pet, comida para gato
 walk-dog | pasear/sacar perro, pasear/sacar al perro | promener/sortir chien | gassi, hund ausführen | passear cão/cachorro, passear com cão/cachorro
 water-plants | regar | arroser | gießen, blumen/pflanzen gießen | regar
+bin | papelera | à poubelle, corbeille | mülleimer, papierkorb, in müll | lixeira, no lixo
+ladder | escalera de mano, !escalera | échelle | =leiter | escadote, !escada
+mop | fregona, fregar suelo, trapear | serpillière, laver sol | boden wischen | passar pano, esfregona, rodo
 play-toys | ~jugar, ~juega, juguetes, juego libre | ~jouer, jouets, jeu libre | ~spielen, spielzeug, freispiel | ~brincar, brinquedos, ~jogar
-play-together | jugar juntos, jugar con amigos, ~amigos | jouer ensemble, ~copains, ~amis | zusammen spielen, ~freunde | brincar juntos, ~amigos
+play-together | jugar juntos, jugar con amigos, ~amigos, jugar con hermano/hermana/primos/papá/mamá, escondite, pilla pilla | jouer ensemble, ~copains, ~amis, jouer avec frère/sœur/cousins/copains/papa/maman, cache-cache | zusammen spielen, ~freunde, verstecken spielen, fangen spielen, bruder/schwester/freunden/papa/mama spielen | brincar juntos, ~amigos, brincar com irmão/irmã/primos/amigos/papai/mamãe, esconde-esconde, pega-pega
 teddy | peluche, osito | doudou, peluche, nounours | teddy, kuscheltier | peluche, ursinho, pelúcia
 build-blocks | bloques, lego, construcciones | cubes, lego, construction | bauklötze, lego, bauen, bausteine | blocos, lego
 puzzle | puzle, puzzle, rompecabezas | puzzle | puzzle, puzzeln | puzzle, quebra-cabeça
@@ -136,18 +150,20 @@ play-ball | pelota, balón | ballon, balle | ball | bola
 swing | columpio, columpiar | balançoire | schaukel, schaukeln | baloiço, balanço
 trampoline | cama elástica, trampolín | trampoline | trampolin | trampolim, pula-pula, cama elástica
 dance | bailar, baile | danser, danse | tanzen, tanz | dançar, dança
-use-tablet | pantallas, jugar con tablet/tableta | écrans, jouer à tablette | tablet spielen, bildschirmzeit, medienzeit | tempo de tela/ecrã, jogar no tablet
+use-tablet | pantallas, jugar con tablet/tableta, usar tablet/tableta | écrans, jouer à tablette | tablet spielen, bildschirmzeit, medienzeit, tablet zeit | tempo de tela/ecrã, jogar no tablet, usar tablet
 tablet | tablet, tableta, ipad | tablette, ipad | tablet, ipad | tablet, ipad
-watch-tv | tele, televisión, tv, dibujos animados, ver dibujos | télé, télévision, tv, dessin animé | fernsehen, tv, fernseher | televisão, tv, desenho animado, ver/assistir desenho
+watch-tv | tele, televisión, tv, dibujos animados, ver dibujos, bluey, peppa, pocoyó, patrulla canina, netflix | télé, télévision, tv, dessin animé, bluey, peppa, pat patrouille, netflix | fernsehen, tv, fernseher, bluey, peppa, paw patrol, sandmännchen, kika, netflix, =serie | televisão, tv, desenho animado, ver/assistir desenho, bluey, peppa, patrulha canina, galinha pintadinha, netflix, ~assistir
 film | película, peli | film | film | filme
 video-game | videojuego, consola | jeu vidéo, console | videospiel, zocken, konsole | videogame, videojogo
 board-game | juego de mesa, ~juego | jeu de société, ~jeu | brettspiel, ~spiel | jogo de tabuleiro, ~jogo
+ticket | billete, boleto | billet, ticket | fahrkarte, ticket | bilhete, passagem, ingresso
+guitar | guitarra | guitare | gitarre | violão, guitarra
 deep-breaths | respirar, respiración | respirer, respiration, souffler | atmen, durchatmen, einatmen | respirar, respiração
 count-to-ten | contar | compter | zählen | contar
-wear-headphones | cascos, orejeras | casque antibruit, casque anti-bruit | gehörschutz | abafadores
+wear-headphones | cascos, orejeras, poner/ponte auriculares | casque antibruit, casque anti-bruit | gehörschutz, kopfhörer aufsetzen | abafadores, usar/colocar fones, usar/colocar fones de ouvido
 headphones | auriculares, audífonos | =casque, écouteurs | kopfhörer | fones, auscultadores
 squeeze-ball | apretar, apretar pelota, pelota antiestrés | balle antistress, balle anti-stress, presser balle | stressball, ball drücken/kneten | apertar, apertar bola
-fidget-toy | fidget, juguete sensorial | fidget | fidget, zappelspielzeug | fidget, brinquedo sensorial
+fidget-toy | fidget, juguete sensorial, juguete antiestrés | fidget, jouet antistress | fidget, zappelspielzeug, fidget spielzeug | fidget, brinquedo sensorial
 weighted-blanket | manta | couverture | decke, gewichtsdecke | cobertor, manta
 quiet-corner | rincón de calma, rincón tranquilo | coin calme, temps calme | ruheecke, kuschelecke, rückzugsort | cantinho/canto da calma
 take-break | descanso, descansar, pausa, relajar | pause, reposer, repos, détente | pause, ausruhen, entspannen | pausa, descansar, descanso, relaxar
@@ -158,7 +174,7 @@ quiet-voice | silencio, voz baja, susurrar | silence, chuchoter, chut | leise, f
 close-eyes | cerrar/cierra ojos, meditar | fermer yeux, méditer | augen schließen/zu, meditieren | fechar olhos, meditar
 visual-timer | temporizador | minuteur, timer | timer | temporizador
 sensory-room | sala sensorial/multisensorial | salle sensorielle, snoezelen | snoezelraum, snoezelen | sala sensorial
-happy | feliz, contento, contenta, alegre | content, contente, heureux, heureuse, joie | glücklich, fröhlich, froh | feliz, contente, alegre
+happy | feliz, contento, contenta, alegre | content, contente, heureux, heureuse, joie, joyeux, joyeuse | glücklich, fröhlich, froh | feliz, contente, alegre
 sad | triste, llorar | triste, pleurer | traurig, weinen | triste, chorar
 angry | enfadado, enfadada, enojado, enojada, rabia | colère, fâché, fâchée, énervé | wütend, wut, sauer | zangado, zangada, bravo, raiva
 scared | miedo, asustado, asustada | peur | angst, ängstlich | medo, assustado, assustada

@@ -1,12 +1,12 @@
 /** key | Spanish | French | German | Portuguese */
 export const OUT_AND_ABOUT = `
-school | ~escuela, ~colegio, ~cole, guardería | ~école, crèche, maternelle, collège | ~schule, kindergarten, kita, hort | ~escola, creche, ~colégio
+school | ~escuela, ~colegio, ~cole, guardería | ~école, crèche, maternelle, collège, garderie, centre de loisirs, périscolaire | ~schule, kindergarten, kita, hort | ~escola, creche, ~colégio
 classroom | aula, =clase | =classe | klassenzimmer, =klasse, =unterricht | sala de aula, =aula
 circle-time | asamblea, corro | regroupement | morgenkreis, sitzkreis, stuhlkreis | roda, rodinha
 line-up | fila | =rang, en rang, faire queue | anstellen, aufstellen | fila
 assembly | salón de actos | assemblée, rassemblement | schulversammlung, aula | assembleia
 raise-hand | levantar mano | lever/lève main/doigt | melden, hand heben | levantar mão
-sit-down | =sentar, =siéntate | =asseoir, =assis, =assieds | hinsetzen, =setzen, =sitzen | =sentar
+sit-down | =sentar, =siéntate, sentar/siéntate en silla, =sentarse | =asseoir, =assis, =assieds, asseoir/assieds sur chaise | hinsetzen, =setzen, =sitzen, stuhl setzen/sitzen | =sentar, sentar na cadeira
 listen | ~escuchar | ~écouter | zuhören, ~hören | ~ouvir, ~escutar
 desk-work | trabajo en mesa, pupitre, ficha | travail à table, =bureau, fiche | schreibtisch, arbeitsblatt, stillarbeit | trabalho de mesa, =atividade
 homework | deberes, tarea, estudiar | devoirs, leçons, étudier | hausaufgaben, lernen | dever/lição/trabalhos de casa, tpc, estudar, tarefa, =dever, =lição
@@ -24,9 +24,10 @@ cut-and-glue | recortar, manualidades, =pegar | découper, coller, bricolage, d�
 glue | pegamento | colle | kleber, klebestift | cola
 music | música | musique | musik | música
 sing | cantar, canción | chanter, chanson, comptine, chorale | singen, lied, chor | cantar, canção
-exercise | educación física, gimnasia, ejercicio, deporte, gimnasio | sport, gym, gymnastique, eps, motricité | sport, turnen, bewegung | educação física, ginástica, exercício, academia
+exercise | educación física, gimnasia, ejercicio, deporte, gimnasio, psicomotricidad, comba, =saltar | sport, gym, gymnastique, eps, motricité, psychomotricité, psychomotricien, psychomotricienne, corde à sauter, =sauter | sport, turnen, bewegung, kinderturnen, seilspringen, psychomotorik, =hüpfen | educação física, ginástica, exercício, academia, psicomotricidade, pular corda, =pular
 playground | recreo, patio, tobogán, parque infantil | récréation, récré, toboggan, aire de jeux, ~dehors | spielplatz, rutsche, hofpause, ~draußen | recreio, parquinho, escorrega, escorregador
 use-computer | ordenador, computadora, informática | ordinateur, ordi, informatique | computer, pc | computador, informática
+books | libros | livres | bücher | livros
 swim | nadar, natación | nager, natation | schwimmen, schwimmunterricht, schwimmkurs | nadar, natação
 swimming-pool | piscina, alberca | piscine | schwimmbad, freibad, hallenbad | piscina
 ride-bike | bici, montar/andar en bici/bicicleta | vélo | radfahren, fahrradfahren, fahrrad/rad fahren | andar de bicicleta, pedalar
@@ -34,7 +35,7 @@ bike-helmet | casco | casque de vélo | helm, fahrradhelm | capacete
 scooter | patinete | trottinette | roller | trotinete, patinete
 run | correr | courir, =course | rennen, laufen, joggen | correr, corrida
 football | fútbol | foot, football | fußball | futebol
-horse | caballo, equitación | cheval, poney, équitation | pferd, reiten, pony | cavalo, equitação
+horse | caballo, equitación, equinoterapia | cheval, poney, équitation, équithérapie | pferd, reiten, pony, reittherapie | cavalo, equitação, equoterapia
 piano | piano | piano | klavier | piano
 all-done | ~terminado, ~acabado, se acabó, =fin, =listo | ~fini, ~terminé | ~fertig, geschafft | ~acabou, ~terminei, =pronto, =fim
 wait | ~esperar | ~attendre, patienter | ~warten | ~esperar, aguardar
@@ -50,8 +51,12 @@ more | !más | !encore | !mehr | !mais
 thank-you | gracias | merci | danke | obrigado, obrigada
 star | estrella, premio | étoile, récompense | stern, belohnung | estrela, recompensa
 sticker-chart | pegatina | autocollant, gommette | aufkleber, sticker | adesivo, autocolante
+look | =mirar | =regarder | =schauen, =gucken | =olhar
+choose | =elegir, =escoger | =choisir | =auswählen, =aussuchen | =escolher
+arrow-up | subir escaleras | monter escalier | treppe hoch/hochgehen | subir escada
+arrow-down | bajar escaleras | descendre escalier | treppe runter/runtergehen | descer escada
 take-medicine | medicina, medicamento, jarabe, medicación | médicament, sirop | medizin, medikament | remédio, medicamento, xarope
-pill | pastilla, vitaminas | comprimé, pilule, vitamines | tablette, pille, vitamine | comprimido, vitaminas
+pill | pastilla, vitaminas, farmacia | comprimé, pilule, vitamines, pharmacie | tablette, pille, vitamine, apotheke | comprimido, vitaminas, farmácia
 inhaler | inhalador | inhalateur | inhalator, inhalieren | inalador, bombinha
 doctor | médico, médica, doctor, doctora, pediatra | médecin, docteur, pédiatre | arzt, ärztin, kinderarzt, doktor | médico, médica, pediatra, doutor
 dentist | dentista | dentiste | zahnarzt, zahnärztin | dentista
@@ -69,16 +74,21 @@ use-talker | comunicador | caa, tablette de communication | talker | comunicador
 counselling | ~terapia, psicólogo, psicóloga | ~thérapie, psychologue | ~therapie | ~terapia, psicólogo, psicóloga
 haircut | peluquería, cortar pelo, corte de pelo | coiffeur, couper cheveux | friseur, frisör, haare schneiden | cabeleireiro, barbeiro, cortar cabelo
 wheelchair | silla de ruedas | fauteuil roulant | rollstuhl | cadeira de rodas
+nurse | enfermera, enfermero | infirmière, infirmier | krankenschwester, krankenpfleger | enfermeira, enfermeiro
+eye-test | revisión de vista, oculista, oftalmólogo | test de vue, ophtalmo, ophtalmologue, opticien | sehtest, augenarzt, optiker | exame de vista, oftalmologista, oculista
 mum | ~mamá, ~madre, ~mami | ~maman, ~mère | ~mama, ~mutter, ~mami | ~mãe, ~mamãe, ~mamã
 dad | ~papá, ~papa, ~padre | ~papa, ~père | ~papa, ~vater, ~papi | ~pai, ~papai, ~papá
 grandma | ~abuela, ~abuelos, ~yaya, casa de abuela/abuelos | ~mamie, ~grand-mère, ~grands-parents | ~oma, ~großmutter, ~großeltern | ~avó, ~vovó, casa da avó/vovó
 grandpa | ~abuelo, casa del abuelo | ~papi, ~papy, ~grand-père | ~opa, ~großvater | ~avô, ~vovô, casa do avô/vovô
 people | ~familia | ~famille | ~familie | ~família
 teacher | ~maestra, ~maestro, ~profesora, ~profe | ~maîtresse, ~maître, ~professeur | ~lehrerin, ~lehrer | ~professora, ~professor
-brother | ~hermano, ~hermanito | ~frère | ~bruder, ~geschwister | ~irmão, ~irmãozinho
-sister | ~hermana, ~hermanita | ~sœur | ~schwester | ~irmã, ~irmãzinha
+brother | ~hermano, ~hermanito, recoger al hermano | ~frère | ~bruder, ~geschwister | ~irmão, ~irmãozinho
+sister | ~hermana, ~hermanita, recoger a hermana | ~sœur | ~schwester | ~irmã, ~irmãzinha
 baby | ~bebé | ~bébé | ~baby | ~bebê, ~neném
 cousin | ~primo, ~prima | ~cousin, ~cousine | ~cousin, ~cousine | ~primo, ~prima
+adult | ~niñera, ~canguro, ~cuidadora | ~nounou, ~baby-sitter | ~tagesmutter, ~babysitter | ~babá, ~cuidadora
+aunt | ~tía | ~tante, ~tata | ~tante | ~tia
+uncle | ~tío | ~oncle, ~tonton | ~onkel | ~tio
 park | parque | parc, square | park | parque, praça
 garden | jardín | jardin | garten | jardim, quintal
 go-shopping | compra, comprar, supermercado, tienda, =súper | courses, supermarché, magasin | einkaufen, supermarkt, einkauf | compras, supermercado, mercado, loja
@@ -93,13 +103,20 @@ seat-belt | cinturón | ceinture | anschnallen, gurt | cinto
 car-seat | silla de/del coche, sillita | siège auto | kindersitz, autositz | cadeirinha
 bus | autobús, bus, guagua, colectivo | bus, autobus, car scolaire | bus, schulbus | ônibus, autocarro
 train | tren | train | zug, bahn | trem, comboio
-walk | pasear, paseo, caminar, ~andar | promenade, promener, marcher, balade | spazieren, spaziergang, wandern | passear, passeio, caminhar, ~andar
+walk | pasear, paseo, caminar, ~andar | promenade, promener, marcher, balade | spazieren, spaziergang, wandern, zu fuß | passear, passeio, caminhar, ~andar
 hold-hands | dar/coger mano, de mano | donner/tenir/tiens main | hand halten/geben, an hand | dar mão, mãos dadas
 cross-road | cruzar, paso de cebra | traverser, passage piéton | straße überqueren, zebrastreifen | atravessar, passadeira
 pushchair | carrito, cochecito | poussette | kinderwagen, buggy | carrinho de bebé
+suitcase | maleta | valise | koffer | mala
+airport | aeropuerto | aéroport | flughafen | aeroporto
+passport | pasaporte | passeport | reisepass | passaporte
+landing | aterrizaje, aterrizar | atterrissage, atterrir | landung, landen | aterrissagem, aterragem, pouso
 work | ~trabajo, ~trabajar | ~travail, ~travailler | ~arbeit, ~arbeiten | ~trabalho, ~trabalhar
 money | dinero | argent | geld, taschengeld | dinheiro
-dog | perro | chien | hund | cão, cachorro
+fire-drill | alarma/simulacro de incendio | alarme/exercice incendie | feueralarm, probealarm | alarme/simulado de incêndio
+checklist | ~lista, lista de compra, horario | ~liste, liste de/des courses, emploi du temps | ~liste, einkaufsliste, einkaufszettel, stundenplan | ~lista, lista de compras, horário
+bank-card | ~pagar | ~payer | ~bezahlen | ~pagar
+dog | perro, comer/comida al perro | chien, manger au chien | hund | cão, cachorro, comida para/ao cachorro/cão
 cat | gato | chat | katze | gato
 sun | sol, soleado | soleil | sonne, sonnig | sol
 rain | lluvia, llueve | pluie, pleut | regen, regnet | chuva

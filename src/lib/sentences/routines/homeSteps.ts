@@ -76,7 +76,7 @@ wash-dishes | Wash dishes | Lavar los platos | Faire la vaisselle | Geschirr sp�
 plate | Plate | Plato | Assiette | Teller | Prato
 cup | Cup | Vaso | Gobelet | Becher | Copo
 spoon | Spoon | Cuchara | Cuillère | Löffel | Colher
-bread | Bread | Pan | Pain de mie | Brot | Pão
+bread | Bread | Pan de molde | Pain de mie | Brot | Pão
 butter | Butter | Mantequilla | Beurre | Butter | Manteiga
 cook | Cook | Cocinar | Cuisiner | Kochen | Cozinhar
 tidy-toys | Tidy up toys | Recoger los juguetes | Ranger les jouets | Spielzeug aufräumen | Guardar os brinquedos

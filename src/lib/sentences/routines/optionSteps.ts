@@ -20,9 +20,9 @@ drink-water:option | Water | Agua | Eau | Wasser | Água
 milk | Milk | Leche | Lait | Milch | Leite
 juice | Juice | Zumo | Jus | Saft | Suco
 t-shirt:option | T-shirt | Camiseta | Tee-shirt | T-Shirt | Camiseta
-sweater:option | Jumper | Jersey | Pull | Pullover | Suéter
-trousers:option | Trousers | Pantalones | Pantalon | Hose | Calça
-shorts | Shorts | Pantalones cortos | Short | Shorts | Bermuda
+sweater:option | Jumper | Jersey | Un pull | Pullover | Suéter
+trousers:option | Trousers | Pantalones | Pantalon | Eine Hose | Calça
+shorts | Shorts | Pantalones cortos | Un short | Shorts | Bermuda
 play-toys | Play with toys | Jugar con juguetes | Jouer avec les jouets | Mit Spielzeug spielen | Brincar com brinquedos
 build-blocks | Blocks | Bloques | Cubes | Bauklötze | Blocos
 puzzle | Puzzle | Rompecabezas | Puzzle | Puzzle | Quebra-cabeça
@@ -30,10 +30,10 @@ draw | Draw | Dibujar | Dessiner | Zeichnen | Desenhar
 read | Read a book | Leer un libro | Lire un livre | Buch lesen | Ler um livro
 play-dough | Play dough | Plastilina | Pâte à modeler | Knete | Massinha
 blow-bubbles | Blow bubbles | Pompas de jabón | Faire des bulles | Seifenblasen | Bolhas de sabão
-use-tablet | Tablet time | Usar la tableta | Tablette | Tablet | Usar o tablet
+use-tablet | Tablet time | Usar la tableta | Jouer à la tablette | Tablet-Zeit | Usar o tablet
 watch-tv | Watch TV | Ver la tele | Regarder la télé | Fernsehen | Ver televisão
 swing | Swing | Columpio | Balançoire | Schaukel | Balanço
-playground:slide | Slide | Tobogán | Toboggan | Rutsche | Escorregador
+playground:slide | Slide | Tobogán | Faire du toboggan | Rutsche | Escorregador
 sand-play | Play in the sand | Jugar con arena | Jouer dans le sable | Im Sand spielen | Brincar na areia
 play-ball | Play ball | Jugar a la pelota | Jouer au ballon | Ball spielen | Jogar bola
 trampoline | Trampoline | Cama elástica | Trampoline | Trampolin | Cama elástica
@@ -52,7 +52,7 @@ close-eyes | Close eyes | Cerrar los ojos | Fermer les yeux | Augen schließen |
 stretch | Stretch | Estirarse | S'étirer | Strecken | Alongar
 music | Listen to music | Escuchar música | Écouter de la musique | Musik hören | Ouvir música
 fidget-toy | Fidget toy | Juguete antiestrés | Jouet antistress | Fidget-Spielzeug | Brinquedo sensorial
-happy | Happy | Feliz | Content | Fröhlich | Feliz
+happy | Happy | Feliz | Joyeux | Fröhlich | Feliz
 sad | Sad | Triste | Triste | Traurig | Triste
 angry | Angry | Enfadado | En colère | Wütend | Com raiva
 scared | Scared | Asustado | J'ai peur | Ängstlich | Com medo

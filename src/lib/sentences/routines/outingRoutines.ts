@@ -10,7 +10,7 @@ export const OUTING_ROUTINES: Routine[] = [
     pt: "dia escola/aula | aula",
   },
   {
-    steps: "hello *hang-coat wash-hands sit-down *circle-time",
+    steps: "wave-hello *hang-coat wash-hands sit-down *circle-time",
     en: "arrive/arrival | arrive/arrival school/class/classroom | morning arrival | school drop off | start school day",
     es: "llegada/llegar colegio/escuela/clase/cole",
     fr: "arrivée école/classe",
@@ -154,7 +154,7 @@ export const OUTING_ROUTINES: Routine[] = [
     pt: "restaurante",
   },
   {
-    steps: "hello present *play-together sing *birthday thank-you home",
+    steps: "wave-hello present *play-together sing *birthday thank-you home",
     en: "party | birthday | birthday party",
     es: "cumpleaños | fiesta | fiesta cumpleaños",
     fr: "anniversaire | fête | fête anniversaire",

@@ -15,7 +15,7 @@ homework | Do homework | Hacer los deberes | Faire les devoirs | Hausaufgaben ma
 listen | Listen | Escuchar | Écouter | Zuhören | Escutar
 fire-drill | Fire alarm | Alarma de incendio | Alarme incendie | Feueralarm | Alarme de incêndio
 classroom | Back to the classroom | Volver al aula | Retourner en classe | Zurück ins Klassenzimmer | Voltar para a sala de aula
-hello | Say hello | Decir hola | Dire bonjour | Hallo sagen | Dizer olá
+wave-hello | Say hello | Decir hola | Dire bonjour | Hallo sagen | Dizer olá
 wave-goodbye | Say goodbye | Decir adiós | Dire au revoir | Tschüss sagen | Dizer tchau
 thank-you | Say thank you | Dar las gracias | Dire merci | Danke sagen | Dizer obrigado
 sit-down | Sit down | Sentarse | S'asseoir | Hinsetzen | Sentar
@@ -54,7 +54,7 @@ stop | Stop | Parar | Stop | Stopp | Parar
 look | Look | Mirar | Regarder | Schauen | Olhar
 hold-hands | Hold hands | Dar la mano | Donner la main | An die Hand nehmen | Mãos dadas
 cross-road | Cross the road | Cruzar la calle | Traverser la rue | Straße überqueren | Atravessar a rua
-walk | Walk | Caminar | Marcher | Gehen | Caminhar
+walk | Walk | Caminar | Marcher | Zu Fuß gehen | Caminhar
 park | Go to the park | Ir al parque | Aller au parc | In den Park | Ir ao parque
 checklist | Shopping list | Lista de la compra | Liste de courses | Einkaufsliste | Lista de compras
 trolley | Get a trolley | Carrito de la compra | Prendre un chariot | Einkaufswagen holen | Carrinho de compras

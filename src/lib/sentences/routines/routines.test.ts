@@ -1,6 +1,6 @@
 import { BOARD_TYPES, MAX_LENGTH, STEP_LIMITS } from "@/constants/boards";
 import { SEARCH_LANGUAGES } from "@/constants/pictures";
-import { loadFinder } from "@/pictures/search";
+import { loadFinder, matchInAnyLanguage } from "@/pictures/search";
 
 import { namesOf, ROUTINES } from ".";
 import { suggestLabels } from "../suggestLabels";
@@ -45,10 +45,16 @@ describe.each(SEARCH_LANGUAGES)("in %s", (language) => {
   });
 });
 
-test("at least 95% of English steps get the picture that their id names", async () => {
-  const finder = await loadFinder("en");
-  const right = [...STEPS.keys()].filter(
-    (id) => finder.match(stepLabel(id, "en"))?.key === id.split(":")[0],
-  );
-  expect(right.length / STEPS.size).toBeGreaterThanOrEqual(0.95);
-});
+test.each([...SEARCH_LANGUAGES, "en-US"])(
+  "in %s, every step gets the picture that its id names, with or without the language",
+  async (tag) => {
+    const finder = await loadFinder(tag);
+    const astray = [];
+    for (const id of STEPS.keys()) {
+      const label = stepLabel(id, tag.slice(0, 2), tag);
+      const keys = [finder.match(label)?.key, (await matchInAnyLanguage(label))?.key];
+      if (keys.some((key) => key !== id.split(":")[0])) astray.push([label, ...keys]);
+    }
+    expect(astray).toEqual([]);
+  },
+);

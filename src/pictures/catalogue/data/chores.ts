@@ -8,7 +8,7 @@ dishwasher | Dishwasher | object | load/unload/empty dishwasher, plate/dishes/bo
 laundry | Laundry basket | scene | laundry, hamper, dirty clothes/washing, wash/washing basket, clothes in basket/hamper/wash/laundry, do/sort washing, wash clothes, hang washing/clothes, pick up clothes, =wash basket, towel/towels in hamper/basket/wash, peg out, clothesline, washing line, bring in washing, sort clothes, pyjamas/pajamas/pjs/socks in hamper/basket/wash/laundry, ~washing
 washing-machine | Laundry washing machine | object | washing machine, washer, =dryer, tumble dryer/drier, wash/washing/load on, launderette, laundromat, detergent, washing/clothes in machine
 fold-clothes | Fold laundry clothes | scene | =fold, folding, fold clothes/laundry/washing/towels, clothes/laundry/washing away, clothes in drawer, pair/match/sort socks, hang up clothes, clothes in wardrobe/closet, put away laundry
-iron | Iron | object | ironing, iron clothes/shirt/uniform
+iron | Iron | object | ironing, iron clothes/shirt/uniform, ^iron
 take-out-rubbish | Take out trash bin | scene | rubbish, trash, garbage, bins, bin/bins out, empty bin, bin day/bag/night, wheelie bin, take out rubbish/trash/garbage/bins, =wheelie, change bin bag, trash/rubbish bag, dumpster, =bins in
 bin | Rubbish bin | wastebasket | =bin, in bin/trash/garbage/rubbish, trash/garbage can, throw away/out, wastebasket, dustbin, litter picking
 recycling | Recycling | recycling-symbol | recycle, recycling bin, compost

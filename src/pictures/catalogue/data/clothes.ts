@@ -5,7 +5,7 @@ underwear | Underwear | object | underpants, undies, knickers, briefs, boxers, b
 t-shirt | T-shirt | | shirt, tshirt, tee shirt, =top, top on, polo shirt, =tee, =tops, button shirt, long sleeve
 blouse | Blouse or shirt | womans-clothes | blouse, tunic
 vest | Vest or tank top | running-shirt | vest, undershirt, singlet, pe/gym/sports/football kit, gym clothes
-trousers | Trousers, pants or jeans | jeans | trousers, pants, jeans, leggings, joggers, sweatpants, tracksuit, slacks, =bottoms, dungarees, overalls
+trousers | Trousers, pants or jeans | jeans | trousers, pants, jeans, leggings, joggers, sweatpants, tracksuit, slacks, =bottoms, dungarees, overalls, zip/zipper fly/flies, do up fly/flies
 shorts | Shorts | |
 skirt | Skirt | object |
 dress | Dress | | frock, pinafore, dress on, !dress

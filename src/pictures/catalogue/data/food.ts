@@ -85,7 +85,7 @@ pudding | Pudding or custard | custard | flan, jello, =jelly, mousse, rice puddi
 chocolate | Chocolate | chocolate-bar | chocolate/candy bar, choc
 sweets | Sweets or candy | candy | ~treat, sweetie, gummies, haribo, gummy bears, jelly beans, marshmallows, m and ms, gum, chewing gum, fruit gums
 lollipop | Lollipop | | lolly
-ice-cream | Ice cream | soft-ice-cream | icecream, gelato, ice cream cone/van/truck, ice lolly, popsicle, ice pop
+ice-cream | Ice cream | soft-ice-cream | icecream, gelato, ice cream cone/van/truck, ice lolly, popsicle, ice pop, dairy queen
 sundae | Ice cream sundae | ice-cream | frozen yogurt
 snow-cone | Snow cone | shaved-ice | shaved ice, sorbet
 `;

@@ -23,7 +23,7 @@ occupational-therapy | Occupational therapy, OT | scene | ot, o t, occupational 
 physiotherapy | Physical therapy or physio | scene | pt, p t, physical therapist, physiotherapist, therapy/exercise/yoga/peanut/gym ball, physio exercises/stretches, standing frame
 use-talker | Use AAC talker | scene | talker, aac, communication/speech/aac device/aid/board/book, pecs, proloquo, proloquo2go, core board, touchchat
 counselling | Talk with a therapist | speaking-head | ~therapy, ~therapist, counseling, counsellor, counselor, psychologist, cbt, camhs
-haircut | Haircut at the barber | scene | hair cut, cut/trim hair, barber, hairdresser, salon, hair salon/appointment, barbershop, stylist, 💇, 💈
+haircut | Haircut at the barber | scene | hair cut, cut/trim hair, barber, hairdresser, salon, hair salon/appointment, barbershop, stylist, 💇, 💈, hair clippers
 wheelchair | Wheelchair | manual-wheelchair | wheel chair
 power-chair | Power wheelchair | motorized-wheelchair | power chair, powerchair, electric wheelchair
 crutch | Crutch | |

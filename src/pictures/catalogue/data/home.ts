@@ -26,12 +26,12 @@ clock | Clock | three-oclock | !time, tell/telling time
 mirror | Mirror | | look in mirror
 torch | Torch or flashlight | flashlight |
 candle | Candle | |
-charger | Charger | object | charge, charging, recharge, charge phone/tablet/ipad/laptop/talker/device, phone/tablet/ipad on charge, phone/tablet/ipad charger, plug in, plug in phone/tablet/ipad/laptop/device, charge headphones/aac/watch/battery/wheelchair
+charger | Charger | object | ^charge, charging, recharge, charge phone/tablet/ipad/laptop/talker/device, phone/tablet/ipad on charge, phone/tablet/ipad charger, plug in, plug in phone/tablet/ipad/laptop/device, charge headphones/aac/watch/battery/wheelchair
 plug | Electric plug | electric-plug | =plug, unplug, socket
 battery | Battery | |
-phone | Mobile phone | mobile-phone | mobile, cellphone, cell phone, smartphone, iphone, =text, texting, =messages, text message, whatsapp, social media, instagram, tiktok, =apps, check phone, snapchat, facebook, discord, =scroll, scrolling, text mum/mom/dad/friend, reply to messages/texts, check messages
+phone | Mobile phone | mobile-phone | mobile, cellphone, cell phone, smartphone, iphone, ^text, texting, =messages, text message, whatsapp, social media, instagram, tiktok, =apps, check phone, snapchat, facebook, discord, =scroll, scrolling, text mum/mom/dad/friend, reply to messages/texts, check messages
 phone-off | Phone off | mobile-phone-off | phone away/down, no phone/phones, phone on silent
-phone-call | Phone call | telephone-receiver | telephone, ~call, call/phone/ring mum/mom/dad/mummy/mommy/daddy/grandma/grandpa/nan/nana/granny/friend, make call, facetime, video call/chat, call doctor/dentist/bank/gp, phone doctor/dentist/bank/gp, voicemail, ring doctor/dentist/gp, call/phone/ring someone
+phone-call | Phone call | telephone-receiver | telephone, ~call, call/phone/ring mum/mom/dad/mummy/mommy/daddy/grandma/grandpa/nan/nana/granny/friend, make call, ^facetime, video call/chat, call doctor/dentist/bank/gp, phone doctor/dentist/bank/gp, voicemail, ring doctor/dentist/gp, call/phone/ring someone
 radio | Radio | | podcast, audiobook, audio book, yoto, tonies, toniebox
 lift | Lift or elevator | elevator | =lift, take lift
 picture-frame | Picture in a frame | framed-picture | =picture, art gallery, gallery, poster, photo album

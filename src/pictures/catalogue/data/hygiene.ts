@@ -11,7 +11,7 @@ wash-hands | Wash hands with soap | scene | wash/clean/scrub/rub/rinse/wet/soap/
 soap | Soap | | get/use/pump soap, soap on hands, lather, body wash, shower gel, wash body/arms/legs/feet/tummy/armpits
 dry-hands | Dry hands with towel | scene | dry/wipe hands, hand dryer/towel, paper towel
 sink | Sink and tap | object | sink, basin, =tap, faucet, tap/taps/water/faucet on/off, turn on/off tap/water/faucet, washbasin
-wash-face | Wash face | scene | wash/clean/wipe/rinse/splash/cleanse face, flannel, washcloth, wash cloth, face cloth, facecloth, =face, wipe mouth, cleanser, facewash
+wash-face | Wash face | scene | wash/clean/wipe/rinse/splash/cleanse face, flannel, washcloth, wash cloth, face cloth, facecloth, =face, wipe mouth, cleanser, facewash, water on face
 brush-teeth | Brush teeth | scene | teeth, brush/clean/do/wash teeth/tooth, toothbrushing, tooth brushing, toothies, teethies, toothy pegs, brush tongue, brush top/bottom, =brush for minutes, teef, toofies, brushy brushy
 toothbrush | Toothbrush | | tooth brush, wet/rinse toothbrush, =wet/rinse brush, electric toothbrush
 toothpaste | Toothpaste | object | tooth paste, =paste, toothpaste/paste on brush/toothbrush, squeeze toothpaste
@@ -27,7 +27,7 @@ brush-hair | Brush hair | scene | brush/comb/do/fix/style/tie/plait/braid/detang
 hairbrush | Hairbrush | object | hair brush
 comb | Hair comb | hair-pick | comb, afro pick/comb
 deodorant | Deodorant | object | deo, antiperspirant, roll on, body spray, perfume, cologne, aftershave, anti perspirant
-nail-clippers | Nail clippers | object | nails, cut/trim/clip/file nails/toenails/fingernails, toenails, fingernails, clippers
+nail-clippers | Nail clippers | object | nails, cut/trim/clip/file nails/toenails/fingernails, toenails, fingernails, =clippers
 blow-nose | Blow nose with tissue | scene | blow/wipe/clean/runny nose, tissue, kleenex, hanky, handkerchief, 🤧
 cover-cough | Cover a cough | scene | cough, sneeze, cover mouth, cough/sneeze in/into elbow
 sunscreen | Put on sunscreen | scene | sunscreen, suncream, sun cream/screen/block/lotion, sunblock, spf, suntan lotion

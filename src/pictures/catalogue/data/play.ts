@@ -1,7 +1,7 @@
 export const play = `
 play-toys | Play with toys | scene | =play, ~toys, play toys, free play/time/choice, choice/choosing/golden time, playroom, play inside, indoor play, toy time, independent/quiet play, dolls, dollhouse, barbie, action figures, pretend play, play time with toys, role play area, home corner, play kitchen, toy kitchen, small world, continuous provision, =figures, marble run, =dolly, play dolls, puppets, play centers, =playing
-play-together | Play with a friend | scene | play together, playdate, play date, play with friend/mum/mom/dad/mummy/mommy/daddy/brother/sister, ~friend, ~buddy, social skills/group, hang out, hide and seek, see friends, meet friend/friends, youth club/group, partner work, group game, peekaboo, play with someone
-teddy | Teddy bear toy | teddy-bear | teddy bear, teddy, stuffed animal/toy, soft/cuddly toy, stuffie, stuffy, plushie, plush, lovey
+play-together | Play with a friend | scene | play together, playdate, play date, play with friend/mum/mom/dad/mummy/mommy/daddy/brother/sister, ~friend, social skills/group, hang out, hide and seek, see friends, meet friend/friends, youth club/group, partner work, group game, peekaboo, play with someone, play with baby/cousin/sibling/grandma/grandpa, play buddy
+teddy | Teddy bear toy | teddy-bear | teddy bear, teddy, stuffed animal/toy, soft/cuddly toy, stuffie, stuffy, plushie, plush, lovey, build a bear
 build-blocks | Build with blocks | scene | blocks, lego, duplo, bricks, =build, building blocks, build tower, magnatiles, magna/magnet/magnetic tiles, construction, jenga, stacking
 puzzle | Jigsaw puzzle | puzzle-piece | jigsaw, shape sorter, crossword, sudoku
 play-dough | Play dough | scene | playdough, playdoh, play doh/doo, dough, clay, plasticine, slime, putty, theraputty, dough disco, pottery
@@ -12,15 +12,15 @@ play-ball | Play ball | scene | ~ball, play/throw/kick/roll/bounce/catch ball, p
 swing | Swing | scene | swings, swingset, swing set, hammock, sensory/therapy/platform swing, swinging
 trampoline | Jump on trampoline | scene | trampoline, trampolining, =bounce, trampette, rebound, bouncy castle, bounce house, trampoline park, jump/bounce on trampoline, bouncing
 dance | Dance | scene | dancing, dance party, zumba, boogie, just dance, 💃, 🕺
-use-tablet | Tablet or iPad time | scene | tablet/ipad/screen time, screentime, play/watch tablet/ipad, =screens, youtube, you tube, electronics, =device, games on tablet/ipad, tablet/ipad games
+use-tablet | Tablet or iPad time | scene | tablet/ipad/screen time, screentime, play/watch tablet/ipad, =screens, youtube, you tube, electronics, =device, games on tablet/ipad, tablet/ipad games, =screen
 tablet | Tablet or iPad | object | i pad, kindle fire, fire tablet
-watch-tv | Watch TV | scene | tv, t v, telly, watch television/telly/show/video/programme/program/episode, =watch, cartoons, netflix, cbeebies, bluey, peppa, peppa pig, paw patrol, cocomelon, disney, =video, =episode, tv show, numberblocks, =shows, watch netflix/cartoon/sport/football/news, sesame street, octonauts, hey duggee, blippi, ms rachel, spongebob, pbs kids, anime, iplayer, =watching
+watch-tv | Watch TV | scene | tv, t v, telly, watch television/telly/show/video/programme/program/episode, =watch, cartoons, netflix, cbeebies, bluey, peppa, peppa pig, paw patrol, cocomelon, disney, =video, =episode, tv show, numberblocks, =shows, watch netflix/cartoon/sport/football/news, sesame street, octonauts, hey duggee, blippi, ms rachel, spongebob, pbs kids, anime, iplayer, =watching, watch something, fireman sam
 television | Television | | tv/telly/television off, =remote
 film | Film or movie | clapper-board | movie/film night, watch movie/film, dvd
-video-game | Video game | | gaming, xbox, playstation, ps4, ps5, nintendo, =switch, play switch, minecraft, roblox, fortnite, mario, mario kart, computer game, console, controller, wii, videogame, =steam, zelda, animal crossing, fifa, sonic, pokemon go, lego game, vr, =ds
+video-game | Video game | | gaming, xbox, playstation, ps4, ps5, nintendo, =switch, play switch, minecraft, roblox, fortnite, mario, mario kart, computer game, console, controller, wii, videogame, =steam, zelda, animal crossing, fifa, sonic, pokemon go, lego game, vr, =ds, twitch
 arcade | Arcade joystick | joystick | arcade, joystick
-board-game | Board game dice | game-die | board game, ~game, dice, boardgame, game night, monopoly, snakes and ladders, ludo, bingo, dominoes, scrabble, connect four/4, family game
-cards | Card game | joker | cards, playing cards, uno, =snap, pokemon, pokemon cards, go fish, top trumps
+board-game | Board game dice | game-die | board game, ~game, dice, boardgame, game night, monopoly, snakes and ladders, ludo, bingo, dominoes, scrabble, connect four/4, family game, hungry hippos, d and d, dnd, dungeons and dragons, candy land, candyland, guess who, chutes and ladders, mouse trap, dobble, yahtzee, pop up pirate, ticket to ride, warhammer
+cards | Card game | joker | playing cards, uno, =snap, pokemon, pokemon cards, go fish, top trumps, =cards, play cards, deck of cards
 chess | Chess | chess-pawn | checkers, draughts
 toy-cars | Racing car | racing-car | toy car/cars, play cars, hot wheels, race car, go kart, karting
 toy-train | Steam train | locomotive | toy train, train set/track, play trains, brio, thomas tank
@@ -62,5 +62,5 @@ sewing | Sewing | sewing-needle | sew, embroidery, textiles, cross stitch
 thread | Thread | |
 telescope | Telescope | | stargazing, astronomy, planetarium
 fishing | Fishing | fishing-pole | fishing rod
-ticket | Ticket | | bus/train ticket/pass
+ticket | Ticket | | bus/train ticket/pass, show pass
 `;

@@ -27,7 +27,7 @@ choose | Point to choose | index-pointing-up | =choose, =choice, =point, make ch
 thank-you | Please and thank you | palms-up-together | !please, thank you, =thanks, =manners
 clap | Clap hands | clapping-hands | applause
 high-five | High five | raised-hand | hi five, high 5, =hand, fist bump
-gentle-hands | Gentle hands | open-hands | kind/safe/nice/soft hands, be gentle, hands to self/yourself/myself
+gentle-hands | Gentle hands | open-hands | kind/safe/nice/soft hands, be gentle, hands to self/yourself/myself, hands not for hitting, hands are not for hitting
 handshake | Shake hands | | say sorry, =sorry, apologise, apologize
 sign-language | Sign language | love-you-gesture | makaton, bsl, asl, signing
 look | Look | eyes | =look, =eyes, good looking, eyes on teacher/me, eye contact, =looking

@@ -11,7 +11,7 @@ station | Train station | | =station, railway station, =platform
 underground | Underground or subway train | metro | underground, subway, metro, =tube
 tram | Tram | | streetcar, light rail
 fast-train | High-speed train | high-speed-train | bullet train
-airplane | Airplane or plane | | aeroplane, =fly, flight, flying, =jet, board plane, boarding
+airplane | Airplane or plane | | aeroplane, flight, flying, =jet, board plane, boarding, !fly, fly to
 airport | Airport, plane taking off | airplane-departure | airport, takeoff, departures
 landing | Plane landing | airplane-arrival | =landing, arrivals
 passport | Passport control | passport-control | =security, airport security

@@ -5,7 +5,7 @@ desktop | Desktop computer | desktop-computer | =monitor, log on/in/off, login
 typing | Computer keyboard | keyboard | touch typing
 computer-mouse | Computer mouse | |
 printer | Printer | | =print, printing, photocopy, photocopying
-email | Email | e-mail | e mail, inbox, check/answer/send/read/write emails
+email | Email | e-mail | e mail, inbox, check/answer/send/read/write emails, ^email
 letter | Letter or mail | envelope | =letter, =mail, =post, envelope, open/check/get/collect mail/post, birthday/christmas card
 postbox | Postbox or mailbox | | post/mail letter, letterbox, post box
 post-office | Post office | |
@@ -20,7 +20,7 @@ presentation | Chart or presentation | bar-chart | presentation, graph, spreadsh
 newspaper | Newspaper | | =news, read news/newspaper/paper, paper round
 money | Money | dollar-banknote | cash, pocket money, allowance, budget, budgeting, wages, payday, count money, money skills, =savings, =finances, lunch/dinner money
 coin | Coin | | piggy bank
-bank-card | Pay by card | credit-card | ~pay, credit/debit/bank card, checkout, check out, =till, cashier
+bank-card | Pay by card | credit-card | ~pay, credit/debit/bank card, checkout, check out, =till, cashier, oyster/metro/travel/gift/library card
 bills | Bill or receipt | receipt | bills, pay bills/rent, invoice, taxes, =rent, pay bill, =bill
 wallet | Purse or wallet | purse |
 bank | Bank | | banking
