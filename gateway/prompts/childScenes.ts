@@ -96,12 +96,12 @@ const SCENES: Record<string, string | ChildScene> = {
     inChair: "at the edge of a round classroom rug ringed with cushions",
   },
   "line-up": {
-    doing: "waiting in a line of three pupils in school uniform",
-    inChair: "at the front of a line of three pupils in school uniform",
+    doing: "waiting in a line of three pupils in school uniform, facing a classroom door",
+    inChair: "in a line of three pupils in school uniform, facing a classroom door",
   },
   assembly: {
-    doing: "sitting on a bench in a school hall, facing a small stage",
-    inChair: "in a school hall, facing a small stage",
+    doing: "sitting on the floor of a school hall, facing a teacher in a suit at a lectern",
+    inChair: "in a school hall, facing a teacher in a suit at a lectern",
   },
   "use-computer": "typing on a computer keyboard at a desk",
   listen: "listening with one hand cupped to an ear",
@@ -117,28 +117,37 @@ const SCENES: Record<string, string | ChildScene> = {
 
   // Therapy and appointments
   talk: "speaking, with an empty speech bubble beside their mouth",
+  think: "thinking, with a finger on their chin and a light bulb in a thought bubble",
+  "wave-hello": "smiling and waving hello with one raised hand",
   "occupational-therapy":
     "threading large beads on a lace at a table, helped by a therapist in uniform",
-  physiotherapy: "holding a large exercise ball, guided by a therapist in uniform",
+  physiotherapy: {
+    doing: "balancing on a large exercise ball, guided by a therapist in uniform",
+    inChair: "lifting a small dumbbell, guided by a therapist in uniform",
+  },
   "use-talker": "pressing a picture button on a communication tablet",
   "take-turns": "passing a toy car to a friend in a yellow jumper and jeans",
   wait: "waiting with hands together, beside a large hourglass",
   "all-done": "smiling with both palms raised, beside a large green tick",
   "ask-help": "holding out a closed jar to a helper's open hand",
-  "open-wide": "opening their mouth wide for a small dental mirror",
+  "open-wide": "opening their mouth wide to say ah, as at a check-up",
   weigh: { doing: "standing on weighing scales", inChair: "on a wide platform weighing scale" },
-  haircut: "wearing a hairdresser's cape over their clothes, with a comb and scissors held nearby",
+  haircut:
+    "wearing a hairdresser's cape over their clothes, beside a hairdresser in an apron who holds a comb and scissors",
   "take-temperature": "having a digital thermometer held to their forehead",
 
   // Outings
   walk: { doing: "walking along a path", inChair: "rolling along a path" },
-  run: { doing: "running along a path", inChair: "racing along a path, pushing the wheels fast" },
+  run: {
+    doing: "running along a path",
+    inChair: "racing towards a chequered flag, pushing the wheels fast",
+  },
   "hold-hands": "holding hands with a parent in a coat and jeans",
   "seat-belt": {
     doing: "fastening the seat belt in a car's booster seat",
     inChair: "inside a van, fastening the seat belt",
   },
-  "wave-goodbye": "waving goodbye by an open front door",
+  "wave-goodbye": "waving goodbye to a friend in a yellow jumper and jeans who is leaving",
   "ride-bike": {
     doing: "riding a bicycle, wearing a helmet",
     inChair: "wearing a helmet and turning the cranks of a clip-on handcycle",
@@ -150,7 +159,7 @@ const SCENES: Record<string, string | ChildScene> = {
   },
 
   // Play
-  "play-toys": "playing with a toy car and a toy dinosaur",
+  "play-toys": "playing with a toy plane, a toy train and a teddy bear",
   "build-blocks": "stacking a tower of coloured blocks on a table",
   "play-dough": "rolling out play dough on a table",
   "blow-bubbles": "blowing soap bubbles through a wand",
@@ -163,7 +172,8 @@ const SCENES: Record<string, string | ChildScene> = {
   "use-tablet": "tapping the screen of a tablet computer",
   "watch-tv": "watching a cartoon on a television",
   dance: "dancing with arms in the air, among music notes",
-  "play-together": "doing a jigsaw at a table with a friend in a yellow jumper and jeans",
+  "play-together":
+    "building one tower of blocks at a table with a friend in a yellow jumper and jeans",
   "sand-play": "filling a bucket with a spade at a raised sand tray",
 
   // Calm
@@ -183,7 +193,7 @@ const SCENES: Record<string, string | ChildScene> = {
   stretch: "stretching both arms high above their head",
   hug: "hugging a parent in a cardigan and jeans, both smiling",
   "cuddle-toy": "hugging a teddy bear",
-  "quiet-voice": "holding one finger to their lips",
+  "quiet-voice": "holding one finger to their lips, beside a small empty speech bubble",
   "close-eyes": "keeping still with eyes gently closed",
 
   // Feelings
@@ -200,7 +210,7 @@ const SCENES: Record<string, string | ChildScene> = {
   "too-loud": "wincing with both hands over their ears",
   "feel-sick": "looking queasy, with one hand over their mouth",
   hurt: "wincing at a small plaster on the back of their hand",
-  hungry: "looking hungry, holding a spoon over an empty plate",
+  hungry: "looking hungry, with a sandwich in a thought bubble",
   "feel-hot": "fanning their face under a blazing sun",
   "feel-cold": "shivering with arms wrapped around themselves, among snowflakes",
 };

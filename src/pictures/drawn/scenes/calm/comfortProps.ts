@@ -44,11 +44,10 @@ export const earDefenders = (top: number, half: number): Art => [
 /** Pinched at the waist by a hand on each side, centred on the origin. */
 export const squashedBall = (): Art => [
   solid(
-    lighter(purple, 0.3),
-    "M0-23C17-23 23-12 15-5Q10 1 15 7C23 14 15 24 0 24S-23 14-15 7Q-10 1-15-5C-23-12-17-23 0-23Z",
+    yellow,
+    "M0-23C14-23 23-14 21-7Q17 1 21 8C23 15 14 24 0 24S-23 15-21 8Q-17 1-21-7C-23-14-14-23 0-23Z",
   ),
-  line(charcoal, 1.7, "M-8-14l4.5 2.6l-4.5 2.6M8-14l-4.5 2.6l4.5 2.6M-4-3Q0 2 4-3"),
-  fine(line(purple, 1.1, "M-13 9l5 3M13 9l-5 3")),
+  line(charcoal, 1.7, "M-9-10l5 3l-5 3M9-10l-5 3l5 3M-6 5Q0 12 6 5"),
   shine(2, "M-13-14q3-6 9-6.5"),
 ];
 
@@ -105,9 +104,9 @@ export function tent(): Art {
     blank(solid(COLOURS.lilac, "M0-168C-44-156-74-104-78-48L-84 0H84L78-48C74-104 44-156 0-168Z")),
     glow(white, 0.6, oval(0, -90, 70, 70)),
     mirrored([
-      tube(COLOURS.red, 5, "M79-47H95"),
+      fine(tube(COLOURS.red, 5, "M79-47H95")),
       rich(line(darker(cream, 0.3), 0.8, "M84-52Q80-96 58-132M88-42L94-4")),
-      patch(yellow, star(51, -96, 7)),
+      fine(patch(yellow, star(51, -96, 7))),
     ]),
   ];
 }

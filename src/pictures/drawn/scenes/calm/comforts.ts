@@ -1,22 +1,20 @@
 import {
   arrow,
-  circle,
   COLOURS,
   cutBelow,
   FACES,
+  fine,
   heart,
   mirrored,
   place,
   shift,
-  solid,
   teddy,
-  towards,
   type Drawings,
   type Point,
 } from "../../kit";
-import { bothArms } from "../feelings/gestures";
+import { besideHead, hasFullHair } from "../feelings/gestures";
 import { beanbag, cushion, quilt, tent } from "./comfortProps";
-import { pauseSign, weightSign } from "./signs";
+import { pauseSign, roundSign, weightSign } from "./signs";
 
 export const COMFORTS: Drawings = {
   "weighted-blanket": ({ child }) => {
@@ -26,11 +24,10 @@ export const COMFORTS: Drawings = {
       kid.draw({
         worn: [
           place(quilt(), kid.neck),
-          solid(COLOURS.white, circle(...label, 19)),
-          place(weightSign(), label, { scale: 0.88 }),
+          place(roundSign(22, weightSign()), label, { scale: 0.88 }),
         ],
       }),
-      mirrored(arrow(shift(kid.neck, 55, -42), shift(kid.neck, 55, -14), COLOURS.blue)),
+      mirrored(arrow(shift(kid.neck, 60, -36), shift(kid.neck, 60, -6), COLOURS.blue)),
     ];
   },
 
@@ -41,8 +38,10 @@ export const COMFORTS: Drawings = {
       place(
         [
           tent(),
-          place(cushion(COLOURS.yellow), [-56, -25], { angle: -14, scale: 1.1 }),
-          place(cushion(COLOURS.blue), [58, -24], { angle: 14, scale: 1.1 }),
+          fine(
+            place(cushion(COLOURS.yellow), [-56, -25], { angle: -14, scale: 1.1 }),
+            place(cushion(COLOURS.blue), [58, -24], { angle: 14, scale: 1.1 }),
+          ),
         ],
         [0, 0],
         { scale },
@@ -55,43 +54,42 @@ export const COMFORTS: Drawings = {
     const kid = child({
       pose: "sit-side",
       face: "calm",
-      lean: -18,
-      turn: 0.3,
-      at: [-4, 8],
+      lean: -22,
+      tilt: 6,
+      turn: 0.4,
+      at: [-4, 14],
       ownSeat: true,
       transferred: true,
       feet: [
-        [42, -9],
-        [52, -12],
+        [38, -9],
+        [47, -11],
       ],
     });
     return [
       beanbag(),
-      kid.draw(
-        bothArms(kid, (shoulder, side) => ({
-          to: shift(side < 0 ? kid.leftEar : kid.rightEar, side * -10, 4),
-          elbow: towards(shoulder, side * 58 - 18, 33),
-          behind: true,
-        })),
-      ),
-      place(pauseSign(), [58, -134], { scale: 1.1 }),
+      kid.draw({
+        left: { to: shift(kid.tummy, -2, 0), hand: "flat", angle: 80 },
+        right: { to: shift(kid.rightKnee, -8, -9), hand: "flat", behind: true },
+      }),
+      place(pauseSign(), [52, -122], { scale: 1.3 }),
     ];
   },
 
   hug: ({ child, adult, style }) => {
     const kid = child({ pose: "close-up", face: "calm", lean: 4, tilt: 6, turn: 0.3 });
+    const spot: Point = style === "realistic" ? [54, 58] : [62, 18];
     const grownUp = adult({
       pose: "stand",
       face: { ...FACES.calm, mouth: "smile" },
-      at: style === "realistic" ? [54, 68] : [66, 32],
+      at: hasFullHair(kid.look) ? shift(spot, 3, -8) : spot,
       lean: -3,
-      tilt: -7,
+      tilt: -9,
       turn: -0.4,
     });
     const hugging = kid.draw({
       left: {
-        to: shift(kid.tummy, 36, -3),
-        elbow: shift(kid.leftShoulder, 17, 24),
+        to: shift(kid.tummy, 31, -6),
+        elbow: shift(kid.leftShoulder, 19, 22),
         hand: "flat",
         angle: 80,
       },
@@ -101,23 +99,21 @@ export const COMFORTS: Drawings = {
     const pair = grownUp.draw({
       between: hugging,
       left: {
-        to: shift(kid.leftShoulder, -3, 3),
-        elbow: shift(kid.neck, 26, 14),
+        to: shift(kid.leftShoulder, -2, -1),
         behind: true,
         hand: "relaxed",
         angle: 150,
         holds: [],
       },
       right: {
-        to: shift(kid.rightShoulder, 7, 3),
-        elbow: shift(grownUp.rightShoulder, -8, 35),
+        to: shift(kid.rightShoulder, 10, 2),
         hand: "relaxed",
         angle: -78,
       },
     });
     return [
       cutBelow(kid.base, pair),
-      place(heart(), shift(kid.crown, -12, -22), { scale: 1.4, angle: -14 }),
+      place(heart(), shift(kid.crown, -22, -24), { scale: 1.4, angle: -14 }),
     ];
   },
 
@@ -129,7 +125,7 @@ export const COMFORTS: Drawings = {
         between: place(teddy(), seat, { scale: 1.6, angle: 10 }),
         left: {
           to: shift(seat, -1, -24),
-          elbow: shift(kid.leftShoulder, 3, 27),
+          elbow: shift(kid.leftShoulder, 7, 25),
           hand: "flat",
           angle: 88,
         },
@@ -142,7 +138,7 @@ export const COMFORTS: Drawings = {
           holds: [],
         },
       }),
-      place(heart(), shift(kid.rightEar, 26, -20), { scale: 1.1, angle: 14 }),
+      place(heart(), besideHead(kid, 26, -20), { scale: 1.1, angle: 14 }),
     ];
   },
 };

@@ -8,7 +8,9 @@ import {
   line,
   oval,
   patch,
+  place,
   solid,
+  speechBubble,
   times,
   type Art,
 } from "../../kit";
@@ -20,11 +22,18 @@ export const pauseSign = (): Art => [
   blank(patch(white, box(-9.5, -10, 7, 20, 2), box(2.5, -10, 7, 20, 2))),
 ];
 
-/** A loudspeaker turned down. */
+/** A disc that sets a symbol apart from the scene, centred on the origin. */
+export const roundSign = (radius: number, ...symbol: Art[]): Art => [
+  solid(white, circle(0, 0, radius)),
+  symbol,
+];
+
+/** A voice turned down: a speech bubble with a loudspeaker and an arrow. */
 export const quietSign = (): Art => [
-  solid(white, circle(0, 0, 24)),
-  patch(navy, "M-16-5H-10L0-13V13L-10 5H-16Z"),
-  arrow([10, -10], [10, 11], COLOURS.green, 0, 3.8),
+  place(speechBubble(), [0, 0], { scale: 1.2 }),
+  patch(navy, "M-22-5H-16L-6-13V13L-16 5H-22Z"),
+  line(navy, 2.4, "M-1-5q4 5 0 10"),
+  arrow([15, -12], [15, 12], COLOURS.green, 0, 4.6),
 ];
 
 /** An open eye above a shut one, with an arrow on the origin between them. */

@@ -12,19 +12,19 @@ import {
   shift,
   type Drawings,
 } from "../../kit";
-import { bothArms } from "../feelings/gestures";
+import { besideHead, bothArms } from "../feelings/gestures";
 import { earDefenders, exerciseMat, squashedBall } from "./comfortProps";
 import { eyeClosing, quietSign, tenCard } from "./signs";
 
 export const STRATEGIES: Drawings = {
   "deep-breaths": ({ child }) => {
-    const kid = child({ pose: "close-up", face: "blowing", turn: 0.6, tilt: -4 });
+    const kid = child({ pose: "close-up", face: "blowing", turn: 1, tilt: -4 });
     return [
       kid.draw({
         left: { to: shift(kid.chest, 0, 1), hand: "flat", angle: 65 },
         right: { to: shift(kid.tummy, 2, 2), hand: "flat", angle: -90 },
       }),
-      place(breeze(), shift(kid.rightCheek, 10, 2)),
+      place(breeze(), shift(kid.mouth, 24, 7), { angle: 10, scale: 1.1 }),
     ];
   },
 
@@ -55,8 +55,8 @@ export const STRATEGIES: Drawings = {
     return [
       kid.draw(
         bothArms(kid, (shoulder, side) => ({
-          to: shift(middle, side * 18, 1),
-          elbow: shift(shoulder, side * 17, 24),
+          to: shift(middle, side * 23, 1),
+          elbow: shift(shoulder, side * 19, 24),
           hand: "grip",
           angle: side * -70,
           holds: side < 0 ? place(squashedBall(), middle) : [],
@@ -73,11 +73,11 @@ export const STRATEGIES: Drawings = {
       lean: wheelchair ? 10 : 20,
       tilt: 18,
     });
-    const hand = shift(kid.leftShoulder, wheelchair ? -7 : -2, -57);
+    const hand = shift(kid.leftShoulder, wheelchair ? -11 : -6, -53);
     return [
       !wheelchair && place(exerciseMat(136), [8, 0]),
       kid.draw({
-        left: { to: hand, elbow: shift(kid.leftShoulder, -14, -26), hand: "flat", angle: 36 },
+        left: { to: hand, elbow: shift(kid.leftShoulder, -16, -24), hand: "flat", angle: 36 },
         right: wheelchair
           ? { to: shift(kid.tummy, 19, 0), elbow: shift(kid.rightShoulder, 19, 13), hand: "fist" }
           : { to: shift(kid.rightShoulder, 16, 42), hand: "flat", angle: 130, elbow: "out" },
@@ -95,7 +95,7 @@ export const STRATEGIES: Drawings = {
       kid.draw({
         right: {
           to: shift(kid.mouth, 4.6, 13),
-          elbow: shift(kid.rightShoulder, 9, 25),
+          elbow: shift(kid.rightShoulder, 3, 21),
           hand: "point",
           angle: 0,
           holds: [],
@@ -110,12 +110,12 @@ export const STRATEGIES: Drawings = {
             finger(shift(kid.mouth, 0, 7), shift(kid.mouth, 0, -2), 2.2),
           ),
         ),
-      place(quietSign(), shift(kid.rightEar, 35, -14), { scale: 0.88 }),
+      place(quietSign(), besideHead(kid, 46, -14)),
     ];
   },
 
   "close-eyes": ({ child }) => {
     const kid = child({ pose: "bust", face: "calm" });
-    return [kid.draw(), place(eyeClosing(), shift(kid.rightEar, 38, -4), { scale: 0.95 })];
+    return [kid.draw(), place(eyeClosing(), besideHead(kid, 36, -4), { scale: 0.95 })];
   },
 };

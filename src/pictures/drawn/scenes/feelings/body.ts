@@ -1,11 +1,15 @@
 import {
-  between,
   burst,
+  circle,
   COLOURS,
   FACES,
+  fine,
   glow,
+  line,
   mirrored,
   oval,
+  patch,
+  pictogramOnly,
   place,
   ripples,
   shift,
@@ -14,42 +18,34 @@ import {
   type Drawings,
   type Point,
 } from "../../kit";
+import { roundSign } from "../calm/signs";
 import { sandwich } from "../home/foodProps";
 import { bucket } from "../play/toys";
-import { bothArms, handOnTummy } from "./gestures";
+import { besideHead, bothArms, handOnTummy } from "./gestures";
 import {
-  bolt,
   droplet,
   plaster,
   shivers,
   snowflake,
   swirl,
+  temperatureGauge,
   thoughtCloud,
-  weatherGauge,
 } from "./moodMarks";
 
 export const BODY_FEELINGS: Drawings = {
   "too-loud": ({ child }) => {
     const kid = child({ pose: "bust", face: "wincing" });
     return [
-      kid.draw({
-        left: {
-          to: shift(kid.leftEar, -4, 5),
+      kid.draw(
+        bothArms(kid, (shoulder, side) => ({
+          to: shift(side < 0 ? kid.leftEar : kid.rightEar, side * 4, 6),
+          elbow: shift(shoulder, side * 25, 2),
           hand: "flat",
-          angle: 4,
+          angle: side * -10,
           flipThumb: true,
-          elbow: shift(kid.leftShoulder, -19, 15),
-        },
-        right: {
-          to: shift(kid.rightEar, 4, 5),
-          hand: "flat",
-          angle: -4,
-          flipThumb: true,
-          elbow: shift(kid.rightShoulder, 19, 15),
-        },
-      }),
-      burst(kid.leftEar, -68, 18, COLOURS.red),
-      burst(kid.rightEar, 68, 18, COLOURS.red),
+        })),
+      ),
+      [-1, 1].map((side) => burst(besideHead(kid, side, -2), side * 68, 19, COLOURS.red, 11)),
     ];
   },
 
@@ -59,12 +55,12 @@ export const BODY_FEELINGS: Drawings = {
       kid.draw({
         left: {
           to: shift(kid.leftEye, -11, 9),
-          elbow: shift(kid.leftShoulder, -16, 15),
+          elbow: shift(kid.leftShoulder, -17, 9),
           hand: "fist",
           angle: 25,
         },
       }),
-      place(snores(), shift(kid.rightEar, 13, -2), { scale: 1.5 }),
+      place(snores(), besideHead(kid, 13, -2), { scale: 1.5 }),
     ];
   },
 
@@ -83,31 +79,29 @@ export const BODY_FEELINGS: Drawings = {
           holds: place(bucket(COLOURS.blue), pail, { scale: 0.92 }),
         },
       }),
-      place(swirl(), shift(kid.leftEar, -20, -16), { scale: 1.2 }),
-      place(swirl(), shift(kid.rightEar, 21, -20), { angle: 150 }),
+      place(swirl(), besideHead(kid, -20, -16), { scale: 1.2 }),
+      place(swirl(), besideHead(kid, 21, -20), { angle: 150 }),
     ];
   },
 
-  hurt: ({ child, look }) => {
+  hurt: ({ child }) => {
     const kid = child({ pose: "close-up", face: { ...FACES.wincing, tears: true }, tilt: -6 });
-    const elbow = shift(kid.rightShoulder, 17, 25);
-    const palm = shift(elbow, 18, -33);
-    // A headscarf comes with long sleeves, so that child's plaster goes on the hand.
-    const covered = look.hairStyle === "headscarf";
-    const sore = between(elbow, palm, covered ? 0.95 : 0.46);
+    const elbow = shift(kid.rightShoulder, 15, 23);
+    const palm = shift(elbow, 24, -21);
+    const crossed = [45, -45].map((angle) => place(plaster(), [0, 0], { angle, scale: 1.4 }));
     return [
       kid.draw({
         left: {
-          to: shift(elbow, -23, 1),
-          elbow: shift(kid.leftShoulder, -1, 26),
+          to: shift(elbow, -19, 1),
+          elbow: shift(kid.leftShoulder, 2, 25),
           hand: "point",
           angle: 76,
         },
-        right: { to: palm, elbow, hand: covered ? "open" : "relaxed" },
+        right: { to: palm, elbow, hand: "open", angle: 35 },
       }),
-      [72, -18].map((angle) => place(plaster(), sore, { angle, scale: covered ? 0.6 : 0.72 })),
-      burst(sore, 105, 16, COLOURS.red, 10),
-      place(bolt(), shift(palm, 8, -32), { angle: 15 }),
+      fine(place(plaster(), palm, { angle: 5, scale: 0.52 })),
+      burst(palm, 125, 15, COLOURS.red, 10),
+      place(roundSign(26, crossed), besideHead(kid, 38, -22)),
     ];
   },
 
@@ -118,6 +112,14 @@ export const BODY_FEELINGS: Drawings = {
       gaze: [1, -0.8],
       tilt: -5,
     });
+    // A sandwich this small is only stripes in black and white.
+    const food = [
+      fine(place(sandwich(), [0, -2], { scale: 0.78 })),
+      pictogramOnly(
+        line(COLOURS.charcoal, 2, circle(0, 0, 9), "M-20-11v5q0 4 3 4t3-4v-5M-17-11V12M16-11V12"),
+        patch(COLOURS.charcoal, "M16-12Q22-6 21 2H16Z"),
+      ),
+    ];
     return [
       kid.draw(
         bothArms(kid, (shoulder, side) => ({
@@ -128,11 +130,9 @@ export const BODY_FEELINGS: Drawings = {
         })),
       ),
       !kid.inWheelchair && mirrored(ripples(shift(kid.tummy, 22, -5), 90, 24, COLOURS.orange)),
-      place(
-        thoughtCloud(place(sandwich(), [0, -2], { scale: 0.78 })),
-        shift(kid.rightEar, 45, -30),
-        { scale: 1.1 },
-      ),
+      place(thoughtCloud(food), besideHead(kid, 45, -30), {
+        scale: 1.1,
+      }),
     ];
   },
 
@@ -142,15 +142,15 @@ export const BODY_FEELINGS: Drawings = {
       kid.draw({
         left: {
           to: shift(kid.leftEar, 3, -11),
-          elbow: shift(kid.leftShoulder, -27, -11),
+          elbow: shift(kid.leftShoulder, -24, -16),
           hand: "flat",
           angle: 62,
         },
       }),
       place(droplet(3.6), shift(kid.rightEar, -5, -9)),
       place(droplet(3.6), shift(kid.rightEar, 8, 19), { angle: -25 }),
-      place(sun(), shift(kid.rightEar, 35, -27), { scale: 1.1 }),
-      place(weatherGauge(COLOURS.red, 1), [66, kid.base], { scale: 0.92 }),
+      place(sun(), besideHead(kid, 35, -27), { scale: 1.1 }),
+      place(temperatureGauge(), [66, kid.base], { scale: 0.92 }),
     ];
   },
 
@@ -159,8 +159,8 @@ export const BODY_FEELINGS: Drawings = {
     return [
       kid.draw(
         bothArms(kid, (shoulder, side) => ({
-          to: shift(shoulder, side * -33, 10),
-          elbow: shift(shoulder, side * 3, 26),
+          to: shift(shoulder, side * -31, 10),
+          elbow: shift(shoulder, side * -1, 25),
           hand: "relaxed",
           holds: [],
         })),
@@ -168,8 +168,8 @@ export const BODY_FEELINGS: Drawings = {
       mirrored(
         place(shivers(COLOURS.blue), shift(kid.rightShoulder, kid.inWheelchair ? 36 : 20, 12)),
       ),
-      place(snowflake(), shift(kid.rightEar, 26, -24), { scale: 1.1 }),
-      place(snowflake(), shift(kid.leftEar, -23, -12), { scale: 0.8, angle: 15 }),
+      place(snowflake(), besideHead(kid, 26, -24), { scale: 1.1 }),
+      place(snowflake(), besideHead(kid, -23, -12), { scale: 0.8, angle: 15 }),
     ];
   },
 };

@@ -102,11 +102,11 @@ export const plaster = (): Art => [
   fine(mirrored(patch(COLOURS.brown, circle(8, -2, 0.8), circle(8, 2, 0.8), circle(11.4, 0, 0.8)))),
 ];
 
-/** Standing on the origin, 70 tall, with its column `level` of the way up. */
-export const weatherGauge = (colour: string, level: number): Art => [
+/** A thermometer that reads high, standing on the origin, 70 tall. */
+export const temperatureGauge = (): Art => [
   solid(white, capsule([0, -12], [0, -62], 7), circle(0, -11, 11)),
-  patch(colour, capsule([0, -12], [0, -22 - 39 * level], 3), circle(0, -11, 7)),
-  fine(line(COLOURS.grey, 1, ...times(5, (index) => `M4 ${-29 - index * 7}h3`))),
+  patch(red, capsule([0, -12], [0, -54], 3), circle(0, -11, 7)),
+  line(charcoal, 2, "M13-60h7M13-50h5M13-40h7"),
   shine(1.4, "M-4.4-11q0-4 3-4.6"),
 ];
 

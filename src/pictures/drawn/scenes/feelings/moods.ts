@@ -14,7 +14,7 @@ import {
   sparkle,
   type Drawings,
 } from "../../kit";
-import { bothArms } from "./gestures";
+import { besideHead, bothArms } from "./gestures";
 import {
   bolt,
   confetti,
@@ -33,8 +33,8 @@ export const MOODS: Drawings = {
     const kid = child({ pose: "bust", face: "happy", tilt: 5 });
     return [
       kid.draw(),
-      sparkle(...shift(kid.leftEar, -18, -22), 7),
-      sparkle(...shift(kid.rightEar, 17, -4), 6),
+      sparkle(...besideHead(kid, -18, -22), 7),
+      sparkle(...besideHead(kid, 17, -4), 6),
     ];
   },
 
@@ -43,7 +43,7 @@ export const MOODS: Drawings = {
     return [
       kid.draw(),
       fine([kid.leftCheek, kid.rightCheek].map((cheek) => place(droplet(3), shift(cheek, 1, 15)))),
-      place(rainCloud(), shift(kid.rightEar, 31, -30), { scale: 0.85 }),
+      place(rainCloud(), besideHead(kid, 31, -30), { scale: 0.85 }),
     ];
   },
 
@@ -58,8 +58,8 @@ export const MOODS: Drawings = {
         })),
       ),
       mirrored([
-        place(steam(), shift(kid.rightEar, 9, -1)),
-        place(bolt(), shift(kid.rightEar, 12, -43), { angle: 20 }),
+        place(steam(), besideHead(kid, 9, -1)),
+        place(bolt(), besideHead(kid, 12, -43), { angle: 20 }),
       ]),
     ];
   },
@@ -68,7 +68,7 @@ export const MOODS: Drawings = {
     const kid = child({ pose: "close-up", face: "scared", tilt: -9, gaze: [1, -0.2] });
     return [
       kid.draw({
-        left: { to: shift(kid.chin, -12, 3), elbow: shift(kid.leftShoulder, -6, 27), hand: "fist" },
+        left: { to: shift(kid.chin, -12, 3), elbow: shift(kid.leftShoulder, -6, 23), hand: "fist" },
         right: {
           to: shift(kid.rightShoulder, 25, 3),
           elbow: shift(kid.rightShoulder, 9, 26),
@@ -76,8 +76,8 @@ export const MOODS: Drawings = {
           angle: 12,
         },
       }),
-      place(shivers(COLOURS.grey), shift(kid.leftEar, -15, -4), { flip: true }),
-      place(spider(), shift(kid.rightEar, 35, -8), { scale: 1.15 }),
+      place(shivers(COLOURS.grey), besideHead(kid, -15, -4), { flip: true }),
+      place(spider(), besideHead(kid, 35, -8), { scale: 1.15 }),
     ];
   },
 
@@ -94,7 +94,7 @@ export const MOODS: Drawings = {
         },
       }),
       place(droplet(3.4), shift(kid.leftEar, 4, -9)),
-      place(thoughtCloud(tangle()), shift(kid.rightEar, 39, -32), { scale: 0.88 }),
+      place(thoughtCloud(tangle()), besideHead(kid, 39, -32), { scale: 0.88 }),
     ];
   },
 
@@ -115,7 +115,7 @@ export const MOODS: Drawings = {
       mirrored(
         place(
           line(COLOURS.blue, 2.4, "M0 0q5-5 10 0t10 0M2 9q4-4 8 0t8 0"),
-          shift(kid.rightEar, 14, -6),
+          besideHead(kid, 14, -6),
         ),
       ),
     ];
@@ -131,7 +131,7 @@ export const MOODS: Drawings = {
           hand: "fist",
         })),
       ),
-      place(confetti(58), shift(kid.face, 0, -5)),
+      place(confetti(58), shift(kid.crown, 0, 32)),
     ];
   },
 
@@ -141,14 +141,14 @@ export const MOODS: Drawings = {
       kid.draw(
         bothArms(kid, (shoulder, side) => ({
           to: shift(side < 0 ? kid.leftCheek : kid.rightCheek, side * 4, 15),
-          elbow: shift(shoulder, side * 12, 24),
+          elbow: shift(shoulder, side * 12, 21),
           hand: "flat",
           angle: side * 20,
           flipThumb: true,
         })),
       ),
-      place(exclamationMark(), shift(kid.rightEar, 24, -20), { angle: 12, scale: 1.15 }),
-      burst(kid.face, -62, 47),
+      place(exclamationMark(), besideHead(kid, 24, -20), { angle: 12, scale: 1.15 }),
+      burst(besideHead(kid, -1, -12), -62, 15),
     ];
   },
 
@@ -169,8 +169,8 @@ export const MOODS: Drawings = {
           angle: 80,
         },
       }),
-      place(questionMark(), shift(kid.rightEar, 22, -24), { angle: 12, scale: 1.35 }),
-      place(questionMark(COLOURS.orange), shift(kid.rightEar, 36, 11), { angle: 22, scale: 0.7 }),
+      place(questionMark(), besideHead(kid, 22, -24), { angle: 12, scale: 1.35 }),
+      place(questionMark(COLOURS.orange), besideHead(kid, 36, 11), { angle: 22, scale: 0.7 }),
     ];
   },
 };

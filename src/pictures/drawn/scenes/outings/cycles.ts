@@ -22,6 +22,7 @@ import {
   type Point,
   type Stage,
 } from "../../kit";
+import { hasFullHair } from "../feelings/gestures";
 
 const { red, charcoal, steel, china, grey, yellow } = COLOURS;
 
@@ -96,13 +97,13 @@ export const handCycle = (grip: Point): { back: Art; front: Art } => ({
 });
 
 /** For `onHead`. It sits over a headscarf, and is a size larger for full hair. */
-export function helmet({ hairStyle }: Stage["look"]): Art {
+export function helmet(look: Stage["look"]): Art {
   const shell = [
     solid(yellow, "M-39-8C-44-34-24-50 0-50C22-50 37-38 39-21L46-14Q10-24-39-8Z"),
     line(darker(yellow, 0.45), 3.6, "M-25-25Q-23-35-15-40M-5-28Q-4-37 0-42M16-28Q17-34 15-40"),
     shine(2, "M-34-20Q-34-32-26-39"),
   ];
-  const full = hairStyle === "coily" || hairStyle === "curly";
+  const full = hasFullHair(look);
   return [
     fine(line(charcoal, 1.8, "M-29-12C-32 18-18 32 2 32C20 32 32 16 29-17")),
     place(shell, [0, full ? 1 : 0], { scale: full ? 1.14 : 1 }),

@@ -16,9 +16,10 @@ import {
   solid,
   speedLines,
   waves,
+  type Arm,
   type Drawings,
-  type Figure,
 } from "../../kit";
+import { finishFlag } from "./streetProps";
 
 export const MOVING_SCENES: Drawings = {
   walk: ({ child }) => [
@@ -30,7 +31,7 @@ export const MOVING_SCENES: Drawings = {
   "hold-hands": ({ child, adult }) => {
     const kid = child({ pose: "stand", at: [-52, 0], turn: 0.4, face: "happy", gaze: [0.8, -0.7] });
     const grownUp = adult({ pose: "stand", at: [54, 0], turn: -0.5, tilt: -5, gaze: [-0.8, 0.8] });
-    const hands = between(kid.rightShoulder, shift(grownUp.leftShoulder, 0, 92), 0.6);
+    const hands = between(kid.rightShoulder, shift(grownUp.leftShoulder, 0, 84), 0.62);
     return [
       grownUp.draw({ left: { to: shift(hands, 3, -3), hand: "flat", elbow: "in" } }),
       kid.draw({ right: { to: shift(hands, -2, 1), hand: "grip" } }),
@@ -65,7 +66,7 @@ export const MOVING_SCENES: Drawings = {
         surface + 12,
         kid.draw({
           left: { to: shift(kid.leftShoulder, -50, 2), hand: "flat", elbow: "up", behind: true },
-          right: { to: shift(kid.rightShoulder, 56, -19), hand: "flat", behind: true },
+          right: { to: shift(kid.rightShoulder, 50, -20), hand: "flat", behind: true },
           between: kid.onHead(goggles),
         }),
       ),
@@ -80,8 +81,13 @@ export const MOVING_SCENES: Drawings = {
   },
 
   run: ({ child, wheelchair }) => {
-    const kid = child({ pose: "run", face: "happy", lean: wheelchair ? 18 : 14, tilt: -8 });
-    const pumping: Parameters<Figure["draw"]>[0] = {
+    const kid = child({
+      pose: "run",
+      face: "happy",
+      lean: wheelchair ? 24 : 14,
+      tilt: wheelchair ? -16 : -8,
+    });
+    const pumping: Record<"left" | "right", Arm> = {
       left: {
         to: shift(kid.leftShoulder, -24, 36),
         hand: "fist",
@@ -94,10 +100,15 @@ export const MOVING_SCENES: Drawings = {
         behind: true,
       },
     };
+    const pushing: typeof pumping = {
+      left: { to: [-6, -53], hand: "grip", elbow: "out" },
+      right: pumping.right,
+    };
     return [
-      kid.draw(wheelchair ? { left: { to: [-8, -56], hand: "grip", elbow: "out" } } : pumping),
+      wheelchair && place(finishFlag(), [104, 0]),
+      kid.draw(wheelchair ? pushing : pumping),
       place(speedLines(), [-46, kid.face[1] + 4], { scale: 1.4 }),
-      place(speedLines(), [wheelchair ? -52 : -62, -62], { scale: 1.2 }),
+      place(speedLines(), [wheelchair ? -52 : -62, -58], { scale: 1.2 }),
     ];
   },
 };

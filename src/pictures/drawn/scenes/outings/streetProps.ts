@@ -9,7 +9,6 @@ import {
   fine,
   groundShadow,
   inked,
-  lighter,
   line,
   mix,
   patch,
@@ -32,7 +31,7 @@ const { red, green, yellow, orange, charcoal, steel, grey, white, sky, wood, blu
 
 /** From the front, for a child sitting on the origin. */
 export const passengerSeat = (): Art => [
-  solid(darker(steel, 0.25), box(-42, -176, 84, 62, 22)),
+  solid(darker(steel, 0.25), box(-50, -190, 100, 80, 28)),
   solid(steel, box(-50, -124, 100, 92, 20)),
   fine(line(darker(steel, 0.2), 1.4, "M-35-114V-52M35-114V-52")),
   solid(darker(steel, 0.25), box(-54, -52, 108, 32, 13)),
@@ -57,7 +56,7 @@ export const seatBelt = (shoulder: Point, buckle: Point): Art => [
       patch(red, box(-6.5, 2, 13, 9, 2)),
     ],
     buckle,
-    { angle: 48, scale: 1.15 },
+    { angle: 48, scale: 0.95 },
   ),
 ];
 
@@ -133,15 +132,15 @@ export function trolley(reach = 0): Art {
   ];
 }
 
-/** A doorway to the outdoors, standing on the origin, with its door swung open on the right. */
-export const openDoorway = (): Art => [
-  solid(darker(wood, 0.2), box(-50, -214, 100, 214, 4)),
-  solid(lighter(sky, 0.3), box(-42, -206, 84, 206)),
-  fine(
-    patch(COLOURS.leaf, "M-42-52Q0-68 42-56V0H-42Z"),
-    patch(COLOURS.cream, "M-30 0Q14-26 20-60H32Q40-26 30 0Z"),
+/** A chequered flag on a pole that stands on the origin, 170 tall. */
+export const finishFlag = (): Art => [
+  solid(white, box(0, -168, 44, 33)),
+  patch(
+    charcoal,
+    ...times(6, (index) => {
+      const row = Math.floor(index / 2);
+      return box((index % 2) * 22 + (row % 2) * 11, row * 11 - 168, 11, 11);
+    }),
   ),
-  solid(wood, "M42-206L78-222V14L42 0Z"),
-  fine(line(darker(wood, 0.2), 1.5, "M50-194L70-202V-122L50-120ZM50-84L70-82V-6L50-13Z")),
-  inked(solid(charcoal, circle(69, -102, 4.4))),
+  tube(grey, 4, "M0 0V-170"),
 ];

@@ -1,19 +1,7 @@
-import {
-  arrow,
-  backpack,
-  COLOURS,
-  place,
-  ripples,
-  shift,
-  type Art,
-  type Drawings,
-  type Point,
-  type Stage,
-} from "../../kit";
+import { place, shift, type Art, type Drawings, type Point, type Stage } from "../../kit";
 import { bicycle, handCycle, helmet } from "./cycles";
 import {
   crossingLight,
-  openDoorway,
   passengerSeat,
   seatBelt,
   smallCar,
@@ -80,7 +68,7 @@ export const TRAVEL_SCENES: Drawings = {
         left: { to: shift(kid.leftShoulder, -38, 2), hand: "thumbs-up", angle: -90 },
         right: { to: shift(kid.hips, 34, 1), elbow: "out" },
       }),
-      place(smallCar(), [90, -140]),
+      place(smallCar(), [96, -146]),
     ];
   },
 
@@ -108,24 +96,6 @@ export const TRAVEL_SCENES: Drawings = {
         left: { to: shift(handle, -5, 0), hand: "grip" },
         right: { to: shift(handle, 4, -2), hand: "grip", elbow: "in", behind: true },
       }),
-    ];
-  },
-
-  "wave-goodbye": ({ child, wheelchair }) => {
-    const kid = child({ pose: "walk", face: "happy", turn: -0.8, outfit: "coat", gaze: [-1, 0] });
-    const hand = shift(kid.leftShoulder, -46, -24);
-    return [
-      place(openDoorway(), [52, 0]),
-      kid.draw({
-        behind: !wheelchair && place(backpack(), shift(kid.tummy, -25, -6), { angle: 6 }),
-        left: { to: hand, hand: "open", angle: -18 },
-      }),
-      place(
-        [ripples([0, 0], -85, 14, COLOURS.blue), ripples([0, 0], -15, 16, COLOURS.blue)],
-        hand,
-        { scale: 1.5 },
-      ),
-      arrow([40, -102], [90, -102], COLOURS.green, 0, 8),
     ];
   },
 };

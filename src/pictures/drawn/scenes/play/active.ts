@@ -3,6 +3,7 @@ import {
   ball,
   box,
   COLOURS,
+  inked,
   mirrored,
   musicNote,
   place,
@@ -17,13 +18,15 @@ import { harness, seatShell, swingFrame, trampoline } from "./equipment";
 
 export const ACTIVE_PLAY: Drawings = {
   "play-ball": ({ child }) => {
-    const kid = child({ pose: "walk", face: "happy", gaze: [1, -0.3], lean: 4 });
-    const palm = shift(kid.rightShoulder, 47, 6);
-    const middle = shift(palm, 26, -38);
+    const kid = child({ pose: "walk", face: "happy", gaze: [1, 0], lean: 4 });
+    const middle = shift(kid.rightShoulder, 70, -2);
     return [
-      kid.draw({ right: { to: palm, hand: "open", angle: 65 } }),
-      place(ball(28), middle, { angle: 30 }),
-      ripples(middle, 35, 35),
+      kid.draw({
+        left: { to: shift(kid.leftShoulder, 50, 22), hand: "open", angle: 75 },
+        right: { to: shift(kid.rightShoulder, 34, -2), hand: "open", angle: 35, behind: true },
+      }),
+      place(ball(28), shift(middle, 10, -6), { angle: 30 }),
+      arrow(shift(middle, -6, -46), shift(middle, 46, -40), COLOURS.green, 16),
     ];
   },
 
@@ -40,7 +43,7 @@ export const ACTIVE_PLAY: Drawings = {
     const rider = kid.draw({
       behind: [
         wheelchair && place(seatShell(), kid.hips),
-        solid(COLOURS.yellow, box(-48, seat, 96, 9, 4)),
+        inked(solid(COLOURS.yellow, box(-48, seat, 96, 9, 4))),
       ],
       worn: wheelchair && place(harness(), kid.tummy),
       ...bothArms(kid, (shoulder, side) => ({

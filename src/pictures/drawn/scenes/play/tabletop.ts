@@ -1,6 +1,7 @@
 import {
   bubble,
   COLOURS,
+  fine,
   place,
   ripples,
   shift,
@@ -12,6 +13,7 @@ import {
   type Point,
 } from "../../kit";
 import { bothArms } from "../feelings/gestures";
+import { craftTable } from "../school/artProps";
 import {
   brick,
   BRICK_MARKS,
@@ -35,24 +37,19 @@ const { blue, green, yellow, purple, orange } = COLOURS;
 export const TABLE_PLAY: Drawings = {
   "play-toys": ({ child }) => {
     const kid = child({ pose: "close-up", face: "happy", turn: 0.3, gaze: [0.9, -0.4], tilt: -5 });
-    const raised = shift(kid.rightShoulder, 46, -20);
+    const raised = shift(kid.rightShoulder, 42, -30);
     return kid.draw({
       between: [
-        place(tableTop(156), [8, kid.base + 4]),
-        place(teddy(), [60, kid.base + 11], { scale: 0.92 }),
+        place(tableTop(168), [12, kid.base + 6]),
+        place(teddy(), [-46, kid.base + 13], { scale: 1.25 }),
+        place(toyTrain(), [60, kid.base + 12], { scale: 1.05 }),
       ],
-      left: {
-        to: [-35, kid.base - 20],
-        elbow: shift(kid.leftShoulder, -24, 8),
-        hand: "grip",
-        angle: 130,
-        holds: place(toyTrain(), [-14, kid.base + 12], { scale: 0.92 }),
-      },
+      left: { to: [-4, kid.base - 1], hand: "flat", angle: 120, elbow: [-22, kid.base - 14] },
       right: {
         to: raised,
         hand: "grip",
         angle: 20,
-        holds: place(toyPlane(), shift(raised, 10, -13), { angle: -14 }),
+        holds: place(toyPlane(), shift(raised, 17, -19), { angle: -24, scale: 1.1 }),
       },
     });
   },
@@ -89,23 +86,20 @@ export const TABLE_PLAY: Drawings = {
 
   "play-dough": ({ child }) => {
     const kid = child({ pose: "close-up", face: "busy" });
-    const pin: Point = [0, kid.base - 7];
+    const pin: Point = [0, kid.base + 10];
     return [
       kid.draw({
-        between: [
-          place(tableTop(160), [0, kid.base + 4]),
-          place(rolledDough(), [0, kid.base + 2], { scale: 1.1 }),
-        ],
+        between: [place(craftTable(), [0, kid.base]), place(rolledDough(), [0, kid.base + 18])],
         ...bothArms(kid, (shoulder, side) => ({
-          to: shift(pin, side * 29, -2),
-          elbow: shift(shoulder, side * 14, 15),
+          to: shift(pin, side * 33, -3),
+          elbow: shift(shoulder, side * 13, 21),
           hand: "grip",
-          angle: side * 190,
+          angle: side * 185,
           holds: side < 0 ? place(rollingPin(), pin) : [],
         })),
       }),
-      place(doughTub(purple), [-57, kid.base + 11], { scale: 1.15 }),
-      place(doughSnail(), [57, kid.base + 11], { scale: 1.1 }),
+      place(doughTub(purple), [-60, kid.base + 41], { scale: 1.15 }),
+      place(doughSnail(), [57, kid.base + 41], { scale: 1.1 }),
     ];
   },
 
@@ -136,12 +130,12 @@ export const TABLE_PLAY: Drawings = {
       turn: 0.9,
       gaze: [1, -0.2],
     });
-    const ring = shift(kid.mouth, 36, 0);
+    const ring = shift(kid.mouth, 42, 2);
     const grip = shift(ring, 0, 24);
     const pot = shift(kid.tummy, 0, -8);
     const bubbles = [
       [30, -16, 14],
-      [10, -40, 10],
+      [12, -42, 10],
       [32, 16, 9],
       [38, -48, 7],
     ] as const;
@@ -156,7 +150,7 @@ export const TABLE_PLAY: Drawings = {
         },
         right: {
           to: grip,
-          elbow: shift(kid.rightShoulder, 11, 26),
+          elbow: shift(kid.rightShoulder, 14, 25),
           hand: "grip",
           angle: 40,
           holds: place(bubbleWand(), grip),
@@ -164,38 +158,35 @@ export const TABLE_PLAY: Drawings = {
       }),
       bubbles.map(([dx, dy, radius]) => [
         bubble(...shift(ring, dx, dy), radius),
-        ripples(shift(ring, dx, dy), 135, radius * 0.62, COLOURS.water, 1),
+        fine(ripples(shift(ring, dx, dy), 135, radius * 0.62, COLOURS.water, 1)),
       ]),
     ];
   },
 
   "play-together": ({ child, friend }) => {
-    const kid = child({ pose: "close-up", face: "happy", turn: 0.6, tilt: -3 });
-    const pal = friend({ pose: "close-up", face: "excited", at: [100, 0], turn: -0.6, tilt: 3 });
-    const top = kid.base + 13;
-    const highFive = (shoulder: Point, side: number): Arm => ({
-      to: [50 + side * 5, -110],
-      elbow: shift(shoulder, side * -20, 13),
+    const kid = child({ pose: "close-up", face: "happy", turn: 0.7, gaze: [1, 0] });
+    const pal = friend({ pose: "close-up", face: "excited", at: [120, 0], turn: -0.7 });
+    const foot: Point = [60, kid.base + 12];
+    const tower = [
+      brick(blue, BRICK_MARKS.dot),
+      brick(yellow),
+      brick(purple, BRICK_MARKS.star),
+      roofBrick(),
+    ];
+    const building = (side: number, height: number): Arm => ({
+      to: shift(foot, side * 18, -height),
       hand: "flat",
-      angle: side * -8,
+      angle: side * -70,
     });
-    const pushing = (shoulder: Point, side: number, toy: Art): Arm => ({
-      to: [50 + side * 60, top - 22],
-      elbow: shift(shoulder, side * 13, 21),
-      hand: "relaxed",
-      angle: side * -100,
-      holds: toy,
-    });
-    const train = place(toyTrain(), [16, top], { scale: 0.85 });
-    const palsTrain = place(toyTrain(green, purple), [84, top], { scale: 0.85, flip: true });
     return kid.draw({
       between: pal.draw({
-        between: place(tableTop(184), [50, kid.base + 6]),
-        left: highFive(pal.leftShoulder, 1),
-        right: pushing(pal.rightShoulder, 1, palsTrain),
+        between: [
+          place(tableTop(196), [60, kid.base + 4]),
+          tower.map((piece, level) => place(piece, shift(foot, 0, level * -22))),
+        ],
+        left: building(1, 34),
       }),
-      left: pushing(kid.leftShoulder, -1, train),
-      right: highFive(kid.rightShoulder, -1),
+      right: building(-1, 52),
     });
   },
 };

@@ -25,27 +25,30 @@ import {
 const { red, blue, yellow, green, sky, charcoal, white, wood, pink, purple, orange } = COLOURS;
 const SAND = "#F3D07F";
 
-/** Facing right, standing on the origin, 56 long. */
-export const toyTrain = (boiler: string = blue, cab: string = red): Art => [
-  inked(solid(yellow, "M12-24L10-37H22L20-24Z")),
-  solid(boiler, box(-6, -27, 32, 19, 7)),
-  solid(cab, box(-26, -38, 22, 30, 2)),
-  inked(solid(green, box(-29, -42, 28, 6, 3))),
-  patch(sky, box(-21, -32, 12, 10, 2)),
-  solid(yellow, box(-28, -13, 57, 6, 3)),
-  solid(charcoal, circle(-15, -8, 8.5), circle(5, -5.5, 6), circle(19, -5.5, 6)),
-  blank(patch(white, circle(-15, -8, 3), circle(5, -5.5, 2), circle(19, -5.5, 2))),
+/** Facing right, standing on the origin, 56 long. The pictogram shows its silhouette. */
+export const toyTrain = (): Art => [
+  inked(
+    solid(yellow, "M12-24L10-38H22L20-24Z"),
+    solid(blue, box(-6, -27, 32, 19, 7)),
+    solid(red, box(-26, -38, 22, 30, 2)),
+    solid(green, box(-29, -42, 28, 6, 3)),
+  ),
+  blank(patch(sky, box(-21, -33, 12, 11, 2))),
+  fine(solid(yellow, box(-28, -13, 57, 6, 3))),
+  blank(solid(charcoal, circle(-15, -8, 8), circle(4, -5.5, 5.5), circle(19, -5.5, 5.5))),
+  fine(patch(white, circle(-15, -8, 3), circle(4, -5.5, 2), circle(19, -5.5, 2))),
   shine(1.4, "M0-23H18"),
 ];
 
-/** Facing right, centred on the origin, 54 long. */
+/** Facing right, centred on the origin, 54 long. The pictogram shows its silhouette. */
 export const toyPlane = (): Art => [
-  inked(solid(red, "M-25-2L-28-16H-21L-12-4Z")),
-  solid(yellow, "M-26-5L8-9C28-10 28 9 8 9Q-10 8-26-1Z"),
-  patch(blue, "M3-8Q10-17 17-7Z"),
-  inked(solid(red, "M-2-1H12L0 16H-9Z")),
-  tube(charcoal, 2.6, "M24-11V11M22 0H26"),
-  shine(1.2, "M-14-3L2-5"),
+  inked(
+    solid(red, "M-25-2L-29-15H-22L-13-4Z", "M-2-4L-10-22H-2L13-4Z"),
+    solid(yellow, "M-26-5L10-7C32-7 32 7 10 7Q-10 6-26 0Z"),
+    solid(red, "M-2 1H13L-4 22H-12Z"),
+  ),
+  blank(patch(blue, "M14-4.6Q21-4 23-1H14Z")),
+  shine(1.2, "M-16-2L2-4"),
 ];
 
 /** Standing on the origin, 22 tall. */
@@ -68,26 +71,29 @@ export const doughTub = (colour: string): Art => [
   inked(solid(colour, puff(0, -25, 10, 7, 5))),
   solid(yellow, "M-13-22H13L11-2Q11 0 8 0H-8Q-11 0-11-2Z"),
   solid(lighter(yellow, 0.3), box(-14.5, -24, 29, 5, 2)),
-  patch(colour, star(0, -9.5, 6)),
+  fine(patch(colour, star(0, -9.5, 6))),
   shine(1.2, "M-9-15l1 10"),
 ];
 
+/** Rolled flat, centred on the origin, with a star cut out. */
 export const rolledDough = (): Art => [
-  solid(pink, "M-30-2C-32-12-12-12 0-11S32-13 31-2C38 8 20 13 8 11C-4 15-38 12-30-2Z"),
-  line(darker(pink, 0.3), 1.2, star(-11, 5, 5)),
-  fine(line(darker(pink, 0.3), 1.2, circle(11, 5, 3.6))),
+  solid(
+    pink,
+    "M-26-14C-14-24 2-17 12-20C34-22 40-8 33 0C44 14 22 17 14 17C2 26-10 17-20 19C-42 18-34 6-36 2C-44-8-34-12-26-14Z",
+  ),
+  patch(lighter(wood, 0.15), star(0, 10, 7.5)),
 ];
 
 export const rollingPin = (): Art => [
-  tube(red, 5, "M-39 0H39"),
-  inked(solid(COLOURS.cream, box(-21, -6, 42, 12, 4))),
+  tube(yellow, 5, "M-45 0H45"),
+  inked(solid(blue, box(-22, -5.5, 44, 11, 4))),
   shine(1.6, "M-16-3H14"),
 ];
 
 /** A snail of rolled dough, sitting on the origin. */
 export const doughSnail = (): Art => [
   tube(green, 7, "M-15-3.5H10Q17-4 17-15"),
-  line(green, 1.8, "M15-17l-2-7M19-17l2-7"),
+  line(green, 1.8, "M15-17l-3-8M19-17l3-8"),
   solid(orange, circle(-2, -16, 11.5)),
   line(darker(orange, 0.35), 1.4, "M-2-16a2 2 0 0 1 4 0a4.4 4.4 0 0 1-8.8 0a7 7 0 0 1 13-3"),
 ];

@@ -58,7 +58,7 @@ export const crayonBox = (): Art => [
 /** A child's picture of a flower and the sun, centred on the origin. */
 export const flowerPicture = (): Art => [
   solid(white, "M-37-21H37L43 21H-43Z"),
-  place(sun(), [-25, -7], { scale: 0.55 }),
+  fine(place(sun(), [-25, -7], { scale: 0.55 })),
   line(green, 2.4, "M4 2V16M4 14q-7 0-9-6q7 0 9 6"),
   fine(line(COLOURS.leaf, 2, "M-36 17l4-6l2 6l4-6l2 6l4-6l2 6M14 17l4-6l2 6l4-6l2 6l4-6l2 6")),
   solid(red, puff(4, -6, 8.5, 8, 6)),
@@ -67,7 +67,7 @@ export const flowerPicture = (): Art => [
 
 /** Standing on the origin with a rainbow on its canvas, whose middle is 84 above. */
 export const easel = (): Art => [
-  tube(darker(wood, 0.2), 5, "M0-124V-4"),
+  fine(tube(darker(wood, 0.2), 5, "M0-124V-4")),
   tube(wood, 6, "M-30 0L-4-130M30 0L4-130"),
   solid(white, box(-40, -118, 80, 68, 2)),
   [red, yellow, blue].map((colour, index) => {

@@ -1,11 +1,11 @@
 import {
   COLOURS,
   FACES,
+  fine,
   line,
   place,
   shift,
   solid,
-  tableTop,
   type Drawings,
   type Point,
 } from "../../kit";
@@ -38,7 +38,7 @@ export const ART_SCENES: Drawings = {
         },
       }),
       place(crayonBox(), [-61, kid.base + 32]),
-      place(crayon(COLOURS.blue), [58, kid.base + 24], { angle: -14, scale: 0.8 }),
+      fine(place(crayon(COLOURS.blue), [58, kid.base + 24], { angle: -14, scale: 0.8 })),
     ];
   },
 
@@ -66,31 +66,28 @@ export const ART_SCENES: Drawings = {
   },
 
   "cut-and-glue": ({ child }) => {
-    const kid = child({ pose: "close-up", face: "busy", gaze: [0.3, 1] });
-    const pivot: Point = [4, kid.base - 8];
+    const kid = child({ pose: "close-up", face: "busy", gaze: [0, 1] });
+    const pivot: Point = [4, kid.base + 17];
     const paper = [
-      solid(COLOURS.yellow, "M-22-22H22V-6L4 0L22 6V22H-22Z"),
-      line(COLOURS.charcoal, 1.6, "M-18 0h4m5 0h4"),
+      solid(COLOURS.yellow, "M-25-18H25V-9L0 0L25 9V20H-29Z"),
+      line(COLOURS.charcoal, 1.6, "M-21 0h4m6 0h4"),
     ];
     return [
       kid.draw({
-        between: place(tableTop(164), [14, kid.base + 8]),
-        left: {
-          to: shift(pivot, -51, 8),
-          hand: "grip",
-          angle: 80,
-          elbow: shift(pivot, -50, -8),
-          holds: place(paper, shift(pivot, -28, 0)),
-        },
+        between: [
+          place(craftTable(), [0, kid.base]),
+          place(paper, shift(pivot, -36, 2)),
+          place(glueBottle(), [62, kid.base + 22], { scale: 1.05 }),
+        ],
+        left: { to: [-40, kid.base - 1], hand: "flat", angle: 175, elbow: "out" },
         right: {
-          to: shift(pivot, 37, 0),
+          to: shift(pivot, 29, -15),
           hand: "grip",
-          angle: -95,
-          elbow: shift(pivot, 43, -15),
+          angle: 205,
+          elbow: "out",
           holds: place(scissors(), pivot, { angle: -90, scale: 1.05 }),
         },
       }),
-      place(glueBottle(), [75, kid.base + 15], { scale: 1.05 }),
     ];
   },
 };

@@ -33,27 +33,25 @@ export const roundRug = (): Art => [
   rich(faint(0.6, line(white, 1.2, oval(0, 0, 138, 73), oval(0, 0, 23, 11)))),
 ];
 
-/** A school hall's stage with its curtains, whose front edge is centred on the origin. */
+/** A school hall's platform under bunting, with the middle of its front edge on the origin. */
 export const hallStage = (): Art => [
-  fine(solid(COLOURS.cream, box(-104, -130, 208, 130))),
-  mirrored([
-    solid(red, "M112-130H62Q66-70 96-50Q84-24 86 0H112Z"),
-    line(darker(red, 0.3), 1.6, "M82-118Q84-78 101-56"),
-    rich(line(darker(red, 0.3), 1.2, "M98-118Q98-80 106-56M102-44Q96-22 98-3")),
-    fine(solid(yellow, box(93, -54, 20, 7, 3))),
-  ]),
-  solid(darker(red, 0.14), `M-114-144H114v16${"q-19 16-38 0".repeat(6)}Z`),
-  solid(wood, box(-116, -2, 232, 16, 3)),
-  rich(faint(0.35, line(darker(wood, 0.5), 0.7, "M-108 3h80m20 5h100"))),
+  fine(
+    solid(COLOURS.cream, box(-92, -150, 184, 150, 6)),
+    mirrored([patch(red, "M88-148L64-140L81-121Z"), patch(blue, "M62-140L38-137L53-116Z")]),
+  ),
+  solid(wood, box(-96, -2, 192, 12, 3)),
+  rich(faint(0.35, line(darker(wood, 0.5), 0.7, "M-88 2h70m20 4h80"))),
 ];
 
 /** Standing on the origin, with a microphone. */
 export const lectern = (): Art => [
-  line(charcoal, 2, "M-20-38Q-24-52-16-58"),
-  patch(charcoal, capsule([-16, -58], [-12, -61], 3.4)),
-  solid(darker(wood, 0.14), "M-21-36H21L17 0H-17Z"),
-  solid(wood, box(-27, -42, 54, 9, 3)),
-  fine(patch(yellow, star(0, -18, 8))),
+  fine(
+    line(charcoal, 2, "M-24-48Q-32-68-23-78"),
+    patch(charcoal, capsule([-23, -78], [-19, -82], 4)),
+  ),
+  solid(darker(wood, 0.14), "M-23-46H23L18 0H-18Z"),
+  solid(wood, box(-30, -52, 60, 9, 3)),
+  fine(patch(yellow, star(0, -22, 9))),
 ];
 
 /** Held at the origin, with the middle of its head 22 above. */

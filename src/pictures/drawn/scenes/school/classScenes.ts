@@ -1,18 +1,24 @@
 import {
   arrow,
   chairSide,
-  circle,
   COLOURS,
+  fine,
   groundShadow,
+  inked,
   musicNote,
+  oval,
+  patch,
   place,
   ripples,
   shift,
   solid,
   type Arm,
+  type Art,
   type Drawings,
   type Point,
 } from "../../kit";
+import { roundSign } from "../calm/signs";
+import { besideHead } from "../feelings/gestures";
 import { CLASSMATES, friendWithBunches, fromBehind } from "./classmates";
 import {
   bigEar,
@@ -29,37 +35,45 @@ export const CLASS_SCENES: Drawings = {
   "circle-time": ({ child, friend, wheelchair }) => [
     place(roundRug(), [0, 22]),
     child({ pose: "floor", face: "happy", at: wheelchair ? [-6, -14] : [0, -30] }).draw(),
-    friend({ pose: "floor", at: [-100, 4], turn: 0.8 }).draw(),
-    friendWithBunches(friend, { pose: "floor", at: [100, 4], turn: -0.8 }),
+    friend({ pose: "floor", at: [-104, 10], turn: 0.8 }).draw(),
+    friendWithBunches(friend, { pose: "floor", at: [104, 10], turn: -0.8 }),
     place(fromBehind(...CLASSMATES[1]), [-54, 88]),
     place(fromBehind(...CLASSMATES[2]), [54, 88]),
   ],
 
   "line-up": ({ child, friend, wheelchair }) => {
-    const gap = wheelchair ? 94 : 82;
+    const queueing = { pose: "stand-side", turn: 1, gaze: [1, 0] } as const;
+    const spot = (colour: string): Art => fine(patch(colour, oval(4, 0, 36, 9)));
+    // The line runs away from us towards the door, which keeps the child large and the heads apart.
     return [
-      place(door(), [gap + 34, 0]),
-      friend({ pose: "stand-side", at: [gap, 0] }).draw(),
-      friendWithBunches(friend, { pose: "stand-side", at: [-gap, 0] }),
-      child({ pose: "stand-side" }).draw(),
-      arrow([-gap - 26, 20], [gap + 70, 20], COLOURS.green, 0, 7),
+      place(door(), [198, -52], { scale: 0.9 }),
+      place([spot(COLOURS.yellow), friend(queueing).draw()], [156, -36], { scale: 0.78 }),
+      place([spot(COLOURS.leaf), friendWithBunches(friend, queueing)], [80, -18], { scale: 0.86 }),
+      !wheelchair && spot(COLOURS.sky),
+      child({ ...queueing, at: [wheelchair ? -16 : -4, 0] }).draw(),
+      arrow([50, 18], [210, -20], COLOURS.green, 0, 8),
     ];
   },
 
-  assembly: ({ child, adult }) => {
+  assembly: ({ child, adult, wheelchair }) => {
     const teacher = adult({ pose: "close-up", face: "talking" });
-    const kid = child({ pose: "bust", turn: 0.8, gaze: [1, -0.8] });
+    const kid = child({ pose: "floor", turn: 1, gaze: [1, -0.8] });
     const speaking = teacher.draw({
       right: { to: shift(teacher.rightShoulder, 48, -8), hand: "open", angle: 30 },
     });
+    const seats: Point[] = [
+      [-14, 56],
+      [38, 56],
+      [90, 56],
+      [12, 104],
+      [66, 104],
+    ];
     return [
-      hallStage(),
-      place(speaking, [0, 18], { scale: 0.68 }),
-      lectern(),
-      CLASSMATES.slice(1).map(([top, hair, skin], index) =>
-        place(fromBehind(top, hair, skin), [index * 48 - 4, 68], { scale: 0.8 }),
+      place([hallStage(), place(speaking, [0, 8], { scale: 0.72 }), lectern()], [22, -14]),
+      seats.map((seat, index) =>
+        place(fromBehind(...CLASSMATES[index % CLASSMATES.length]!), seat, { scale: 0.66 }),
       ),
-      place(kid.draw(), [-72, 70 - kid.base * 0.9], { scale: 0.9 }),
+      place(kid.draw(), [-74, 104], { scale: wheelchair ? 0.8 : 0.86 }),
     ];
   },
 
@@ -71,18 +85,16 @@ export const CLASS_SCENES: Drawings = {
       tilt: 5,
       gaze: [1, 0],
     });
-    const badge = shift(kid.rightEar, 36, -42);
     return [
       kid.draw({
         right: {
           to: shift(kid.rightEar, 10, 7),
           hand: "flat",
           angle: 14,
-          elbow: shift(kid.rightShoulder, 22, 13),
+          elbow: shift(kid.rightShoulder, 23, 9),
         },
       }),
-      solid(COLOURS.white, circle(...badge, 23)),
-      place(bigEar(look), shift(badge, -1, 0), { scale: 0.8 }),
+      place(roundSign(29, bigEar(look)), besideHead(kid, 36, -42), { scale: 0.8 }),
       place(ripples([0, 0], -90, 8, COLOURS.blue, 3), shift(kid.rightEar, 63, 5), { scale: 1.7 }),
     ];
   },
@@ -136,8 +148,20 @@ export const CLASS_SCENES: Drawings = {
 
   "sit-down": ({ child }) => {
     const kid = child({ pose: "sit-side", ownSeat: true });
+    if (kid.inWheelchair) {
+      // An arrow alone means nothing to a child who is seated already, so a sign shows the chair.
+      const seat = [
+        place(inked(chairSide(COLOURS.red)), [0, 36], { scale: 0.64 }),
+        arrow([9, -34], [9, 0], COLOURS.green, 0, 7),
+      ];
+      return [
+        kid.draw({ left: { to: kid.lap, hand: "flat", angle: 100 } }),
+        place(roundSign(48, seat), [102, -128]),
+      ];
+    }
     return [
-      !kid.inWheelchair && [groundShadow(10, 96), place(chairSide(COLOURS.red), [-3, 0])],
+      groundShadow(10, 96),
+      place(chairSide(COLOURS.red), [-3, 0]),
       kid.draw(),
       arrow([-68, -140], [-68, -58], COLOURS.green, 0, 9),
     ];

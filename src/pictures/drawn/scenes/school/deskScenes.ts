@@ -62,7 +62,7 @@ export const DESK_SCENES: Drawings = {
         to: hand,
         hand: "grip",
         angle: -80,
-        elbow: shift(hand, 25, 1),
+        elbow: shift(hand, 21, -2),
         holds: place(pencil(), shift(hand, -2, 0), { angle: 198, scale: 1.2 }),
       },
     });
@@ -98,7 +98,7 @@ export const DESK_SCENES: Drawings = {
           place(tableTop(160), [0, kid.base]),
           place(openBook(), [0, kid.base + 1]),
           fine(place(deskLamp(), [-62, kid.base + 3])),
-          place(bookStack(), [59, kid.base + 6]),
+          fine(place(bookStack(), [59, kid.base + 6])),
         ],
         left: { to: [-24, kid.base - 6], hand: "flat", angle: 130, elbow: [-38, kid.base - 19] },
         right: {
@@ -113,13 +113,13 @@ export const DESK_SCENES: Drawings = {
   },
 
   "raise-hand": ({ child }) => {
-    const kid = child({ pose: "close-up", face: "smile", lean: -6, tilt: -7 });
-    const hand = shift(kid.rightShoulder, 22, -57);
+    const kid = child({ pose: "close-up", face: "smile", lean: -6, tilt: -11 });
+    const hand = shift(kid.rightShoulder, 28, -50);
     return [
       kid.draw({
         between: [place(tableTop(), [0, kid.base]), place(openBook(), [14, kid.base + 1])],
-        left: { to: [-15, kid.base - 1], hand: "flat", angle: 100, elbow: [-43, kid.base - 7] },
-        right: { to: hand, hand: "open", angle: 2, elbow: shift(kid.rightShoulder, 17, -24) },
+        left: { to: [-18, kid.base - 2], hand: "flat", angle: 105, elbow: [-41, kid.base - 10] },
+        right: { to: hand, hand: "open", angle: 2, elbow: shift(kid.rightShoulder, 21, -21) },
       }),
       arrow(shift(hand, 27, 42), shift(hand, 27, -6)),
     ];

@@ -1,4 +1,6 @@
 import {
+  arrow,
+  blank,
   box,
   capsule,
   circle,
@@ -7,11 +9,14 @@ import {
   faint,
   fine,
   groundShadow,
+  inked,
   lighter,
   line,
-  looseHand,
+  oval,
   patch,
+  pictogramOnly,
   place,
+  puff,
   restyle,
   rich,
   shine,
@@ -19,50 +24,37 @@ import {
   through,
   times,
   towards,
+  within,
   type Art,
-  type Figure,
   type Stage,
 } from "../../kit";
+import { roundSign } from "../calm/signs";
+import { hasFullHair } from "../feelings/gestures";
 import { scissors } from "../school/artProps";
 
-const { red, blue, white, steel, grey, charcoal, sky, china } = COLOURS;
+const { red, blue, white, steel, grey, charcoal, china } = COLOURS;
 
-/** Held at the origin, with the middle of its glass 40 above. */
-export const dentalMirror = (): Art => [
-  solid(steel, capsule([0, 14], [0, -34], 2.4, 1.4)),
-  solid(grey, circle(0, -40, 6.6)),
-  fine(patch(lighter(sky, 0.4), circle(0, -40, 5))),
-  shine(1.2, "M-2.6-39l3.6-3.6"),
-];
-
-/** A clinician's hand in a glove, gripping at the origin. */
-export const glovedHand = (look: Stage["look"]): Art => [
-  looseHand({ ...look, skin: sky, skinPrint: white, deepSkin: false }, "grip"),
-  solid(white, box(-7, 10, 14, 12, 2.5)),
-];
-
-/** Centred on the origin, 32 tall. */
-export const tooth = (): Art => [
-  solid(
-    white,
-    "M0-13C8-19 17-14 15-3C14 3 12 5 11 12C10 19 5 18 4 12Q3 5 0 5T-4 12C-5 18-10 19-11 12C-12 5-14 3-15-3C-17-14-8-19 0-13Z",
-  ),
-  fine(line(steel, 1.2, "M-4-11Q1-8 6-10")),
-];
+/** A wide-open mouth, centred on the origin, with arrows that pull it up and down. */
+export function openMouth(): Art {
+  const inside = oval(0, 0, 17, 21);
+  return [
+    solid(red, "M0-25C14-32 22-16 22 0C22 16 13 27 0 27S-22 16-22 0C-22-16-14-32 0-25Z"),
+    patch(darker(red, 0.8), inside),
+    within(
+      inside,
+      blank(patch(COLOURS.pink, oval(0, 17, 12, 11)), patch(white, box(-18, -22, 36, 11))),
+      line(steel, 1, "M0-21V-11M-7.5-20V-11M7.5-20V-11"),
+    ),
+    pictogramOnly(line(charcoal, 1.6, inside)),
+    [-1, 1].map((way) => arrow([0, way * 35], [0, way * 54])),
+  ];
+}
 
 /** With its tip on the origin, 70 long and pointing down. */
 export const thermometer = (): Art => [
   solid(white, capsule([0, -4], [0, -64], 2.6, 7)),
   line(red, 3, "M0-3V-48"),
   { ...line(charcoal, 1, ...times(6, (index) => `M2 ${-28 - index * 7}h3`)), thin: true },
-];
-
-/** The weather-style thermometer that stands for temperature, centred on the origin. */
-export const temperatureSign = (): Art => [
-  solid(white, box(-8, -36, 16, 56, 8), circle(0, 22, 14)),
-  patch(red, box(-3.4, -20, 6.8, 40, 3.4), circle(0, 22, 9.4)),
-  line(charcoal, 2, "M14-26h8M14-16h5M14-6h8"),
-  shine(1.8, "M-6 22q0-5 4-6"),
 ];
 
 /** A scale's dial, centred on the origin. */
@@ -112,21 +104,30 @@ export const lock = (look: Stage["look"]): Art =>
 
 /** A tuft trimmed above the crown, which is the origin, with the blades well away from the face. */
 export const cutting = (look: Stage["look"]): Art => [
-  ownHair(look, "M-9 8Q-3-14-20-28Q-11-30-6-23Q-8-33-13-38Q-2-35 1-25Q3-31 2-36Q13-16 8 8Z"),
-  place(scissors(), [27, -18], { angle: -86 }),
+  ownHair(
+    look,
+    hasFullHair(look)
+      ? puff(-1, -10, 10, 20, 9)
+      : "M-9 8Q-3-14-20-28Q-11-30-6-23Q-8-33-13-38Q-2-35 1-25Q3-31 2-36Q13-16 8 8Z",
+  ),
+  place(scissors(), [30, -18], { angle: -86 }),
+];
+
+/** Held at the origin, pointing up, with its teeth towards -x. */
+export const comb = (): Art => [
+  line(COLOURS.orange, 1.8, ...times(6, (index) => `M0 ${-14 - index * 4.6}h-9`)),
+  inked(solid(COLOURS.orange, box(-2, -39, 6, 48, 3))),
 ];
 
 /** The cut shown apart from the child, so that a headscarf stays on and untouched. */
-export const haircutSign = (look: Stage["look"]): Art => [
-  solid(white, circle(0, 0, 44)),
-  ownHair(look, "M-22-29Q-12-36-2-32C-10-16 0 0-8 14L-13 9L-17 16L-21 9L-27 13C-20-2-31-14-22-29Z"),
-  fine(line(lighter(look.hair, 0.25), 1.2, "M-17-27C-23-14-14-4-18 6M-10-28C-15-16-8-6-11 4")),
-  place(lock(look), [-12, 27], { scale: 0.8 }),
-  place(scissors(), [11, 0], { angle: -90, scale: 0.85 }),
-];
-
-/** An adult's hand in their own sleeve, gripping at the origin. */
-export const hairdresserHand = ({ look, outfit }: Figure): Art => [
-  looseHand(look, "grip"),
-  solid(outfit.top, box(-7, 10, 14, 10, 2.5)),
-];
+export const haircutSign = (look: Stage["look"]): Art =>
+  roundSign(
+    44,
+    ownHair(
+      look,
+      "M-22-29Q-12-36-2-32C-10-16 0 0-8 14L-13 9L-17 16L-21 9L-27 13C-20-2-31-14-22-29Z",
+    ),
+    fine(line(lighter(look.hair, 0.25), 1.2, "M-17-27C-23-14-14-4-18 6M-10-28C-15-16-8-6-11 4")),
+    place(lock(look), [-12, 27], { scale: 0.8 }),
+    place(scissors(), [11, 0], { angle: -90, scale: 0.85 }),
+  );

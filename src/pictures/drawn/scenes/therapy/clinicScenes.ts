@@ -1,33 +1,25 @@
-import { aim, COLOURS, line, place, rich, shift, solid, sparkle, type Drawings } from "../../kit";
+import { clamp, cutBelow, place, shift, warp, type Drawings, type Point } from "../../kit";
+import { besideHead } from "../feelings/gestures";
+import { temperatureGauge } from "../feelings/moodMarks";
 import {
   cape,
+  comb,
   cutting,
-  dentalMirror,
-  glovedHand,
   haircutSign,
-  hairdresserHand,
   lock,
-  temperatureSign,
+  openMouth,
   thermometer,
-  tooth,
   weighingScale,
 } from "./clinicProps";
 
 export const CLINIC_SCENES: Drawings = {
-  "open-wide": ({ child, look }) => {
+  "open-wide": ({ child, style }) => {
     const kid = child({ pose: "bust", face: "open-wide" });
-    const hand = shift(kid.mouth, 53, 14);
-    const bib = [
-      solid(COLOURS.sky, "M-17 6Q0 14 17 6L21 34H-21Z"),
-      rich(line(COLOURS.white, 0.8, "M-18 20H18M-19 27H19")),
-    ];
-    return [
-      kid.draw({ worn: place(bib, kid.neck) }),
-      aim(dentalMirror(), hand, shift(kid.mouth, 13, 6)),
-      place(glovedHand(look), hand, { angle: -15, scale: 1.25 }),
-      place(tooth(), shift(kid.rightEar, 29, -30), { scale: 1.1 }),
-      sparkle(...shift(kid.rightEar, 46, -6), 6),
-    ];
+    const [lip, chin] = [kid.nose[1] + 2, kid.chin[1] - 2];
+    const extra = style === "realistic" ? 0.3 : 0.5;
+    // No face opens this far, so everything between the lip and the chin is stretched.
+    const dropJaw = ([x, y]: Point): Point => [x, y + clamp(y - lip, 0, chin - lip) * extra];
+    return [warp(kid.draw(), dropJaw), place(openMouth(), besideHead(kid, 40, 14))];
   },
 
   "take-temperature": ({ child }) => {
@@ -39,31 +31,43 @@ export const CLINIC_SCENES: Drawings = {
     const tip = shift(kid.mouth, 2, 1.5);
     return [
       kid.draw({ between: place(thermometer(), tip, { angle: 104, scale: 0.8 }) }),
-      place(temperatureSign(), shift(kid.rightEar, 32, -22), { scale: 0.85 }),
+      place(temperatureGauge(), besideHead(kid, 30, 10), { scale: 0.85 }),
     ];
   },
 
   weigh: ({ child, wheelchair }) => [
-    wheelchair ? weighingScale(-46, 98, true) : weighingScale(-40, 88, false),
+    wheelchair ? weighingScale(-46, 104, true) : weighingScale(-40, 100, false),
     child({ pose: "stand", turn: 0.5, gaze: [1, 0.2] }).draw(),
   ],
 
-  haircut: ({ child, adult, look }) => {
+  haircut: ({ child, adult, look, style }) => {
     const kid = child({ pose: "close-up", gaze: [0.7, -0.4] });
     const caped = kid.draw({ worn: place(cape(), kid.neck) });
     if (look.hairStyle === "headscarf" || look.hairStyle === "bald") {
-      return [caped, place(haircutSign(look), shift(kid.rightEar, 52, -42))];
+      return [caped, place(haircutSign(look), shift(kid.rightEar, 56, -42))];
     }
+    const hairdresser = adult({
+      pose: "stand",
+      at: style === "realistic" ? [100, 36] : [112, 16],
+      turn: -0.7,
+      gaze: [-1, 0.5],
+    });
+    const hand = shift(kid.crown, 59, -10);
+    const combHand = shift(hairdresser.tummy, 2, -2);
+    const working = hairdresser.draw({
+      left: { to: hand, hand: "grip", angle: -30, holds: place(cutting(look), kid.crown) },
+      right: {
+        to: combHand,
+        hand: "grip",
+        angle: -90,
+        holds: place(comb(), combHand, { angle: -20 }),
+      },
+    });
     return [
-      place(cutting(look), kid.crown),
-      place(hairdresserHand(adult({ pose: "bust" })), shift(kid.crown, 57, -12), {
-        angle: -70,
-        scale: 1.4,
-      }),
+      cutBelow(kid.base + 4, working),
       caped,
-      place(lock(look), shift(kid.neck, 58, -20)),
-      place(lock(look), shift(kid.neck, 64, 8), { angle: 50, scale: 0.9 }),
-      place(lock(look), shift(kid.neck, -14, 38), { flip: true, angle: 40 }),
+      place(lock(look), shift(kid.neck, 56, -4)),
+      place(lock(look), shift(kid.neck, 16, 36), { flip: true, angle: 40 }),
     ];
   },
 };

@@ -15,7 +15,6 @@ import {
   line,
   patch,
   place,
-  puff,
   shift,
   shine,
   solid,
@@ -26,6 +25,7 @@ import {
   xy,
   type Art,
   type Figure,
+  type Outfit,
   type Point,
 } from "../../kit";
 
@@ -89,8 +89,10 @@ export function bead([x, y]: Point, index: number): Art {
 /** Big beads on a lace that hangs from a hand. */
 export const beadString = (from: Point, to: Point): Art => [
   line(charcoal, 2, `M${xy(from)}L${xy(to)}q0 7-12 5t-14 0`),
-  times(BEAD_COLOURS.length, (index) => bead(between(from, to, 0.3 + index * 0.19), index)),
+  times(BEAD_COLOURS.length, (index) => bead(between(from, to, 0.26 + index * 0.22), index)),
 ];
+
+export const TUNIC: Outfit = { cut: "jumper", top: sky, trousers: COLOURS.navy, shoes: charcoal };
 
 /** A health worker's badge, which tells a therapist from a parent. */
 export const therapistBadge = ({ chest }: Figure): Art =>
@@ -124,9 +126,8 @@ export const gymBall = (radius: number): Art => [
   shine(3.4, `M${-radius * 0.75} ${-radius * 0.4}q4-10 14-14`),
 ];
 
-/** Centred on the origin, with its trail to the lower left and a light bulb inside. */
-export const brightIdea = (): Art => [
-  solid(white, puff(0, 0, 30, 24, 9), circle(-23, 35, 5), circle(-33, 45, 3)),
+/** Lit, centred on the origin, 34 tall. */
+export const lightBulb = (): Art => [
   glow(yellow, 0.6, circle(0, -4, 20)),
   inked(solid(COLOURS.grey, box(-4.6, 8, 9.2, 8, 2.6))),
   solid(yellow, "M-5 8C-5 3-11 1-11-6A11 11 0 0 1 11-6C11 1 5 3 5 8Z"),

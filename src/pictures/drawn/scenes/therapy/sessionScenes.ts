@@ -1,10 +1,9 @@
 import {
   arrow,
-  box,
   COLOURS,
+  fine,
   place,
   shift,
-  solid,
   tableTop,
   teddy,
   type Art,
@@ -12,42 +11,62 @@ import {
   type Point,
   type Stage,
 } from "../../kit";
-import { bead, beadString, gymBall, hourglass, pegBoard, therapistBadge } from "./sessionProps";
+import { exerciseMat } from "../calm/comfortProps";
+import { dumbbell } from "../school/classProps";
+import {
+  bead,
+  beadString,
+  gymBall,
+  hourglass,
+  pegBoard,
+  therapistBadge,
+  TUNIC,
+} from "./sessionProps";
 
-const mat = (length: number): Art => solid(COLOURS.blue, box(-58, 0, length, 9, 4));
-
-function balancingOnBall({ child, adult }: Stage): Art {
-  const kid = child({ pose: "sit", ownSeat: true, face: "happy", at: [0, -26], turn: 0.3 });
-  const therapist = adult({ pose: "kneel", flip: true, at: [120, 0] });
-  const hands = shift(kid.rightShoulder, 46, 14);
+function liftingLeg({ child, adult, style }: Stage): Art {
+  const reach = style === "realistic" ? 14 : 0;
+  const kid = child({
+    pose: "sit-side",
+    ownSeat: true,
+    face: "happy",
+    at: [0, -14],
+    feet: [
+      [30, -13],
+      [58 + reach, -70],
+    ],
+  });
+  const therapist = adult({ pose: "kneel", flip: true, at: [134 + reach, 0], outfit: TUNIC });
   return [
-    mat(216),
-    place(gymBall(42), [0, -42]),
+    place(exerciseMat(236 + reach), [58 + reach / 2, 6]),
+    place(gymBall(33), [-9, -33]),
+    kid.draw({
+      left: { to: shift(kid.leftShoulder, -44, 20), hand: "open" },
+      right: { to: shift(kid.rightShoulder, 48, 6), hand: "open", behind: true },
+    }),
     therapist.draw({
       worn: therapistBadge(therapist),
-      left: { to: shift(hands, 5, 5), hand: "flat", angle: -75 },
+      left: { to: shift(kid.rightFoot, 4, 15), hand: "flat", angle: -80 },
     }),
-    kid.draw({
-      left: { to: shift(kid.leftShoulder, -54, 4), hand: "open" },
-      right: { to: hands, hand: "relaxed" },
-    }),
+    arrow([68 + reach, -14], [68 + reach, -40], COLOURS.green),
   ];
 }
 
-function reachingForBall({ child, adult }: Stage): Art {
+function liftingArm({ child, adult }: Stage): Art {
   const kid = child({ pose: "sit-side", face: "happy" });
-  const therapist = adult({ pose: "kneel", flip: true, at: [158, 0] });
+  const therapist = adult({ pose: "kneel", flip: true, at: [130, 0], outfit: TUNIC });
+  const elbow = shift(kid.rightShoulder, 29, 3);
+  const hand = shift(elbow, 18, -22);
   return [
-    mat(254),
+    place(exerciseMat(262), [70, 6]),
+    place(gymBall(34), [172, -36]),
+    kid.draw({
+      right: { to: hand, elbow, hand: "grip", angle: 10, holds: place(dumbbell(), hand) },
+    }),
     therapist.draw({
       worn: therapistBadge(therapist),
-      between: place(gymBall(40), [82, -100]),
-      left: { to: [112, -80], hand: "open", angle: -60 },
+      left: { to: shift(elbow, 12, 9), hand: "flat", angle: -85 },
     }),
-    kid.draw({
-      left: { to: [44, -88], hand: "open", angle: 55 },
-      right: { to: [50, -104], hand: "flat", behind: true },
-    }),
+    arrow(shift(hand, 2, -20), shift(hand, 2, -58), COLOURS.green, 0, 6),
   ];
 }
 
@@ -56,18 +75,19 @@ export const SESSION_SCENES: Drawings = {
     const kid = child({ pose: "close-up", face: "content", turn: 0.6, gaze: [1, 0.3] });
     const therapist = adult({
       pose: "close-up",
-      at: [112, 0],
+      at: [122, 0],
+      outfit: TUNIC,
       turn: -0.6,
       tilt: -6,
       gaze: [-1, 0.8],
     });
-    const hand: Point = [50, -128];
+    const hand: Point = [56, -124];
     return [
       therapist.draw({ worn: therapistBadge(therapist) }),
       kid.draw({
         between: [
-          place(tableTop(212), [54, kid.base]),
-          place(pegBoard(), [108, kid.base + 5], { scale: 1.3 }),
+          place(tableTop(222), [59, kid.base]),
+          fine(place(pegBoard(), [120, kid.base + 5], { scale: 1.2 })),
         ],
         left: {
           to: [-6, kid.base - 6],
@@ -80,14 +100,14 @@ export const SESSION_SCENES: Drawings = {
           to: hand,
           hand: "pinch",
           angle: 68,
-          elbow: [40, -96],
-          holds: beadString(shift(hand, 8, -9), [64, kid.base + 4]),
+          elbow: [44, -95],
+          holds: beadString(shift(hand, 8, -9), [68, kid.base + 4]),
         },
       }),
     ];
   },
 
-  physiotherapy: (stage) => (stage.wheelchair ? reachingForBall(stage) : balancingOnBall(stage)),
+  physiotherapy: (stage) => (stage.wheelchair ? liftingArm(stage) : liftingLeg(stage)),
 
   "take-turns": ({ child, friend }) => {
     const kid = child({ pose: "close-up", turn: 0.7, gaze: [1, 0.3] });

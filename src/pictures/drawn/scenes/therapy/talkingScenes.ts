@@ -1,7 +1,7 @@
 import {
   arrow,
+  backpack,
   blank,
-  box,
   circle,
   COLOURS,
   FACES,
@@ -11,7 +11,6 @@ import {
   place,
   questionMark,
   restyle,
-  ripples,
   shift,
   solid,
   speechBubble,
@@ -21,7 +20,9 @@ import {
   type Drawings,
   type Point,
 } from "../../kit";
-import { brightIdea, talker } from "./sessionProps";
+import { besideHead, waving } from "../feelings/gestures";
+import { thoughtCloud } from "../feelings/moodMarks";
+import { lightBulb, talker } from "./sessionProps";
 
 const words = (flip = false): Art => [
   place(speechBubble(), [0, 0], { flip }),
@@ -31,7 +32,7 @@ const words = (flip = false): Art => [
 export const TALKING_SCENES: Drawings = {
   talk: ({ child }) => {
     const kid = child({ pose: "bust", face: "talking", turn: 0.6 });
-    return [kid.draw(), place(words(), shift(kid.rightEar, 42, -28), { scale: 1.2 })];
+    return [kid.draw(), place(words(), besideHead(kid, 44, -24), { scale: 1.2 })];
   },
 
   think: ({ child }) => {
@@ -44,19 +45,19 @@ export const TALKING_SCENES: Drawings = {
     return [
       kid.draw({
         left: {
-          to: shift(kid.tummy, 10, 1),
+          to: shift(kid.tummy, 5, 0),
           hand: "relaxed",
           angle: 90,
-          elbow: shift(kid.tummy, -26, -1),
+          elbow: shift(kid.tummy, -24, -2),
         },
         right: {
           to: shift(kid.chin, 19, 11),
           hand: "point",
           angle: -42,
-          elbow: shift(kid.tummy, 29, 0),
+          elbow: shift(kid.tummy, 27, -4),
         },
       }),
-      place(brightIdea(), shift(kid.rightEar, 46, -48), { scale: 1 }),
+      place(thoughtCloud(lightBulb()), besideHead(kid, 44, -42), { scale: 1.1 }),
     ];
   },
 
@@ -66,7 +67,7 @@ export const TALKING_SCENES: Drawings = {
     return [
       kid.draw({
         between: [place(tableTop(164), [34, kid.base]), place(talker(), device)],
-        left: { to: shift(device, -47, 16), hand: "point", angle: 84, elbow: [-18, kid.base - 9] },
+        left: { to: shift(device, -47, 16), hand: "point", angle: 84, elbow: [-14, kid.base - 12] },
         right: { to: [26, kid.base - 8], behind: true },
       }),
       place(words(true), shift(device, 16, -73), { scale: 1.1 }),
@@ -110,32 +111,42 @@ export const TALKING_SCENES: Drawings = {
     ];
   },
 
-  "wave-hello": ({ child, friend }) => {
-    const kid = child({ pose: "close-up", face: "happy", turn: 0.7, gaze: [1, 0] });
-    const pal = friend({ pose: "close-up", face: "happy", at: [90, 0], turn: -0.7, gaze: [-1, 0] });
-    const [hand, otherHand] = [
-      shift(kid.leftShoulder, -37, -18),
-      shift(pal.rightShoulder, 37, -18),
-    ];
+  "wave-hello": ({ child }) => {
+    const kid = child({ pose: "close-up", face: "happy", tilt: 6 });
+    const { arm, marks } = waving(kid, -1);
     const greeting = [
-      solid(
-        COLOURS.white,
-        box(-30, -21, 60, 42, 16),
-        "M-20 16L-24 30L-6 19Z",
-        "M20 16L24 30L6 19Z",
-      ),
-      solid(COLOURS.yellow, circle(0, 0, 15)),
-      patch(COLOURS.charcoal, circle(-5, -4, 2), circle(5, -4, 2)),
-      line(COLOURS.charcoal, 2, "M-7 3q7 8 14 0"),
+      place(speechBubble(), [0, 0], { flip: true }),
+      solid(COLOURS.yellow, circle(0, 0, 13)),
+      patch(COLOURS.charcoal, circle(-4.4, -3.6, 1.8), circle(4.4, -3.6, 1.8)),
+      line(COLOURS.charcoal, 1.8, "M-6 3q6 7 12 0"),
     ];
     return [
-      pal.draw({ right: { to: otherHand, hand: "open", angle: 12 } }),
-      kid.draw({ left: { to: hand, hand: "open", angle: -12 } }),
-      ripples(hand, -30, 21),
-      ripples(otherHand, 30, 21),
-      place(greeting, [45, -205], { scale: 1.1 }),
-      arrow([-20, -36], [38, -36], COLOURS.green, 0, 6),
-      arrow([110, -36], [52, -36], COLOURS.green, 0, 6),
+      kid.draw({
+        left: arm,
+        right: {
+          to: shift(kid.tummy, 24, 2),
+          elbow: shift(kid.rightShoulder, 20, 16),
+          hand: "fist",
+        },
+      }),
+      marks,
+      place(greeting, besideHead(kid, -30, -62)),
+    ];
+  },
+
+  "wave-goodbye": ({ child, friend }) => {
+    const kid = child({ pose: "close-up", face: "talking", turn: 0.7, gaze: [1, 0] });
+    const pal = friend({ pose: "walk", turn: -0.8, gaze: [-1, 0] });
+    const [wave, reply] = [waving(kid, 1), waving(pal, -1)];
+    const leaving = pal.draw({
+      behind: place(backpack(), shift(pal.tummy, -25, -4)),
+      left: reply.arm,
+    });
+    return [
+      place(leaving, [120, -112], { scale: 0.52 }),
+      arrow([92, -94], [150, -94], COLOURS.green, 0, 6),
+      kid.draw({ right: wave.arm }),
+      wave.marks,
     ];
   },
 };
