@@ -82,7 +82,7 @@ export const STRATEGIES: Drawings = {
           ? { to: shift(kid.tummy, 19, 0), elbow: shift(kid.rightShoulder, 19, 13), hand: "fist" }
           : { to: shift(kid.rightShoulder, 16, 42), hand: "flat", angle: 130, elbow: "out" },
       }),
-      arrow(shift(hand, -28, 20), shift(hand, 38, -29), COLOURS.green, 34),
+      arrow(shift(hand, -30, 18), shift(hand, 28, -38), COLOURS.green, 30),
     ];
   },
 

@@ -98,8 +98,8 @@ export const TABLE_PLAY: Drawings = {
           holds: side < 0 ? place(rollingPin(), pin) : [],
         })),
       }),
-      place(doughTub(purple), [-60, kid.base + 41], { scale: 1.15 }),
-      place(doughSnail(), [57, kid.base + 41], { scale: 1.1 }),
+      place(doughTub(purple), [-61, kid.base + 42], { scale: 1.15 }),
+      place(doughSnail(), [59, kid.base + 43], { scale: 1 }),
     ];
   },
 

@@ -77,16 +77,18 @@ export const doughTub = (colour: string): Art => [
 
 /** Rolled flat, centred on the origin, with a star cut out. */
 export const rolledDough = (): Art => [
-  solid(
-    pink,
-    "M-26-14C-14-24 2-17 12-20C34-22 40-8 33 0C44 14 22 17 14 17C2 26-10 17-20 19C-42 18-34 6-36 2C-44-8-34-12-26-14Z",
+  inked(
+    solid(
+      pink,
+      "M-26-14C-14-24 2-17 12-20C34-22 40-8 33 0C44 14 22 17 14 17C2 26-10 17-20 19C-42 18-34 6-36 2C-44-8-34-12-26-14Z",
+    ),
   ),
-  patch(lighter(wood, 0.15), star(0, 10, 7.5)),
+  blank(patch(lighter(wood, 0.15), star(0, 10, 7.5))),
 ];
 
 export const rollingPin = (): Art => [
   tube(yellow, 5, "M-45 0H45"),
-  inked(solid(blue, box(-22, -5.5, 44, 11, 4))),
+  solid(blue, box(-22, -5.5, 44, 11, 4)),
   shine(1.6, "M-16-3H14"),
 ];
 
