@@ -3,9 +3,10 @@ import { TRANSLATED_COLUMNS } from "@/pictures/vocabulary";
 
 import { ENTRIES, isOwnArt } from "./entries";
 import { ownPhrases } from "./lexicon";
+import { wordingOf } from "./phrases";
 
 test.each(SEARCH_LANGUAGES)("in %s, no phrase is listed for two pictures", (language) => {
-  const phrases = ownPhrases(language).map(({ words, concept }) => [words.join(" "), concept]);
+  const phrases = ownPhrases(language).map((phrase) => [wordingOf(phrase), phrase.concept]);
   const owners = new Map(phrases);
   expect(phrases.filter(([text, concept]) => owners.get(text) !== concept)).toEqual([]);
 });

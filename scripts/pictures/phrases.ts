@@ -4,7 +4,12 @@ import { ENGLISH } from "@/pictures/vocabulary/english";
 
 export type Listed = { words: string[]; concept: number; strength: Strength };
 
-const MARKS: Record<string, Strength> = { "^": "action", "~": "vague", "=": "alone", "!": "whole" };
+const MARKS: Record<string, Strength> = {
+  "^": "command",
+  "~": "vague",
+  "=": "alone",
+  "!": "whole",
+};
 /** Left out of English phrases, since a label may have them or not. */
 const OPTIONAL = ["a", "an", "the", "and"];
 
@@ -37,8 +42,12 @@ export function readPhrases(cell: string, concept: number, grammar: Grammar): Li
     .filter(({ words }) => words.length > 0);
 }
 
+/** A command does not take its word from another picture: "ring" is also jewellery. */
+export const wordingOf = ({ words, strength }: Listed): string =>
+  `${strength === "command" ? "^" : ""}${words.join(" ")}`;
+
 /** Keeps the first listing of each wording. */
 export function withoutRepeats(phrases: Listed[]): Listed[] {
   const seen = new Set<string>();
-  return phrases.filter(({ words }) => !seen.has(words.join(" ")) && seen.add(words.join(" ")));
+  return phrases.filter((phrase) => !seen.has(wordingOf(phrase)) && seen.add(wordingOf(phrase)));
 }

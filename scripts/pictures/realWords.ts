@@ -4,7 +4,7 @@ import { createSpeller } from "@/pictures/search/spelling";
 
 const DIALECTS = ["english", "american", "british"];
 /** SCOWL's bands, commonest first. Rarer words are more often typos than meant. */
-const BANDS = [10, 20, 35, 40, 50];
+const BANDS = [10, 20, 35, 40, 50, 55];
 
 const DICTIONARY = new Set(
   DIALECTS.flatMap((dialect) =>

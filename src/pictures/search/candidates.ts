@@ -1,11 +1,11 @@
 import type { Phrase, Role, Strength } from "./lexicon";
-import type { Form, Token } from "./reader";
+import { type Form, isContent, type Token } from "./reader";
 
 /** One phrase found in a label. */
 export type Candidate = {
   concept: number;
   role: Role;
-  strength: Exclude<Strength, "action">;
+  strength: Exclude<Strength, "command">;
   /** Places of its tokens, in the label's order. */
   places: number[];
   start: number;
@@ -15,7 +15,14 @@ export type Candidate = {
   hasTypo: boolean;
 };
 
-const FORM_DISTANCE: Record<Form, number> = { exact: 0, plural: 1, singular: 1, verb: 2, typo: 4 };
+const FORM_DISTANCE: Record<Form, number> = {
+  exact: 0,
+  plural: 1,
+  singular: 1,
+  verb: 2,
+  typo: 4,
+  guess: 5,
+};
 const LOOSE_DISTANCE = 3;
 /** How many tokens may lie between two words of a phrase. */
 const MAX_GAP = 3;
@@ -34,7 +41,7 @@ function placings(tokens: Token[], words: string[], placed: number[]): number[][
 }
 
 /** How far a placing is from the listed wording, or null where it no longer means the same. */
-function looseness(tokens: Token[], placing: number[], strength: Strength): number | null {
+function looseness(tokens: Token[], placing: number[], isSure: boolean, role: Role): number | null {
   const own = placing.flatMap((place) => tokens[place] ?? []);
   const between = tokens.filter(
     (_, at) => at > Math.min(...placing) && at < Math.max(...placing) && !placing.includes(at),
@@ -48,13 +55,15 @@ function looseness(tokens: Token[], placing: number[], strength: Strength): numb
     own[0]?.kind === "content" &&
     own.every(({ kind, isParticle }) => kind === "content" || isParticle) &&
     between.every(({ kind }) => kind !== "joins");
-  const isHarmless = ({ kind, forms, possessive }: Token): boolean =>
-    possessive || kind === "filler" || kind === "name" || (kind === "content" && forms.size === 0);
-  const holds =
-    (strength === "sure" || strength === "action") &&
-    own.some(({ kind }) => kind === "content") &&
-    (inOrder || canReorder) &&
-    extra.every(isHarmless);
+  // "Water the tomato plants": one word may describe what a verb acts on.
+  const hasObject =
+    inOrder && role === "scene" && own.every(isContent) && between[0]?.kind === "determiners";
+  const isHarmless = (token: Token): boolean =>
+    token.possessive ||
+    token.kind === "filler" ||
+    token.kind === "name" ||
+    (isContent(token) && (token.forms.size === 0 || (hasObject && token === between.at(-1))));
+  const holds = isSure && own.some(isContent) && (inOrder || canReorder) && extra.every(isHarmless);
   return holds ? LOOSE_DISTANCE : null;
 }
 
@@ -66,6 +75,31 @@ function endsInPreposition(tokens: Token[], placing: number[]): boolean {
   return placing.length > 1 && (next?.kind === "determiners" || next?.kind === "content");
 }
 
+/** Whether the word opens its clause and has an object, as "ring" does in "ring the chemist". */
+function isCommand(tokens: Token[], place: number): boolean {
+  const [before, next] = [tokens[place - 1], tokens[place + 1]];
+  const opens = !before || before.kind === "break" || before.kind === "joins";
+  return (
+    opens && (next?.kind === "determiners" || next?.kind === "content" || next?.kind === "name")
+  );
+}
+
+/** How firmly one word names its picture in the form typed, or null where it does not. */
+function strengthOfWord(
+  form: Form,
+  strength: Candidate["strength"],
+  role: Role,
+): Candidate["strength"] | null {
+  const isNoun = role === "thing" || role === "person";
+  const isWeak = strength === "alone" || strength === "whole";
+  if (form === "guess") return null;
+  // "Reading" is "read", but "training" is no train and "booking" is no book.
+  if (form === "verb" && (isNoun || isWeak)) return null;
+  // One "chip" or one "tear" is often not what the listed plural means.
+  if (form === "singular" && strength !== "whole") return isWeak ? null : "alone";
+  return strength;
+}
+
 /** Every listed phrase that the tokens hold. */
 export function findCandidates(
   tokens: Token[],
@@ -74,32 +108,36 @@ export function findCandidates(
 ): Candidate[] {
   const found: Candidate[] = [];
   function add([, concept, listed]: Phrase, placing: number[], forms: Form[], gap: number): void {
-    const role = listed === "action" ? "scene" : (roles[concept] ?? "thing");
-    const strength = listed === "action" ? "sure" : listed;
-    // "Reading" is "read", but "training" is no train and "booking" is no book.
-    const isNoun = role === "thing" || role === "person";
-    if (forms.join() === "verb" && (isNoun || strength === "alone" || strength === "whole")) return;
-    if (forms.join() === "singular" && strength === "alone") return;
+    const role = listed === "command" ? "scene" : (roles[concept] ?? "thing");
+    const firmness = listed === "command" ? "sure" : listed;
+    const [form, ...more] = forms;
+    const strength = form && more.length === 0 ? strengthOfWord(form, firmness, role) : firmness;
+    if (strength === null) return;
     const places = [...placing].sort((a, b) => a - b);
     found.push({
       concept,
       role,
-      // One "chip" or one "brief" is often not what the listed plural means.
-      strength: isNoun && strength === "sure" && forms.join() === "singular" ? "alone" : strength,
+      strength,
       places,
       start: Math.min(...places),
       end: Math.max(...places),
-      distance: forms.reduce((sum, form) => sum + FORM_DISTANCE[form], gap),
+      distance: forms.reduce((sum, each) => sum + FORM_DISTANCE[each], gap),
       hasTypo: forms.includes("typo"),
     });
   }
 
   tokens.forEach((token, place) => {
+    // A word that is listed as typed is no form of another: "wipe" is not one of the "wipes".
+    const isListed = phrases
+      .get(token.text)
+      ?.some(([rest, , how]) => rest.length === 0 && how !== "command");
     for (const first of token.forms.keys()) {
       for (const phrase of phrases.get(first) ?? []) {
-        const [rest, , strength] = phrase;
+        const [rest, concept, strength] = phrase;
+        if (rest.length === 0 && isListed && first !== token.text) continue;
+        if (strength === "command" && !(first === token.text && isCommand(tokens, place))) continue;
         for (const placing of placings(tokens, rest, [place])) {
-          const gap = looseness(tokens, placing, strength);
+          const gap = looseness(tokens, placing, strength === "sure", roles[concept] ?? "thing");
           if (gap === null || endsInPreposition(tokens, placing)) continue;
           const forms = [first, ...rest].flatMap(
             (word, n) => tokens[placing[n] ?? 0]?.forms.get(word) ?? [],

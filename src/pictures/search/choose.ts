@@ -1,14 +1,13 @@
 import type { Candidate } from "./candidates";
+import { contextOf, isInUnknownCompound, isWholeLabel, standsAlone } from "./doubts";
 import { NO_PICTURE } from "./lexicon";
-import type { Token } from "./reader";
+import { isContent, type Token } from "./reader";
 import { isEmoji } from "./words";
 
 const RANK = { sure: 6, misspelt: 5, vague: 4, fillerOnly: 3, emoji: 2, aside: 1 };
 
 const tokensOf = ({ places }: Candidate, tokens: Token[]): Token[] =>
   places.flatMap((place) => tokens[place] ?? []);
-
-const isContent = ({ kind }: Token): boolean => kind === "content";
 
 const isScene = ({ role }: Candidate): boolean => role === "scene" || role === "occasion";
 
@@ -30,8 +29,19 @@ function withoutOverlaps(candidates: Candidate[], tokens: Token[]): Candidate[] 
       Number(isScene(b)) - Number(isScene(a)) ||
       a.concept - b.concept,
   );
+  // "Homework folder in bag": "homework" describes the folder, even when "folder in bag" wins.
+  const describers = candidates
+    .filter(
+      (one) =>
+        one.distance === 0 &&
+        one.places.length === 2 &&
+        contentWords(one) === 2 &&
+        one.role !== "scene",
+    )
+    .map(({ start }) => start);
   const taken = new Set<number>();
   return bestFirst
+    .filter(({ places, start }) => places.length > 1 || !describers.includes(start))
     .filter(({ places }) => {
       if (places.some((place) => taken.has(place))) return false;
       places.forEach((place) => taken.add(place));
@@ -40,42 +50,35 @@ function withoutOverlaps(candidates: Candidate[], tokens: Token[]): Candidate[] 
     .sort((a, b) => a.start - b.start);
 }
 
-function isWholeLabel({ places }: Candidate, tokens: Token[]): boolean {
-  return tokens.every(
-    ({ kind, text }, place) =>
-      places.includes(place) || kind === "break" || kind === "determiners" || isEmoji(text),
-  );
-}
-
-/** A noun that is not the subject: "chicken" in "chicken pox", or "train" in "train the puppy". */
-function partPlayed(candidate: Candidate, tokens: Token[]): "modifier" | "verb" | "subject" {
-  const [token, next] = [tokens[candidate.end], tokens[candidate.end + 1]];
-  if (candidate.role !== "thing" || candidate.places.length > 1 || !next || token?.possessive) {
-    return "subject";
-  }
-  if (next.kind === "determiners" && candidate.start === 0) return "verb";
-  return next.kind === "content" && next.forms.size === 0 ? "modifier" : "subject";
+/** A noun used as a verb, as in "train the puppy". */
+function isNounAsVerb({ role, places, start }: Candidate, tokens: Token[]): boolean {
+  const isLoneNoun = role === "thing" && places.length === 1 && !tokens[start]?.possessive;
+  return isLoneNoun && start === 0 && tokens[1]?.kind === "determiners";
 }
 
 function rankOf(candidate: Candidate, tokens: Token[], headLast: boolean): number {
   const own = tokensOf(candidate, tokens);
-  if (own[0]?.inOtherStep || (headLast && partPlayed(candidate, tokens) === "verb"))
-    return RANK.aside;
+  if (own[0]?.inOtherStep || (headLast && isNounAsVerb(candidate, tokens))) return RANK.aside;
   if (own.every(({ text }) => isEmoji(text))) return RANK.emoji;
   if (!own.some(isContent)) return RANK.fillerOnly;
   if (candidate.strength !== "sure") return candidate.hasTypo ? RANK.fillerOnly : RANK.vague;
-  return candidate.hasTypo && own.length === 1 ? RANK.misspelt : RANK.sure;
+  // A misspelt word may be a name that we don't know, unless it is the opening verb.
+  const isOpeningVerb = candidate.start === 0 && candidate.role === "scene";
+  return candidate.hasTypo && own.length === 1 && !isOpeningVerb ? RANK.misspelt : RANK.sure;
 }
 
 /** Whether the later of two equal phrases is what the label is about. */
 function yieldsTo(first: Candidate, next: Candidate, tokens: Token[], headLast: boolean): boolean {
   const between = tokens.slice(first.end + 1, next.start);
-  const isObject = between.every(({ kind }) => kind === "determiners");
+  const isObject = between.every(
+    ({ kind }) => kind === "determiners" || kind === "name" || kind === "filler",
+  );
   // "Flush the feeding tube" has nothing to do with the toilet.
   if (isObject && next.concept === NO_PICTURE && first.places.length === 1) return true;
   // "Eat an orange" is the orange, while "draw a dog" is drawing.
   if (isVagueVerb(first)) return isObject && next.role !== "person";
-  if (first.role === "scene" || !headLast) return false;
+  // The last noun of a compound is its subject, but "petrol in the car" is no compound.
+  if (first.role === "scene" || !headLast || tokens[next.start]?.kind === "links") return false;
   return between.every(isContent) && (!isVagueVerb(next) || first.role === "person");
 }
 
@@ -86,22 +89,17 @@ export function choose(found: Candidate[], tokens: Token[], headLast: boolean): 
       !tokens[candidate.start]?.negated &&
       (candidate.strength !== "whole" || isWholeLabel(candidate, tokens)),
   );
-  const allUnderstood = tokens.every(
-    (token, place) =>
-      !isContent(token) ||
-      token.inOtherStep ||
-      possible.some(({ places }) => places.includes(place)),
-  );
+  const context = contextOf(possible, tokens);
   const hasNegation = tokens.some((token) => token.negated && isContent(token));
 
   const ranked = withoutOverlaps(
-    possible.filter(({ strength }) => strength !== "alone" || allUnderstood),
+    possible.filter((one) => one.strength !== "alone" || standsAlone(one, context)),
     tokens,
   )
-    .filter((candidate) => !headLast || partPlayed(candidate, tokens) !== "modifier")
+    .filter((candidate) => !headLast || !isInUnknownCompound(candidate, context))
     .map((candidate) => ({ candidate, rank: rankOf(candidate, tokens, headLast) }))
     .filter(({ rank }) => rank > RANK.emoji || !hasNegation)
-    .filter(({ rank }) => rank > RANK.fillerOnly || rank === RANK.emoji || allUnderstood);
+    .filter(({ rank }) => rank > RANK.fillerOnly || rank === RANK.emoji || context.allUnderstood);
 
   const top = Math.max(...ranked.map(({ rank }) => rank));
   const [first, ...later] = ranked.filter(({ rank }) => rank === top).map((one) => one.candidate);

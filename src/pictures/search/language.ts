@@ -22,6 +22,7 @@ const FAMILIARITY: Record<Form, number> = {
   singular: 0.9,
   verb: 0.8,
   typo: 0.5,
+  guess: 0,
 };
 /** A capitalised word that we don't know may be a name, or another language's noun. */
 const UNKNOWN_NAME = 0.7;
@@ -29,8 +30,8 @@ const MAX_QUERY_WORDS = 6;
 const MIN_FUZZY_LENGTH = 4;
 
 export function createLanguage(lexicon: Lexicon): Language {
-  const read = createReader(lexicon);
   const phrases = new Map(lexicon.phrasesByFirstWord);
+  const read = createReader(lexicon, phrases);
   const index = MiniSearch.loadJS(lexicon.index, INDEX_OPTIONS);
   const realWords = new Set(lexicon.lookalikes);
   const borrowed = new Set(lexicon.borrowed);

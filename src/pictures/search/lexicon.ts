@@ -31,11 +31,11 @@ export type Grammar = {
 };
 
 /**
- * `sure` names its picture wherever it stands, and `action` also beats the noun after it, as in
- * "microwave leftovers". `vague` gives way to a sure phrase. `alone` also needs every other word of
+ * `sure` names its picture wherever it stands, and `command` only as a verb that opens a clause,
+ * as in "ring the chemist". `vague` gives way to a sure phrase. `alone` also needs every other word of
  * the label to be understood, and `whole` must be the entire label.
  */
-export type Strength = "action" | "sure" | "vague" | "alone" | "whole";
+export type Strength = "command" | "sure" | "vague" | "alone" | "whole";
 
 /**
  * How a picture's words behave in a sentence. Scenes and tasks are named by verbs. An occasion is a

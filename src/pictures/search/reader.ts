@@ -1,9 +1,9 @@
-import type { Grammar, Lexicon } from "./lexicon";
+import type { Grammar, Lexicon, Phrase } from "./lexicon";
 import { createSpeller } from "./spelling";
 import { BREAK, isEmoji, splitWords, type Word } from "./words";
 
-/** How the typed word differs from the listed one. */
-export type Form = "exact" | "plural" | "singular" | "verb" | "typo";
+/** How the typed word differs from the listed one. A guess counts only within a longer phrase. */
+export type Form = "exact" | "plural" | "singular" | "verb" | "typo" | "guess";
 
 const SMALL_KINDS = ["determiners", "joins", "otherStep", "links", "negators", "filler"] as const;
 type Kind = (typeof SMALL_KINDS)[number] | "content" | "name" | "break";
@@ -22,7 +22,10 @@ export type Token = Word & {
 export const ANY_NAME = "someone";
 /** Stands for any other name, as in "watch something". */
 const ANY_TITLE = "something";
+const GUESS_SLACK = 1;
 const MIN_COMPOUND_START = 3;
+
+export const isContent = ({ kind }: Token): boolean => kind === "content";
 
 export function smallWords(grammar: Grammar): string[] {
   return [...SMALL_KINDS.flatMap((kind) => grammar[kind]), ...grammar.particles];
@@ -37,11 +40,11 @@ function withEndings(word: string, endings: [string, string][]): string[] {
 
 /** Whether the other step opened at `place` runs to the end of its clause. */
 function fillsClause(tokens: Token[], place: number): boolean {
-  const isContent = ({ kind }: Token): boolean => kind === "content";
   const comma = tokens.findIndex(({ kind }, at) => at > place && kind === "break");
-  return (
-    tokens.slice(0, place).some(isContent) || (comma > 0 && tokens.slice(comma).some(isContent))
-  );
+  const trails = tokens
+    .slice(0, place)
+    .some((token) => isContent(token) || token.kind === "links" || token.isParticle);
+  return trails || (comma > 0 && tokens.slice(comma).some(isContent));
 }
 
 /** Marks what "no" and "after" reach. */
@@ -62,7 +65,11 @@ function markScopes(tokens: Token[]): Token[] {
 }
 
 /** Returns the function that turns a label into tokens. */
-export function createReader({ grammar, words, lookalikes }: Lexicon): (label: string) => Token[] {
+export function createReader(
+  lexicon: Lexicon,
+  phrases: Map<string, Phrase[]>,
+): (label: string) => Token[] {
+  const { grammar, words, lookalikes } = lexicon;
   const kinds = new Map<string, Kind>([[BREAK, "break"]]);
   for (const word of grammar.particles) kinds.set(word, "filler");
   for (const kind of [...SMALL_KINDS].reverse()) {
@@ -117,6 +124,9 @@ export function createReader({ grammar, words, lookalikes }: Lexicon): (label: s
       (readings.length > 0 && readings.every((form) => kinds.has(form)));
     const kind =
       kinds.get(text) ?? (isFiller ? "filler" : named && !forms.size ? "name" : "content");
+    // "Hans" is nearer to "hens", but "wash hans" is about hands.
+    const guesses = kind === "content" && mayCorrect ? speller.corrections(text, GUESS_SLACK) : [];
+    for (const guess of guesses) forms.set(guess, forms.get(guess) ?? "guess");
     if (kind === "name") forms.set(names.has(text) ? ANY_NAME : ANY_TITLE, "exact");
     const isParticle = grammar.particles.includes(text);
     return { ...word, kind, isParticle, forms, negated: false, inOtherStep: false };
@@ -131,11 +141,16 @@ export function createReader({ grammar, words, lookalikes }: Lexicon): (label: s
     return kinds.has(head) ? [text.slice(0, -head.length), head] : [head];
   }
 
+  /** "Brushteeth" and "bathtime" mean what their halves do. "Lockdown" does not. */
+  const readsApart = ([first, second]: [string, string]): boolean =>
+    phrases.get(first)?.some(([rest]) => rest[0] === second) ||
+    (kinds.get(second) === "filler" && !grammar.particles.includes(second));
+
   function unglue(word: Word): Word[] {
     if (!mayBeSlip(word)) return [word];
     const halves = word.capitalised ? null : speller.halves(word.text);
-    const isTypo = halves !== null && speller.corrections(word.text).length > 0;
-    const parts = splitCompound(word.text) ?? (isTypo ? null : halves);
+    const isGlued = halves && readsApart(halves) && speller.corrections(word.text).length === 0;
+    const parts = splitCompound(word.text) ?? (isGlued ? halves : null);
     return parts?.map((text) => ({ ...word, text, isHalf: true })) ?? [word];
   }
 

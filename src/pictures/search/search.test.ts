@@ -33,6 +33,18 @@ describe("match", () => {
     ["maths with Mr Fox", "maths"],
     ["play with Daisy", "play-together"],
     ["no TV, read a book", "read"],
+    ["when Dad gets home, eat dinner", "eat-dinner"],
+    ["get up when Mum opens the curtains", "wake-up"],
+    ["don't forget your trumpet", "trumpet"],
+    ["microwave leftovers", "microwave"],
+    ["ring the pharmacy", "phone-call"],
+    ["walk Buddy (dog)", "walk-dog"],
+    ["watch Encanto", "watch-tv"],
+    ["water the tomato plants", "water-plants"],
+    ["put petrol in the car", "fuel"],
+    ["wash hans", "wash-hands"],
+    ["baby sister", "sister"],
+    ["feed the baby", "baby"],
     ["🛁", "bath"],
     ["3", "number-3"],
   ])("%s is %s", async (label, key) => expect(await matched(label)).toBe(key));
@@ -40,6 +52,8 @@ describe("match", () => {
   test.each([
     ...["", "  ", "12B", "bush", "training", "Beth", "Mrs Bird", "step 3", "chicken pox"],
     ...["no TV", "don’t run", "no more iPad", "take tablet", "glass of wine", "constructor"],
+    ...["lockdown", "Mum's begonias", "the TV stand", "tear along the edge", "good boy"],
+    ...["flush the feeding tube", "pour water on the coals"],
   ])("%p gets no picture", async (label) => expect(await matched(label)).toBeNull());
 
   test("text as people type it matches as clean text does", async () => {
@@ -121,6 +135,10 @@ describe("other languages", () => {
     ["DE", "Zaehne putzen", "brush-teeth"],
     ["de", "Bad", "bath"],
     ["de", "Gift", null],
+    ["de", "Matschhose anziehen", "trousers"],
+    ["de", "Gitarrenstunde", "guitar"],
+    ["es", "el niño", null],
+    ["pt", "Arrumar a cama", "make-bed"],
     ["pt_BR", "avô", "grandpa"],
     ["pt", "avó", "grandma"],
     ["pt", "no carro", "car"],
@@ -141,6 +159,9 @@ describe("other languages", () => {
     ["Zähne putzen", "brush-teeth"],
     ["lunch time", "eat-lunch"],
     ["pizza", "pizza"],
+    ["Fromage", "cheese"],
+    ["Joghurt", "yogurt"],
+    ["Tee-shirt", "t-shirt"],
     ["pain", null],
     ["Bad", null],
     ["no TV", null],

@@ -1,8 +1,8 @@
 import SearchableMap from "minisearch/SearchableMap";
 
 export type Speller = {
-  /** The listed words that `typed` could be a slip for, likeliest only. */
-  corrections(typed: string): string[];
+  /** The listed words that `typed` could be a slip for: the likeliest, and any within `slack`. */
+  corrections(typed: string, slack?: number): string[];
   /** The two listed words that `typed` runs together, as in "bathtime". */
   halves(typed: string): [string, string] | null;
 };
@@ -71,14 +71,14 @@ export function createSpeller(words: Set<string>, cautious: boolean): Speller {
     return tree;
   }
 
-  function corrections(typed: string): string[] {
+  function corrections(typed: string, slack = 0): string[] {
     if (!/^[a-z]{3,20}$/.test(typed)) return [];
     const slips = [...treeFor(typed.charAt(0)).fuzzyGet(typed, 2)].flatMap(([word, [, edits]]) => {
       const cost = word.length < 3 ? null : slipCost(typed, word, edits, cautious);
       return cost === null ? [] : [{ word, cost }];
     });
     const least = Math.min(...slips.map(({ cost }) => cost));
-    return slips.filter(({ cost }) => cost === least).map(({ word }) => word);
+    return slips.filter(({ cost }) => cost <= least + slack).map(({ word }) => word);
   }
 
   function halves(typed: string): [string, string] | null {

@@ -6,7 +6,7 @@ const LIGHT_VERBS = `go goes going gone went get gets getting got put puts putti
   see visit attend find grab fetch bring carry collect choose pick wear keep give try need needs want
   wants like let lets start begin finish finished done continue remember check look say ask tell set
   turn open close shut ride stay meet join enjoy practise practice prepare leave arrive arrives head
-  pull hop pop apply remove place return be is are am was were been will can could should must may would
+  pull hop pop apply remove place return be is are am was were been being will can could should must may would
   feel feels feeling felt gonna gotta wanna offer pack sort fill refill hang order earn learn show`;
 
 const PEOPLE = `i im ive me myself you youre yourself he him himself she herself it we us they
@@ -30,7 +30,7 @@ const WEAK_HEADS = `lesson lessons class classes club session sessions group tra
   activity activities routine trip ride journey match recital performance team slice slices piece
   pieces bites sticks bar pot pack packet portion box area corner room centre center station stuff
   things kit day rehearsal project unit program programme hour course duty job helper pickup dropoff
-  cage edge side end part practice visit challenge`;
+  cage edge side end part practice visit challenge hunt holder monitor`;
 
 export const ENGLISH: Grammar = {
   determiners: list(
@@ -65,9 +65,10 @@ export const ENGLISH: Grammar = {
   numberEndings: pairs("s> es> ies>y ves>f >s sh>shes ch>ches x>xes y>ies"),
   verbEndings: pairs(`ing> ing>e ed> ed>e ied>y bbing>b dding>d gging>g mming>m nning>n pping>p
     tting>t bbed>b gged>g mmed>m pped>p tted>t`),
+  // "Forget" becomes a break, so that "don't forget your coat" negates nothing.
   respellings:
     pairs(`woke>wake ate>eat eaten>eat drank>drink slept>sleep swam>swim ran>run wrote>write
-    sat>sit sang>sing fed>feed swept>sweep rode>ride hung>hang built>build SALT>slt`),
+    sat>sit sang>sing fed>feed swept>sweep rode>ride hung>hang built>build SALT>slt b4>before forget>,`),
   headLast: true,
 };
 
@@ -79,4 +80,12 @@ export const ENGLISH_WITHOUT_PICTURE = `wine, beer, alcohol, vodka, whisky, gin,
   ring binder, key words, fish oil,
   sleeping bag, bus lane, nail biting, catch up, kick off, stand up, run out, table of contents, duct/duck tape,
   block b/c/d, hot potato, period 1/2/3/4/5/6/7/8, first/second/third/last/free period, tooth pick,
-  feeding/g tube, flush tube/line/port, exit ticket, time sheet, timesheet, morning bins/tubs`;
+  feeding/g tube, flush tube/line/port, exit ticket, time sheet, timesheet, morning bins/tubs,
+  dry cleaning/cleaner/cleaners, water/oven/room temperature, brain dump, pop tart, match colours/colors,
+  date night, turtle time, buddy bench, read meter, gas/water/electric meter, =hand in/out,
+  mickey/minnie mouse, shower curtain/cap, ice scraper, car insurance/tax, fire blanket, cat flap,
+  stress test, sleep study, dream catcher, soap opera, blind spot, window shopping, coffee table,
+  egg cup, tea towel, rock paper scissors, simon says, sleeping lions, duck duck goose,
+  red rover, leap frog, leapfrog, piggy back, dog tag, bear hunt, book mark, test strip, cotton bud/ball/wool,
+  nail file/brush, tooth guard, mouth/gum guard/shield, shin/knee/elbow pads/guards, ear piercing,
+  heat/ice/crash pad, hot water bottle, baby gate/monitor, stair gate, lint trap/filter/roller`;

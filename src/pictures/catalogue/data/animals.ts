@@ -4,19 +4,19 @@ cat | Pet cat | | kitten, kitty, litter box/tray, cat litter, pet/stroke/brush c
 pets | Pet paw prints | paw-prints | ~pet, ~animals, vet, veterinarian
 guide-dog | Guide dog | |
 service-dog | Assistance dog | | therapy dog
-rabbit | Rabbit or bunny | | feed rabbit/bunny, easter, easter bunny, hutch, 🐰
+rabbit | Rabbit or bunny | | feed rabbit/bunny, easter, easter bunny, hutch, 🐰, ~rabbit
 hamster | Hamster | | guinea pig, gerbil, feed hamster, feed guinea pig
-mouse | Mouse | | mice
-rat | Rat | |
-fish | Fish | | goldfish, feed fish
+mouse | Mouse | | mice, =mouse
+rat | Rat | | =rat
+fish | Fish | | ~goldfish, feed fish, ~fish
 bird | Bird | | budgie, feed birds, birdwatching, bird watching/feeder
 parrot | Parrot | |
 turtle | Turtle or tortoise | |
 horse | Horse riding | | horse, pony, horseback, horse/horseback/pony riding/ride, =riding, stables, equine therapy, hippotherapy
 donkey | Donkey | |
-cow | Cow | | calf
+cow | Cow | | =calf
 pig | Pig | | piglet
-sheep | Sheep | ewe | lamb
+sheep | Sheep | ewe | =lamb
 goat | Goat | |
 hen | Hen | chicken | chickens, feed chickens/hens, collect eggs
 rooster | Rooster | | cockerel
@@ -24,7 +24,7 @@ chick | Chick | front-facing-baby-chick |
 duck | Duck | | feed ducks, duckling, duck pond, rubber duck
 goose | Goose | | geese
 swan | Swan | |
-turkey | Turkey | | thanksgiving
+turkey | Turkey | | thanksgiving, ~turkey
 owl | Owl | |
 eagle | Eagle | |
 penguin | Penguin | |
@@ -53,7 +53,7 @@ wolf | Wolf | |
 deer | Deer | | reindeer
 squirrel | Squirrel | chipmunk | chipmunk
 hedgehog | Hedgehog | |
-badger | Badger | |
+badger | Badger | | =badger
 raccoon | Raccoon | |
 otter | Otter | |
 beaver | Beaver | |
@@ -74,8 +74,8 @@ butterfly | Butterfly | |
 bee | Bee | honeybee | bumblebee
 ladybird | Ladybird or ladybug | lady-beetle |
 caterpillar | Caterpillar | bug | =bug, insects, minibeasts, bug hunt
-ant | Ant | |
-spider | Spider | |
+ant | Ant | | =ant
+spider | Spider | | =spider
 snail | Snail | |
-worm | Worm | |
+worm | Worm | | =worm
 `;

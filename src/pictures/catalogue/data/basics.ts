@@ -19,7 +19,7 @@ purple | Purple | purple-circle | !purple
 brown | Brown | brown-circle | !brown
 black | Black | black-circle | !black
 white | White | white-circle | !white
-multiply | Multiply | | multiplication
-divide | Divide | | division
-equals | Equals | heavy-equals-sign | !same
+multiply | Multiply | | multiplication, =multiply
+divide | Divide | | division, =divide
+equals | Equals | heavy-equals-sign | !same, =equals
 `;

@@ -1,13 +1,13 @@
 export const calm = `
-deep-breaths | Take deep breaths | scene | breath, breathe, breathing, deep/big/slow/belly breath, inhale, exhale, breathe/breath in/out, belly/box/star/square/balloon/bubble/finger/rainbow breathing, smell flower, blow candle, blow out candle, smell flower blow candle, breathing exercises, blow pinwheel, pinwheel, take five breathing, 4 7 8, breathwork
+deep-breaths | Take deep breaths | scene | breath, breathe, breathing, deep/big/slow/belly breath, inhale, exhale, breathe/breath in/out, belly/box/star/square/balloon/bubble/finger/rainbow breathing, smell flower, blow candle, blow out candle, smell flower blow candle, breathing exercises, blow pinwheel, pinwheel, take five breathing, 4 7 8, breathwork, smell/cool soup, smell cocoa
 count-to-ten | Count to ten | scene | count, countdown, count backwards/down, 5 4 3 2 1, 54321, counting
 wear-headphones | Ear defenders or headphones | scene | ear defenders/muffs/protectors/plugs, earmuffs, earplugs, defenders, headphones on, wear headphones, noise cancelling/canceling, noise cancelling/canceling headphones, =loops
 headphones | Headphones | headphone | earphones, earbuds, airpods, headset
 squeeze-ball | Squeeze a stress ball | scene | ~squeeze, squeeze/stress/squishy ball, squishy, squish, squeeze hands/fists, stressball, squeeze lemons, clench fists, hand squeezes, squishmallow
-fidget-toy | Fidget toy | object | fidget, spinner, fidget spinner/cube, pop it, popit, sensory/stim toy, =stim, =tangle, fiddle toy, chewy, chewie, chew toy/necklace, chewelry, worry stone, sensory box/bag, calm box/kit, infinity cube, stimming
+fidget-toy | Fidget toy | object | fidget, spinner, fidget spinner/cube, pop it, popit, sensory/stim toy, =stim, =tangle, fiddle toy, =chewy, chewie, chew toy/necklace, chewelry, worry stone, sensory box/bag, calm box/kit, infinity cube, stimming
 weighted-blanket | Weighted blanket | scene | blanket, blankie, blanky, heavy blanket, lap pad, deep pressure, wrap up in blanket, burrito blanket, =weighted, snuggle/cuddle/hide/lie in/under/with blanket, weighted vest/toy/lap, body sock, =cocoon
 quiet-corner | Quiet corner tent | scene | quiet/calm/calming/cosy/cozy/safe/peace/chill corner/space/place/spot/area/room/zone, calm down corner/space/spot/area/room, quiet/alone time, =den, calm/sensory/dark/quiet tent/den, be alone, need space, =hide, somewhere quiet, go in tent, quite corner/time/space, reset room/space, regulation station, nurture room, teepee, blanket fort, =fort, dark den, own space, leave me alone, find quiet, go to quiet, =hiding
-take-break | Take a break | scene | =break, take/have/need/want break, ask for break, brain/sensory/rest break, relax, chill, chill out, bean bag, beanbag, downtime, down time, time out, timeout, wind down, unwind, decompress, break card, take five, take brake, take 5, take minute/moment, =breather, sit and relax, me time, chillax, cool down/off, step away
+take-break | Take a break | scene | =break, take/have/need/want break, ask for break, brain/sensory/rest break, relax, chill, chill out, bean bag, beanbag, downtime, down time, time out, timeout, wind down, unwind, decompress, break card, take five, take brake, take 5, take minute/moment, =breather, sit and relax, me time, chillax, cool down/off, step away, screen break, break/staff room, quiet rest, need minute/moment
 stretch | Stretch or yoga | scene | stretches, yoga, pilates, cosmic kids, touch toes, reach up, yoga mat, stretching, =pose, downward dog, child pose, tree pose, tai chi
 hug | Hug or cuddle | scene | snuggle, cuddles, big/bear/goodnight hug, ask for hug, goodnight cuddle/kiss, hug/kiss/cuddle goodnight/goodbye, =kiss, hug and kiss, tight squeeze, 🤗, self/butterfly hug, hug myself/yourself, snuggle time, back rub, massage, tickles
 cuddle-toy | Cuddle a teddy toy | scene | cuddle/hug/hold/squeeze/snuggle teddy/toy/stuffie/plushie/bear/bunny, cuddle/hug stuffed animal, comfort toy/item/object
@@ -15,14 +15,14 @@ quiet-voice | Quiet voice | scene | =quiet, be quiet, inside/indoor/quiet voice,
 close-eyes | Close your eyes | scene | close/shut/rest eyes, eyes closed, meditate, meditation, mindfulness, body scan, grounding
 visual-timer | Visual timer | object | timer, set timer, time timer, =minutes, =more minutes, minute warning
 sand-timer | Sand timer or hourglass | hourglass-not-done | egg timer
-sensory-room | Sensory room | object | sensory, snoezelen, bubble tube, sensory play/lights, lava lamp
-think | Think | scene | ~think, happy thoughts, think of happy place, happy place, imagine, daydream, reflect, stop and think
+sensory-room | Sensory room | object | =sensory, snoezelen, bubble tube, sensory play/lights, lava lamp
+think | Think | scene | ~think, happy thoughts, think of happy place, happy place, imagine, daydream, =reflect, stop and think
 glitter | Sparkles or glitter | sparkles | glitter jar/bottle, calm jar, sensory bottle
-lotus | Lotus flower | |
-wind-chime | Wind chime | | chimes
-feather | Feather | |
+lotus | Lotus flower | | =lotus
+wind-chime | Wind chime | | =chimes
+feather | Feather | | =feather
 volume-down | Volume down | speaker-low-volume | turn it down, quieter, turn down volume/music/tv
 volume-up | Volume up | speaker-high-volume | louder, turn up volume/music/tv
-mute | Sound off | muted-speaker | no noise/sound
+mute | Sound off | muted-speaker | no noise/sound, =mute
 notifications-off | Notifications off | bell-with-slash | do not disturb, mute/silence notifications
 `;

@@ -1,13 +1,13 @@
 export const celebrations = `
 birthday | Birthday party cake | birthday-cake | birthday, bday, birthday party/cake, happy birthday, blow out candles, sing happy birthday
-party | Party | party-popper | celebration, celebrate
+party | Party | party-popper | celebration, celebrate, pass parcel, musical chairs/statues/bumps, party games, pin tail on donkey, pinata, goody/goodie/party bag
 present | Present or gift | wrapped-gift | open/wrap/unwrap presents, =presents, secret santa
 disco | Disco | mirror-ball | prom, school disco/dance
 fireworks | Fireworks | | new year, bonfire night, fourth/4th of july
 sparkler | Sparkler | |
 flowers | Bunch of flowers | bouquet | bouquet, mother day
 wedding | Wedding | |
-christmas | Christmas tree | christmas-tree | xmas, decorate tree, advent, nativity
+christmas | Christmas tree | christmas-tree | xmas, decorate tree, advent, nativity, stocking
 santa | Santa Claus | santa-claus | father christmas
 halloween | Halloween pumpkin | jack-o-lantern | pumpkin, trick or treat/treating
 ghost | Ghost | |
@@ -22,11 +22,11 @@ prayer-beads | Prayer beads | | rosary, tasbih
 church | Church | | =mass, sunday school, chapel, cathedral
 mosque | Mosque | | masjid, madrasa, jummah
 synagogue | Synagogue | | shul, hebrew school
-temple | Temple | hindu-temple | mandir, puja
+temple | Temple | hindu-temple | mandir, puja, =temple
 gurdwara | Sikh khanda | khanda | sikh, vaisakhi
 cross | Christian cross | latin-cross | bible, bible study, jesus, communion
 star-of-david | Star of David | | shabbat, passover, torah
 dharma-wheel | Dharma wheel | wheel-of-dharma | buddhism, vesak
 religion | Place of worship | place-of-worship | =re, religious education/studies
-peace | Dove of peace | dove | =peace, dove
+peace | Dove of peace | dove | =peace, =dove
 `;

@@ -1,5 +1,5 @@
 export const clothes = `
-get-dressed | Get dressed in clothes | scene | dressed, =dressing, clothes, clothes on, get changed, =change, change clothes, outfit, dress myself/yourself/self, =get ready, choose/pick/lay clothes, get ready for school/work, wardrobe, closet, out of pyjamas/pajamas/pjs
+get-dressed | Get dressed in clothes | scene | dressed, =dressing, clothes, clothes on, get changed, =change, change clothes, outfit, dress myself/yourself/self, =get ready, choose/pick/lay clothes, get ready for school/work, ~wardrobe, ~closet, out of pyjamas/pajamas/pjs
 get-undressed | Get undressed | scene | undress, undressed, clothes/pyjamas/pajamas/pjs/jammies/uniform off, take off clothes, remove clothes, =strip, strip off
 underwear | Underwear | object | underpants, undies, knickers, briefs, boxers, boxer shorts, panties, clean/fresh pants, bra, vest and pants
 t-shirt | T-shirt | | shirt, tshirt, tee shirt, =top, top on, polo shirt, =tee, =tops, button shirt, long sleeve
@@ -13,7 +13,7 @@ sweater | Sweater or jumper | object | hoodie, hoody, sweatshirt, cardigan, pull
 school-uniform | School uniform | object | uniform, blazer, school clothes, uniform on
 socks | Socks | | tights, socks on/off
 shoes-on | Put shoes on | scene | shoes/trainers/sneakers on, tie/fasten shoes/laces, laces, shoelaces, velcro
-shoes | Shoes or trainers | running-shoe | shoes, sneakers, trainers, shoes/trainers/sneakers off/away, running/tennis/gym/pe shoes, plimsolls, footwear, shoes on rack, cleats, =shoe, kicks, runners, daps
+shoes | Shoes or trainers | running-shoe | shoes, sneakers, trainers, shoes/trainers/sneakers off/away, running/tennis/gym/pe shoes, plimsolls, footwear, shoes on rack, cleats, =shoe, =kicks, =runners, daps
 smart-shoes | Smart shoes | mans-shoe | school/work/dress shoes, polish shoes
 sandals | Sandals or flip-flops | thong-sandal | flip flops, flipflops, crocs, sliders
 boots | Boots | hiking-boot | walking/hiking/snow/winter boots
@@ -22,15 +22,15 @@ slippers | Slippers | object | indoor/house shoes
 coat-on | Put coat on | scene | coat/jacket/raincoat on, zip coat/jacket, =zip, zipper, =buttons, wear coat/jacket, dress/wrap up warm, ~zip up
 hang-coat | Hang up coat | scene | hang coat/jacket, coat/jacket on peg/hook, coat/jacket off/away, =peg, =hook, =hang up, cloakroom, cubby
 coat | Coat or jacket | | raincoat, rain coat/jacket, anorak, parka, waterproofs, snowsuit, windbreaker
-cap | Cap or hat | billed-cap | hat, baseball cap, beanie, woolly/winter hat
+cap | Cap or hat | billed-cap | hat, baseball cap, beanie, woolly/winter hat, =cap, cap on
 sun-hat | Sun hat | womans-hat | sunhat
 scarf | Scarf | | snood
 gloves | Gloves or mittens | | mitts
 pyjamas-on | Put pyjamas on | scene | pyjamas/pajamas/pjs/pj/jammies/jamas/nightie on, into pyjamas/pajamas/pjs/jammies, ready for bed, dressed/change/changed for bed
-pyjamas | Pyjamas or pajamas | object | pjs, pj, p j, jammies, jamas, jim jams, jimjams, nightie, nightgown, nightdress, nightwear, night clothes, onesie, sleepsuit
+pyjamas | Pyjamas or pajamas | object | pjs, pj, p j, jammies, jamas, jim jams, jimjams, nightie, nightgown, nightdress, nightwear, night clothes, onesie, sleepsuit, sleep sack/suit
 robe | Dressing gown or robe | kimono | bathrobe, housecoat, kimono
 swimsuit | Swimsuit | one-piece-swimsuit | swimming/swim/bathing costume/suit/trunks/shorts/kit/things/stuff/bag, =trunks, swimmers, cossie, swimwear, togs
-glasses | Glasses | | spectacles, specs, eyeglasses, reading glasses, clean glasses
+glasses | Glasses | | spectacles, specs, eyeglasses, reading glasses, clean glasses, ~glasses, glasses on/off, wear glasses
 sunglasses | Sunglasses | | sun glasses, =shades
 tie | Shirt and tie | necktie | =tie, necktie, tie on, school tie, =suit
 wristwatch | Wristwatch | watch | =watch on, wear watch, smartwatch, fitbit
@@ -42,7 +42,7 @@ sari | Sari | | saree
 safety-vest | High-visibility vest | | hi vis/viz, high vis/viz
 lab-coat | Lab coat | |
 ring | Ring or jewellery | | =ring, jewelry
-bow | Hair bow or ribbon | ribbon | hair clip/band/bobble, headband, scrunchie
-crown | Dressing-up crown | | tiara, dress/dressing up, costume, fancy dress
+bow | Hair bow or ribbon | ribbon | hair clip/band/bobble, headband, scrunchie, =bow
+crown | Dressing-up crown | | tiara, dress/dressing up, =costume, fancy dress, =crown
 top-hat | Top hat | |
 `;

@@ -10,8 +10,8 @@ excited | Excited | scene | exciting, thrilled, 🤩
 surprised | Surprised | scene | surprise, shocked, amazed, 😮, 😲
 confused | Confused | scene | puzzled, unsure, not sure, dont understand/know, do not understand/know, 😕
 too-loud | Too loud, cover ears | scene | loud, noisy, =noise, cover ears, hands over/on ears, too much noise, ears hurt, sensory overload, noise hurts
-feel-sick | Feel sick | scene | sick, ill, poorly, unwell, nausea, nauseous, tummy/stomach/belly ache/hurts, tummyache, stomachache, vomit, throw up, not/dont feel/feeling well, not well, 🤢, 🤒
-hurt | Hurt or in pain | scene | pain, ouch, ow, sore, owie, boo boo, ouchie, injured, painful, headache, ache, 🤕, =it hurts, hurting, =bump, graze, migraine, cramps
+feel-sick | Feel sick | scene | sick, ill, poorly, unwell, nausea, nauseous, tummy/stomach/belly ache/hurts, tummyache, stomachache, vomit, throw up, not/dont feel/feeling well, not well, 🤢, 🤒, tummy/stomach/belly funny, tummy/stomach/belly feels funny/bad
+hurt | Hurt or in pain | scene | pain, ouch, ow, sore, owie, boo boo, ouchie, injured, painful, headache, ache, 🤕, =it hurts, hurting, =bump, =graze, migraine, cramps
 hungry | Hungry | scene | starving, hunger, peckish
 feel-hot | Feel hot | scene | =hot, too hot, sweaty, too warm, 🥵
 feel-cold | Feel cold | scene | =cold, too cold, chilly, freezing, shiver, 🥶

@@ -15,7 +15,7 @@ pineapple | Pineapple | |
 mango | Mango | |
 kiwi | Kiwi fruit | kiwi-fruit |
 lemon | Lemon | |
-lime | Lime | |
+lime | Lime | | =lime
 coconut | Coconut | |
 avocado | Avocado | | guacamole
 tomato | Tomato | | cherry tomatoes
@@ -27,9 +27,9 @@ peas | Peas | pea-pod | green beans, edamame
 beans | Beans | | baked beans, lentils
 potato | Potato | | mash, mashed potato, jacket/baked potato, spuds
 sweet-potato | Sweet potato | roasted-sweet-potato | yam
-pepper | Bell pepper | bell-pepper | capsicum
-chilli | Chilli pepper | hot-pepper | chili, spicy
-lettuce | Lettuce or greens | leafy-green | spinach, cabbage, kale
+pepper | Bell pepper | bell-pepper | capsicum, ~pepper
+chilli | Chilli pepper | hot-pepper | chili, =spicy
+lettuce | Lettuce or greens | leafy-green | spinach, cabbage, kale, =greens
 salad | Salad | green-salad |
 onion | Onion | |
 garlic | Garlic | |
@@ -45,22 +45,22 @@ flatbread | Flatbread | | naan, pitta, pita, roti, chapati, tortilla
 pancakes | Pancakes | | crepe
 waffle | Waffle | |
 pretzel | Pretzel | |
-sandwich | Sandwich | | sarnie, butty, toastie, grilled cheese, pbj, pb j, peanut butter and jelly, panini
+sandwich | Sandwich | | sarnie, butty, toastie, grilled cheese, pbj, pb j, peanut butter and jelly, panini, cheese/ham/tuna/egg/jam/chicken ham/cheese/mayo/salad sandwich/toastie
 wrap | Wrap or burrito | burrito | =wrap, fajitas, chicken wrap
 taco | Taco | | quesadilla, nachos
 kebab | Kebab or stuffed pitta | stuffed-flatbread | gyro, shawarma
 falafel | Falafel | | meatballs
 pizza | Pizza | |
-burger | Burger | hamburger | hamburger, cheeseburger, mcdonalds, happy meal, fast food, maccies, burger king
+burger | Burger | hamburger | hamburger, cheeseburger, mcdonalds, happy meal, fast food, maccies, burger king, maccy/maccie/mickey d/ds, mcds
 hot-dog | Hot dog | | hotdog, sausage, frankfurter
-fries | Chips or fries | french-fries | french fries, wedges
+fries | Chips or fries | french-fries | french fries, =wedges
 fish-fingers | Fish fingers | object | fish sticks, fish and chips, eat fish, fishcakes, fish for dinner/lunch/tea, salmon, tuna, cod, fish pie
-chicken | Chicken | poultry-leg | nuggets, chicken nuggets, drumstick, roast, roast dinner
-meat | Meat or steak | cut-of-meat | beef, pork, =ham, lamb chop, barbecue, bbq, =pork chop, mince, meatloaf, ribs, turkey dinner
+chicken | Chicken | poultry-leg | nuggets, chicken nuggets, drumstick, =roast, roast dinner
+meat | Meat or steak | cut-of-meat | beef, pork, =ham, lamb chop, barbecue, bbq, =pork chop, mince, meatloaf, =ribs, turkey dinner
 bacon | Bacon | |
 egg | Egg | | boiled egg, easter egg, egg hunt
 cheese | Cheese | cheese-wedge | cheese string/stick, babybel
-butter | Butter | | margarine
+butter | Butter | | margarine, ~butter
 pasta | Pasta or spaghetti | spaghetti | macaroni, mac and/n cheese, macaroni cheese, bolognese, spag bol, lasagne, lasagna
 noodles | Noodles | steaming-bowl | ramen, pho, stir fry
 rice | Rice | cooked-rice |
@@ -72,9 +72,9 @@ dumpling | Dumpling | | gyoza, pierogi, empanada
 prawn | Prawn or shrimp | fried-shrimp | scampi
 bento | Bento box | bento-box |
 tinned-food | Tinned food | canned-food | canned food, =tin, =cans
-jar | Jar | | =jam
-honey | Honey | honey-pot | syrup
-salt | Salt | |
+jar | Jar | | =jam, ~jar
+honey | Honey | honey-pot | =syrup
+salt | Salt | | ~salt
 popcorn | Popcorn | |
 cookie | Cookie or biscuit | | bickie, oreo, digestives, graham crackers, flapjack
 cake | Cake | shortcake | ~dessert, cheesecake, brownie

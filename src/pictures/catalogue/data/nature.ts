@@ -1,26 +1,26 @@
 export const nature = `
-sun | Sunny | sun | sun, sunshine, summer, =daytime, =sunny day, hot weather, heatwave
+sun | Sunny | sun | ~sun, ~sunshine, =summer, =daytime, =sunny day, hot weather, heatwave
 weather | Weather | sun-behind-cloud | forecast, weather chart
 cloud | Cloudy | cloud | cloud, overcast
-rain | Rain | cloud-with-rain | rainy, raining, wet play, drizzle
+rain | Rain | cloud-with-rain | rainy, raining, wet play, drizzle, ~rain
 storm | Thunderstorm | cloud-with-lightning-and-rain | thunder, lightning, stormy
-snow | Snow | cloud-with-snow | snowy, snowing, snow day
-snowflake | Snowflake | | winter, frost, icy
+snow | Snow | cloud-with-snow | snowy, snowing, snow day, ~snow
+snowflake | Snowflake | | =winter, =frost, =icy
 snowman | Snowman | snowman-without-snow | build snowman
 wind | Windy | leaf-fluttering-in-wind | =wind, breeze
 fog | Fog | | foggy, mist
 tornado | Tornado | | tornado drill, hurricane
-rainbow | Rainbow | |
+rainbow | Rainbow | | ~rainbow
 starry-night | Starry night | night-with-stars | night sky
-planet | Planet | ringed-planet | saturn, solar system
+planet | Planet | ringed-planet | saturn, solar system, =planet
 shooting-star | Shooting star | | make wish
 fire | Fire | | =fire, campfire, bonfire, fireplace
 raindrop | Drop of water | droplet | !wet
-tree | Tree | deciduous-tree | climb tree
+tree | Tree | deciduous-tree | climb tree, ~tree
 palm-tree | Palm tree | |
-seedling | Seedling | | seeds, plant/sow seeds, planting, =grow, sprout
-leaves | Autumn leaves | fallen-leaf | leaves, leaf, autumn, =fall
-flower | Flower | blossom | daisy
+seedling | Seedling | | seeds, plant/sow seeds, planting, =grow, sprout, plant bean/beans/bulbs/flowers/sunflower/tree
+leaves | Autumn leaves | fallen-leaf | =leaves, =leaf, autumn, =fall, collect leaves
+flower | Flower | blossom | =daisy
 tulip | Tulip | | =spring
 sunflower | Sunflower | |
 rose | Rose | | =rose
@@ -29,7 +29,7 @@ herbs | Herbs | herb |
 clover | Clover | shamrock | shamrock, st patrick day
 conker | Conker or chestnut | chestnut |
 rock | Rock or stone | | =rock, =stone, pebbles
-wood | Logs | wood | =wood, firewood, =sticks
-shell | Seashell | spiral-shell |
-nest | Nest | nest-with-eggs | bird nest
+wood | Logs | wood | =wood, firewood, =sticks, =logs
+shell | Seashell | spiral-shell | =shell
+nest | Nest | nest-with-eggs | bird nest, =nest
 `;

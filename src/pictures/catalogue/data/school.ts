@@ -1,52 +1,52 @@
 export const school = `
 school | School | | preschool, pre school, nursery, kindergarten, kindy, daycare, day care, playgroup, creche, pre k, ~school, go/back/off to school, after school club, =drop off, afterschool, childminder, arrive at school, school day/time, start school
-classroom | Classroom | object | =class, =lesson, homeroom, form/tutor time/room, registration, =register, attendance, roll call
-circle-time | Circle time on carpet | scene | circle time, =circle, carpet, =rug, morning meeting/circle, group/mat/rug time, sit on carpet/rug/mat/floor, small group, show and tell, criss cross, calendar time, hello song, =gather, attention autism, bucket time, good morning song, news time, class meeting, pshe, sel, !group, for circle
+classroom | Classroom | object | =class, =lesson, homeroom, form/tutor time/room, registration, =register, attendance, roll call, ~classroom
+circle-time | Circle time on carpet | scene | circle time, =circle, =carpet, =rug, morning meeting/circle, group/mat/rug time, sit on carpet/rug/mat/floor, small group, show and tell, criss cross, calendar time, hello song, =gather, attention autism, bucket time, good morning song, news time, class meeting, pshe, sel, !group, for circle, to/on carpet, carpet time/spot, sit on spot/square/dot
 line-up | Line up in queue | scene | line up, queue, =line, in line, lineup, wait/stand/walk in line, line leader
 assembly | School assembly | scene | assembly, collective worship, =hall, singing/celebration assembly
 raise-hand | Raise your hand | scene | raise hand, hand/hands up, quiet hand, ask/answer question, 🙋
 sit-down | Sit down on chair | scene | =sit, take seat, sit on/in chair/seat, stay seated, good sitting, go to seat, find seat, =sitting, bottom on chair, sit up, ~sit down/still/nicely
 listen | Listen | scene | ~listen, listening ears, good listening, listen to teacher, pay attention, listening, follow directions/instructions
-desk-work | Desk work | scene | ~desk, =work time, do/finish work, table work/time/top, tabletop, seat/class/school/independent/morning work, seatwork, classwork, schoolwork, workstation, work station/box/task, task box, teacch, work with teacher, =centers, =centres, =stations, =learning, sit at desk, =1 1, one to one, one on one, learning time, busy box/bag, =sorting, matching, =iep, file folder, aba, =intervention, targets, topic work, =project, quiet work, focus time, deep work, =work, table task/activity, !activity, !task, task work, bell work
+desk-work | Desk work | scene | ~desk, =work time, do/finish work, table work/time/top, tabletop, seat/class/school/independent/morning work, seatwork, classwork, schoolwork, workstation, work station/box/task, task box, teacch, work with teacher, =centers, =centres, =stations, =learning, sit at desk, =1 1, one to one, one on one, learning time, busy box/bag, =sorting, =matching, =iep, file folder, aba, =intervention, =targets, topic work, =project, quiet work, focus time, deep work, =work, table task/activity, !activity, !task, task work, bell work
 homework | Homework | scene | home work/learning, hw, study, revision, revise, assignment, coursework, tutoring, tuition
-worksheet | Worksheet | memo | ~worksheet, work sheet, =test, quiz, exam, assessment, fill in/out form, =forms, paperwork, ~workbook
-read | Read a book | scene | read, =book, read/look book, story, storytime, story book, storybook, guided/silent/quiet reading, reading book/corner, literacy, =english, ela, language arts, comprehension, choose/pick book, =chapter, comic, read aloud, storey time, stories, read to self, novel, reader, phonics book, read together
+worksheet | Worksheet | memo | ~worksheet, work sheet, =test, ~quiz, ~exam, =assessment, fill in/out form, =forms, paperwork, ~workbook, pass/hand out papers/worksheets
+read | Read a book | scene | read, =book, read/look book, story, storytime, story book, storybook, guided/silent/quiet reading, reading book/corner, literacy, =english, ela, language arts, comprehension, choose/pick book, =chapter, comic, read aloud, storey time, stories, read to self, novel, reader, phonics book, read together, hungry caterpillar, gruffalo, harry potter, dog man, cat in hat, green eggs and ham, goodnight moon, going on bear hunt
 books | Books | | textbook, bookshelf, bookcase, book fair/shop/store, bookshop, bookstore
-open-book | Open book | | dictionary, kindle, magazine
+open-book | Open book | | dictionary, =kindle, magazine
 library | Library books | object | library, library book, return/change books, liberry, media center
 write | Writing with a pencil | scene | write, handwriting, =trace, tracing, mark making, essay, write name/story/sentence/letters, sentences, grammar, fine writing, writers/writing workshop, =journal writing, letter formation, pencil control/grip
-phonics | Phonics letters ABC | input-latin-letters | phonics, abc, alphabet, letters, spelling, =spell, sight/tricky words, letter sounds, word work, =words, vocabulary, read write inc, rwi, spelling test, flashcards, flash cards, letter of day/week, =sounds, phonix, =blending, cvc words, name recognition, =spellings
-maths | Maths or math | abacus | mathematics, numeracy, sums, arithmetic, abacus, times tables, number work, algebra, fractions, calculator, math/maths test, math/maths facts/game/games/centers/centres, number bonds/line/work, mathletics, ttrs, numbots, kumon, addition, subtraction
-numbers | Numbers | input-numbers | 123
+phonics | Phonics letters ABC | input-latin-letters | phonics, abc, alphabet, ~letters, spelling, =spell, sight/tricky words, letter sounds, word work, =words, vocabulary, read write inc, rwi, spelling test, flashcards, flash cards, letter of day/week, =sounds, phonix, =blending, cvc words, name recognition, =spellings, heggerty, fundations, little wandle, lexia, reading eggs, spelling bee, word wall, spag
+maths | Maths or math | abacus | mathematics, numeracy, sums, arithmetic, abacus, times tables, number work, algebra, fractions, calculator, math/maths test, math/maths facts/game/games/centers/centres, number bonds/line/work, mathletics, ttrs, numbots, kumon, addition, subtraction, number talk/sense, i ready math
+numbers | Numbers | input-numbers | 123, ~numbers
 science | Science | microscope | microscope, biology, =stem, nature study, =investigation
 chemistry | Science experiment | test-tube | experiment, test tube, =lab
 physics | Magnet | magnet |
 geography | Geography globe | globe-showing-europe-africa | globe, =world, =earth, social studies, humanities
 history | History scroll | scroll | =topic
-languages | Languages | globe-with-meridians | french, spanish, german, =language, foreign language, duolingo, mfl
+languages | Languages | globe-with-meridians | =french, spanish, german, =language, foreign language, duolingo, mfl
 draw | Drawing and colouring | scene | draw, colouring, coloring, colour/color in, =colour, =color, colouring/coloring book/page/sheet, colour/color/draw picture, doodle, sketch, scribble, drawing, dot to dot, etch a sketch, mandala, colour/color dinosaur/animal/worksheet
 crayon | Crayon | | markers, felt tips, chalk, felt tip pens, coloured/colored pencils
 paint | Painting art | scene | paint, easel, finger painting, watercolours, watercolors, paint picture, painting
-art | Art palette | artist-palette | art, artwork, art therapy, palette
+art | Art palette | artist-palette | art, artwork, art therapy, palette, art smock/apron/shirt
 paintbrush | Paintbrush | | paint brush
-cut-and-glue | Cut and glue craft | scene | cut and glue/stick/paste, craft, arts and crafts, =cut, cutting, cut out, collage, sticking, gluing, scissor skills, junk modelling, origami, cut paper, =stick, make card, =make something, hama/perler beads, loom bands, scrapbook, =crafting
+cut-and-glue | Cut and glue craft | scene | cut and glue/stick/paste, craft, arts and crafts, =cut, =cutting, cut out, collage, =sticking, gluing, scissor skills, junk modelling, origami, cut paper, =stick, make card, =make something, hama/perler beads, loom bands, scrapbook, =crafting, cut along/around, cut shapes/line
 scissors | Scissors | |
-glue | Glue | object | glue stick, pritt, =tape
+glue | Glue | object | glue stick, pritt, =tape, cap/lid on glue
 music | Music | musical-notes | listen to music/songs, music therapy, playlist, spotify, =tunes, lullaby, =band, orchestra, concert, white noise, =instruments, nursery songs, calming/relaxing sounds, =album, instrument, glockenspiel, xylophone, tambourine
 sing | Sing a song | scene | sing, song, choir, chorus, nursery rhymes, rhyme time, sing along, singalong, singing, =hum, humming
-drama | Drama or theatre | performing-arts | theater, acting, school play, pantomime, panto, =show, rehearsal, role play, puppet show
-exercise | PE or exercise | scene | pe, p e, phys ed, physical education, gym, star jumps, jumping jacks, movement/motor break, workout, work out, fitness, =sport, warm up, gross motor, =movement, sensory circuit, =jump, =move, gym class, wake and shake, gonoodle, go noodle, aerobics, games lesson, gymnastics, tumbling, obstacle course, move body, jumping, =skip, skipping, jump rope, squats, sit ups, =burpees, crossfit, cardio, adapted pe, hopscotch, hula hoop, parachute games, animal walks, bear crawl/walk, crab walk, frog jumps
-playground | Playground slide | playground-slide | playground, recess, slide, playtime, break time, breaktime, play outside/out, outside/outdoor play/time, ~outside, ~outdoors, climbing frame, jungle gym, monkey bars, play area/park, soft play, =yard time, seesaw, morning break, lunch/lunchtime recess/play, play time, play ground, =climb, roundabout, adventure playground, go out to play, go play outside
+drama | Drama or theatre | performing-arts | theater, =acting, school play, pantomime, panto, =show, rehearsal, role play, puppet show, practise/practice/learn lines
+exercise | PE or exercise | scene | pe, p e, phys ed, physical education, gym, star jumps, jumping jacks, movement/motor break, workout, work out, fitness, =sport, warm up, gross motor, =movement, sensory circuit, =jump, =move, gym class, wake and shake, gonoodle, go noodle, aerobics, games lesson, gymnastics, tumbling, obstacle course, move body, jumping, =skip, skipping, jump rope, squats, sit ups, =burpees, crossfit, cardio, adapted pe, hopscotch, hula hoop, parachute games, animal walks, bear crawl/walk, crab walk, frog jumps, tumble tots, little gym, joe wicks, danny go, shake it out/off, shake out
+playground | Playground slide | playground-slide | playground, recess, slide, playtime, break time, breaktime, play outside/out, outside/outdoor play/time, ~outside, ~outdoors, climbing frame, jungle gym, monkey bars, play area/park, soft play, =yard time, seesaw, morning break, lunch/lunchtime recess/play, play time, play ground, =climb, =roundabout, adventure playground, go out to play, go play outside
 use-computer | Use the computer | scene | computer, computing, ict, =pc, typing, coding, computer lab/suite, =technology, =tech, =online, internet
-laptop | Laptop computer | | chromebook, macbook, zoom, zoom call/meeting, online class/lesson/meeting, google classroom, seesaw app, class dojo
+laptop | Laptop computer | | chromebook, macbook, =zoom, zoom call/meeting, online class/lesson/meeting, google classroom, seesaw app, class dojo, teams call/meeting, google meet
 pencil | Pencil | | pencil case, sharpen pencil
-pen | Pen | | biro
-ruler | Ruler | straight-ruler | =measure, measuring
+pen | Pen | | biro, ~pen
+ruler | Ruler | straight-ruler | =measure, =measuring
 shapes | Geometry set square | triangular-ruler | geometry, shapes
 notebook | Notebook or journal | | diary, exercise book, journaling, journalling, reading log/record, =notes, write in journal/diary, gratitude journal, bullet journal, sketchbook
-paper | Sheet of paper | page-facing-up | =paper, =document, permission slip
-folder | Folder | file-folder | binder, =file, filing, homework folder
-school-bell | Bell | bell | bell rings
+paper | Sheet of paper | page-facing-up | =paper, =document, permission slip, rip/scrunch/shred/crumple paper, scrap paper
+folder | Folder | file-folder | =binder, =file, =filing, homework folder
+school-bell | Bell | bell | bell rings, ~bell, ring bell
 magnifying-glass | Magnifying glass | magnifying-glass-tilted-left | =search, =investigate, scavenger hunt, i spy
 graduation | Graduation cap | graduation-cap | college, university, uni, lecture, seminar
 `;

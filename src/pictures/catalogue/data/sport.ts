@@ -1,13 +1,13 @@
 export const sport = `
-swim | Swimming | scene | swim, swim/swimming lesson/class/club, hydrotherapy, hydro, aqua, paddle, 🏊
+swim | Swimming | scene | swim, swim/swimming lesson/class/club, hydrotherapy, hydro, aqua, =paddle, 🏊
 swimming-pool | Swimming pool | object | pool, paddling pool, leisure centre, water park, waterpark, swimming baths, lido
 goggles | Goggles | | swimming/swim goggles
 snorkel | Snorkel and mask | diving-mask | snorkelling, snorkeling, diving
-float | Swim ring | ring-buoy | rubber ring, armbands, floaties, life jacket, lifeguard
+float | Swim ring | ring-buoy | rubber ring, armbands, floaties, life jacket, lifeguard, =float
 ride-bike | Ride a bike | scene | bike/bicycle ride, ride bicycle/trike, cycling, =cycle, biking, bike, trike, tricycle, 🚴, balance bike, exercise bike, peloton, spin class, bmx
 bicycle | Bicycle | |
 bike-helmet | Bike helmet | object | helmet
-run | Running | scene | =run, running, go for run, jog, =race, run around/laps, daily mile, athletics, parkrun, =tag, =chase, treadmill, cross country, 🏃
+run | Running | scene | =run, running, go for run, jog, =race, run around/laps, daily mile, athletics, parkrun, =tag, =chase, treadmill, cross country, 🏃, golden mile
 football | Football or soccer ball | soccer-ball | football, soccer, footy, footie, kickabout
 goal | Goal | goal-net | =goal
 basketball | Basketball | | netball, shoot hoops
@@ -34,9 +34,9 @@ ice-skating | Ice skating | ice-skate | skating, =skate, ice skates/rink
 skiing | Skiing | skis | ski, snowboarding
 sledge | Sledge or sled | sled | sledging, sledding, toboggan
 canoe | Canoe or kayak | | canoeing, kayaking, rowing
-strength | Strong arm | flexed-biceps | weights, lift weights, weightlifting, weight/strength training, push ups, pushups, press ups, heavy work, =strong, wall pushes, muscles, push wall, wall push, wall push ups, chair push ups, plank, resistance band, carry heavy
+strength | Strong arm | flexed-biceps | weights, lift weights, weightlifting, weight/strength training, push ups, pushups, press ups, heavy work, =strong, wall pushes, =muscles, push wall, wall push, wall push ups, chair push ups, =plank, resistance band, carry heavy, push hands/palms together
 medal | Medal | sports-medal | sports/field day
-trophy | Trophy | | =win, winner, award, competition, tournament
+trophy | Trophy | | =win, winner, award, =competition, =tournament
 first-place | First place medal | 1st-place-medal | gold medal, first place
 finish-flag | Finish flag | chequered-flag | finish line
 `;

@@ -1,17 +1,17 @@
 export const travel = `
-car | Car | automobile | automobile, drive, driving, car ride/journey/trip/wash, in/into car, carpool, road trip, school run, car park, parking lot, driving lesson, wash/clean car, =lift home, mum/mom/dad drives, drive thru/through
+car | Car | automobile | automobile, drive, driving, car ride/journey/trip/wash, in/into car, carpool, road trip, school run, car park, parking lot, driving lesson, wash/clean car, =lift home, mum/mom/dad drives, drive thru/through, park in/car, park in lot/garage/driveway
 seat-belt | Buckle seat belt | scene | seat belt, seatbelt, buckle, buckle up, belt on, strap in, =straps, unbuckle, clip in, click belt, fasten belt, =harness, belts on
-car-seat | Car seat | object | carseat, booster, booster seat
-bus | Bus | | school bus, =coach, ride/catch/take bus, schoolbus, =transport, wait for bus, public transport, school transport, tap card
-bus-stop | Bus stop | | bus station
-minibus | Minibus or van | | minivan, shuttle
+car-seat | Car seat | object | carseat, =booster, booster seat
+bus | Bus | | school bus, =coach, ride/catch/take bus, schoolbus, =transport, wait for bus, public transport, school transport
+bus-stop | Bus stop | | bus station, next/first/second/third/last/my/our stop, get off at stop
+minibus | Minibus or van | | minivan, =shuttle
 taxi | Taxi | | cab, uber, lyft
 train | Train | | railway, ride/catch/take train, =rail
 station | Train station | | =station, railway station, =platform
 underground | Underground or subway train | metro | underground, subway, metro, =tube
 tram | Tram | | streetcar, light rail
 fast-train | High-speed train | high-speed-train | bullet train
-airplane | Airplane or plane | | aeroplane, flight, flying, =jet, board plane, boarding, !fly, fly to
+airplane | Airplane or plane | | aeroplane, flight, =flying, =jet, board plane, =boarding, !fly, fly to
 airport | Airport, plane taking off | airplane-departure | airport, takeoff, departures
 landing | Plane landing | airplane-arrival | =landing, arrivals
 passport | Passport control | passport-control | =security, airport security
@@ -20,7 +20,7 @@ baggage-claim | Baggage claim | | baggage reclaim/carousel, luggage carousel
 helicopter | Helicopter | |
 boat | Boat | sailboat | sailing, sailboat
 ferry | Ferry | |
-ship | Ship | passenger-ship | cruise
+ship | Ship | passenger-ship | cruise, =ship
 cable-car | Cable car | aerial-tramway | gondola
 motorbike | Motorbike | motorcycle | motorcycle
 moped | Moped | motor-scooter |
@@ -34,7 +34,7 @@ cross-road | Cross the road | scene | cross road/street, crossing, crosswalk, ze
 traffic-light | Traffic light | vertical-traffic-light | stoplight, =traffic, red/green light
 pushchair | Pushchair or stroller | object | buggy, pram
 road | Road | motorway | =road, motorway, highway, =street, =journey, commute
-fuel | Petrol or gas pump | fuel-pump | petrol, =gas, gas/petrol station, diesel, fill up car
+fuel | Petrol or gas pump | fuel-pump | petrol, =gas, gas/petrol station, diesel, fill up car, stop at/for gas/petrol, stop at gas/petrol station
 footprints | Footprints | | =steps
 compass | Compass | | orienteering
 `;
