@@ -2,10 +2,19 @@ import { place } from "../paint/arrange";
 import { darker, lighter } from "../paint/colours";
 import { clockwise, readPath } from "../paint/contours";
 import { capsule, finger, through } from "../paint/paths";
-import { bearing, between, clamp, distance, rotate, towards, type Point } from "../paint/points";
-import { faint, line, restyle, rich, solid, type Art } from "../paint/shapes";
+import {
+  bearing,
+  between,
+  clamp,
+  distance,
+  rotate,
+  shift,
+  towards,
+  type Point,
+} from "../paint/points";
+import { edged, faint, line, restyle, rich, type Art } from "../paint/shapes";
 import type { Build } from "./builds";
-import { hasLongSleeves, type Outfit } from "./clothes";
+import { cloth, hasLongSleeves, type Outfit } from "./clothes";
 import { handCreases, HANDS, PALM_REACH, PALM_RIM, type HandName } from "./hands";
 import { skinShape, type Look } from "./looks";
 
@@ -70,6 +79,7 @@ export function solveArm(
 
 /**
  * `root` goes behind the torso, and gives the shoulder its outline without a line across the chest.
+ * `cap` rounds the shoulder over the torso but under the chin, hair and headscarf.
  * `grasp` is the hand again, to go over what it holds.
  */
 export function drawArm(
@@ -79,18 +89,16 @@ export function drawArm(
   shoulder: Point,
   side: number,
   arm: Arm,
-): { root: Art; limb: Art; grasp: Art } {
+): { root: Art; cap: Art; limb: Art; grasp: Art } {
   const { elbow, wrist, angle } = solveArm(build, shoulder, side, arm);
   const { limb } = build;
   const natural = look.style === "realistic";
   const long = hasLongSleeves(outfit, look);
   const wristRadius = limb * (natural ? 0.6 : 0.72);
   const elbowRadius = limb * 0.86;
-  const [top, loose] = [limb + 1, limb + (long ? 0.3 : 0.8)];
+  const [top, loose] = [limb + (natural ? 0.5 : 1), limb + (long ? 0.3 : 0.8)];
   const cuff = long ? between(wrist, elbow, 0.08) : between(shoulder, elbow, 0.6);
   const armpit = between(shoulder, elbow, 0.3);
-  const flatEnd = (from: Point, fromRadius: number, radius: number): string =>
-    finger(cuff, from, radius, fromRadius) + "Z";
   const across = (at: Point, heading: number, radius: number): [Point, Point] => [
     towards(at, heading - 90, radius),
     towards(at, heading + 90, radius),
@@ -99,14 +107,23 @@ export function drawArm(
   const upper = bearing(shoulder, elbow);
   const [pitLeft, pitRight] = across(armpit, upper, top - 0.2);
   const [hemLeft, hemRight] = across(cuff, upper, loose);
-  const forearm = flatEnd(elbow, loose, wristRadius + 1.3);
-  const sleeve = long
-    ? [capsule(shoulder, elbow, top, loose), forearm]
-    : [flatEnd(shoulder, top, loose)];
+  const forearm = `${finger(cuff, elbow, wristRadius + 1.3, loose)}Z`;
   const rim = long
     ? finger(armpit, elbow, top - 0.2, loose) + forearm
     : through(pitLeft, hemLeft, hemRight, pitRight);
-  const cloth = outfit.top;
+  // The cloth runs on past its rim, to cover the round ends of the outline.
+  const [seamLeft, seamRight] = across(towards(armpit, upper, -3), upper, top);
+  const sleeve = [
+    `${through(seamLeft, pitLeft, pitRight, seamRight)}Z`,
+    ...(long ? [`${finger(armpit, elbow, top - 0.2, loose)}Z`, forearm] : [`${rim}Z`]),
+  ];
+  const yoke = capsule(shoulder, between(shoulder, elbow, 0.33), top, top - 0.2);
+  const [hemFrom, hemRadius] = long ? [elbow, wristRadius + 1] : [shoulder, loose - 0.4];
+  const stitches = through(
+    ...across(between(cuff, hemFrom, 0.14), bearing(hemFrom, cuff), hemRadius),
+  );
+  const underside = (at: Point): Point => shift(at, limb * 0.4, limb * 0.4);
+  const shaded = [between(shoulder, elbow, 0.4), elbow, between(cuff, elbow, 0.2)];
 
   const thumb = rotate([-1, 0], angle);
   const flip = thumb[0] * -side * 0.8 - thumb[1] < 0 !== Boolean(arm.flipThumb);
@@ -127,25 +144,18 @@ export function drawArm(
   );
 
   return {
-    root: solid(cloth, sleeve[0]!),
+    root: cloth(look, outfit, [yoke], yoke),
+    cap: cloth(look, outfit, [yoke], ""),
     limb: [
-      restyle(solid(cloth, ...sleeve), { rim: readPath(rim), smooth: true, edged: true }),
-      rich(
-        faint(
-          0.4,
-          line(
-            darker(cloth, 0.5),
-            0.8,
-            through(
-              ...across(
-                between(cuff, long ? elbow : shoulder, 0.14),
-                long ? bearing(elbow, wrist) : upper,
-                long ? wristRadius + 1 : loose - 0.4,
-              ),
-            ),
+      edged(cloth(look, outfit, sleeve, rim)),
+      long &&
+        rich(
+          faint(
+            0.16,
+            line(darker(outfit.top, 0.7), limb * 0.55, through(...shaded.map(underside))),
           ),
         ),
-      ),
+      rich(faint(0.4, line(darker(outfit.top, 0.5), 0.8, stitches))),
       { ...skin!, contours, edged: true },
       !long &&
         rich(

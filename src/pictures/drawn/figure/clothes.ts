@@ -1,8 +1,20 @@
 import { mirrored } from "../paint/arrange";
-import { COLOURS, darker, lighter } from "../paint/colours";
+import { COLOURS, darker, lighter, mix } from "../paint/colours";
+import { readPath } from "../paint/contours";
 import { box, circle, oval, star } from "../paint/paths";
 import { times } from "../paint/points";
-import { faint, fine, glow, line, patch, rich, solid, within, type Art } from "../paint/shapes";
+import {
+  faint,
+  fine,
+  glow,
+  line,
+  patch,
+  restyle,
+  rich,
+  solid,
+  within,
+  type Art,
+} from "../paint/shapes";
 import type { Build } from "./builds";
 import { skinShade, skinShape, type Look } from "./looks";
 
@@ -25,6 +37,16 @@ export const OUTFITS = {
 /** A child who wears a headscarf has covered arms in every outfit. */
 export const hasLongSleeves = ({ cut }: Outfit, { hairStyle }: Look): boolean =>
   hairStyle === "headscarf" || (cut !== "t-shirt" && cut !== "swim");
+
+/**
+ * A piece of the top, outlined along `rim`. The realistic style shades each solid as a thing by
+ * itself, which would make a ball of each shoulder, so there the pieces share one flat colour.
+ */
+export function cloth(look: Look, { top }: Outfit, paths: string[], rim: string): Art {
+  if (look.style !== "realistic") return restyle(solid(top, ...paths), { rim: readPath(rim) });
+  const dye = mix(top, "#77706C", 0.12);
+  return [line(darker(dye, 0.45), 1.1, rim), patch(dye, ...paths)];
+}
 
 function trimmings(
   { cut, top }: Outfit,
@@ -91,12 +113,14 @@ export function drawTorso(look: Look, build: Build, outfit: Outfit, half: number
   const hem = outfit.cut === "coat" ? 8 : 1;
   const waist = half - (natural ? 2.5 : 1) + (outfit.cut === "coat" ? 3 : 0);
   const throat = natural ? 6.2 : 7;
-  const body = `M${-throat} ${neck}L${-half + 3} ${neck + 4.4}Q${-half} ${neck + 6} ${-half} ${neck + 14}Q${-waist + 2} ${neck / 2} ${-waist} ${hem - 4}Q${-waist} ${hem} ${-waist + 4} ${hem}Q0 ${hem + 2} ${waist - 4} ${hem}Q${waist} ${hem} ${waist} ${hem - 4}Q${waist - 2} ${neck / 2} ${half} ${neck + 14}Q${half} ${neck + 6} ${half - 3} ${neck + 4.4}L${throat} ${neck}Z`;
+  const slope = neck + (natural ? 5.4 : 4.4);
+  const body = `M${-throat} ${neck}L${-half + 3} ${slope}Q${-half} ${slope + 1.6} ${-half} ${neck + 14}Q${-waist + 2} ${neck / 2} ${-waist} ${hem - 4}Q${-waist} ${hem} ${-waist + 4} ${hem}Q0 ${hem + 2} ${waist - 4} ${hem}Q${waist} ${hem} ${waist} ${hem - 4}Q${waist - 2} ${neck / 2} ${half} ${neck + 14}Q${half} ${slope + 1.6} ${half - 3} ${slope}L${throat} ${neck}Z`;
   const neckline = `M${-throat} ${neck + 1}C${-throat} ${neck + 8.5} ${throat} ${neck + 8.5} ${throat} ${neck + 1}`;
   const throatShape = `${neckline}V${neck - build.neck - 8}H${-throat}Z`;
   const folds = `M${-half + 4} ${neck + 20}q4 9 3 18M${half - 4} ${neck + 22}q-5 8-4 17M${-waist + 5} ${hem - 9}q8 4 16 2M${waist - 4} ${hem - 13}q-5 5-12 6`;
   return [
-    solid(outfit.top, body),
+    cloth(look, outfit, [body], body),
+    glow(lighter(outfit.top, 0.5), 0.45, oval(-1, neck + 19, half * 0.52, 15)),
     fine(line(darker(outfit.top, 0.22), 4.6, neckline)),
     skinShape(look, throatShape),
     within(
@@ -106,6 +130,10 @@ export function drawTorso(look: Look, build: Build, outfit: Outfit, half: number
         : fine(patch(skinShade(look, 0.16), oval(0, neck - build.neck - 1, 12, 5.5))),
     ),
     trimmings(outfit, body, half, neck, hem),
-    rich(faint(0.4, line(darker(outfit.top, 0.5), 0.9, folds))),
+    within(
+      body,
+      glow(darker(outfit.top, 0.6), 0.6, oval(half, neck * 0.3, half * 0.9, -neck * 0.52)),
+    ),
+    rich(faint(0.3, line(darker(outfit.top, 0.5), 0.8, folds))),
   ];
 }

@@ -2,7 +2,18 @@ import { mirrored, place } from "../paint/arrange";
 import { darker, mix, PAPER } from "../paint/colours";
 import { box, circle, oval } from "../paint/paths";
 import type { Point } from "../paint/points";
-import { blank, fine, glow, line, patch, restyle, shine, within, type Art } from "../paint/shapes";
+import {
+  blank,
+  fine,
+  glow,
+  line,
+  patch,
+  restyle,
+  shine,
+  within,
+  type Art,
+  type Shape,
+} from "../paint/shapes";
 import type { Brows, Expression, Eyes } from "./expressions";
 import { skinShade, type Look } from "./looks";
 
@@ -67,48 +78,57 @@ function naturalEye(look: Look, eyes: Eyes, [x, y]: Point): Art {
       patch("#170E0C", circle(irisX, irisY, 1.9)),
     ),
     patch(PAPER, circle(irisX + 1.1, irisY - (eyes === "heavy" ? -0.6 : 1.1), 0.75)),
-    line(LASH, 1, lid),
-    line(skinShade(look, 0.22), 0.55, "M-4.4-3.2Q0-6.6 4.8-3.2"),
+    line(LASH, 0.9, lid),
+    line(skinShade(look, 0.2), 0.45, "M-4.6-2.6Q0-6.6 5.2-2.6"),
   ];
+}
+
+/** About the eye's centre. Glasses push the brows up, so that the frame never hides a feeling. */
+export function drawBrow(look: Look, brows: Brows, side: number): Shape[] {
+  const natural = look.style === "realistic";
+  const shape = brows === "uneven" ? (side > 0 ? BROWS.raised : "M-5-6.8L5-7.8") : BROWS[brows];
+  const colour = look.deepSkin ? LASH : mix(darker(look.hair, 0.3), LASH, 0.25);
+  const lift = !look.glasses ? 0 : brows === "level" || brows === "raised" ? 1.4 : 3.2;
+  const brow = restyle(line(colour, natural ? 1.4 : 1.8, shape), { print: look.featurePrint });
+  return place(brow, [0, (natural ? 1 : 0) - lift]);
 }
 
 export function drawEyes(look: Look, { eyes, brows, gaze = [0, 0] }: Expression): Art {
   const natural = look.style === "realistic";
   const [x, y] = eyeCentre(look);
-  const onSkin = (art: Art): Art => restyle(art, { print: look.featurePrint });
-  const browColour = look.deepSkin ? LASH : mix(darker(look.hair, 0.3), LASH, 0.25);
   const resting = brows === "level" || (brows === "raised" && eyes !== "wide");
 
   return [-1, 1].map((side) => {
     const shut = SHUT[eyes];
-    const shape = brows === "uneven" ? (side > 0 ? BROWS.raised : "M-5-6.8L5-7.8") : BROWS[brows];
-    const brow = onSkin(line(browColour, natural ? 1.4 : 1.8, shape));
+    const brow = drawBrow(look, brows, side);
     const eye = [
-      glow(skinShade(look), 0.26, oval(-0.5, -1.5, 9, 6.5)),
+      glow(skinShade(look), 0.28, oval(-1.4, -1.8, 9.4, 6.5)),
       shut
-        ? onSkin(
+        ? restyle(
             line(LASH, natural ? 1.2 : 2.2, natural && eyes === "squeezed" ? SCREWED_UP : shut),
+            { print: look.featurePrint },
           )
         : (natural ? naturalEye : simpleEye)(look, eyes, [gaze[0] * side, gaze[1]]),
-      place(resting ? fine(brow) : brow, [0, natural ? 1 : 0]),
+      resting ? fine(brow) : brow,
     ];
     return place(eye, [x * side, y], { flip: side < 0 });
   });
 }
 
+/** About the eye's centre, and low on it. */
+export const lensOf = ({ style }: Look): string =>
+  style === "realistic" ? box(-8.4, -5, 17, 12, 5) : box(-9.2, -6.4, 18.4, 15.4, 7.4);
+
 export function drawGlasses(look: Look): Art {
   const [x, y] = eyeCentre(look);
   const natural = look.style === "realistic";
-  const lens = natural ? box(x - 8.4, y - 6, 17, 13, 5) : circle(x, y, 9.2);
-  const half = natural ? 8.4 : 9.2;
-  const frame = [
-    lens,
-    `M0 ${y - 2.4}Q2 ${y - 2.4} ${x - half} ${y - 1}M${x + half} ${y - 1}L${natural ? 27 : 30} ${y - 3}`,
-  ];
-  return mirrored([
-    shine(0.8, `M${x + 3} ${y + 5}l3-3.5`),
-    restyle(line(look.deepSkin ? GOLD_FRAMES : FRAMES, natural ? 1.4 : 2, ...frame), {
-      print: look.featurePrint,
-    }),
-  ]);
+  const [half, temple] = natural ? [8.4, 27] : [9.2, 30];
+  const arms = `M${-x}-1.4Q${2 - x}-1.4 ${-half} 0M${half} 0L${temple - x}-2`;
+  const frame = line(look.deepSkin ? GOLD_FRAMES : FRAMES, natural ? 1.2 : 1.8, lensOf(look), arms);
+  return mirrored(
+    place(
+      [shine(0.7, "M4 5.4l2.6-3"), restyle(frame, { print: look.featurePrint, thin: true })],
+      [x, y],
+    ),
+  );
 }

@@ -78,6 +78,12 @@ const HANGING: [Point, Point] = [
 ];
 const POSE_ARM = 52;
 
+/** A close-up would cut a hanging arm to a stump, so the forearm lies along its lower edge. */
+const restingArm = ([x, y]: Point, side: number, edge: number): Arm => ({
+  to: [x - side * 5, edge - 7],
+  elbow: [x + side * 11, Math.min(y + 25, edge - 6)],
+});
+
 export function makeFigure(person: Person, stance: Stance): Figure {
   const { build } = person;
   const look = stance.glassesOff ? { ...person.look, glasses: false } : person.look;
@@ -127,24 +133,30 @@ export function makeFigure(person: Person, stance: Stance): Figure {
     return poseName === "sit-side" ? { back: place(chairSide(), at) } : {};
   }
 
+  function idleArm(index: number): Arm {
+    const shoulder = shoulders[index]!;
+    if (cut !== undefined) return restingArm(shoulder, index ? 1 : -1, cut);
+    const [dx, dy] = (pose.hands ?? HANGING)[index]!;
+    const reach = build.arm / POSE_ARM;
+    return {
+      to: frame(shoulder, lean)([dx * reach, dy * reach]),
+      behind: pose.side && index === 1,
+      hand: poseName === "run" ? "fist" : poseName === "jump" ? "open" : "relaxed",
+      elbow: pose.side && index === 1 ? "in" : "out",
+    };
+  }
+
   function draw(action: Action = {}): Art {
     const expression: Expression = typeof face === "string" ? FACES[face] : face;
     const gaze = stance.gaze ?? expression.gaze ?? [turn * 0.5, 0];
     const head = drawHead(look, { ...expression, gaze }, turn);
     const arms = [action.left, action.right].map((given, index) => {
-      const [dx, dy] = (pose.hands ?? HANGING)[index]!;
-      const reach = build.arm / POSE_ARM;
-      const arm: Arm = given ?? {
-        to: frame(shoulders[index]!, lean)([dx * reach, dy * reach]),
-        behind: pose.side && index === 1,
-        hand: poseName === "run" ? "fist" : poseName === "jump" ? "open" : "relaxed",
-        elbow: pose.side && index === 1 ? "in" : "out",
-      };
+      const arm = given ?? idleArm(index);
       const parts = drawArm(look, build, outfit, shoulders[index]!, index ? 1 : -1, arm);
       return { ...parts, holds: arm.holds, behind: arm.behind, idle: !given };
     });
-    const limbs = (wantedArm: (arm: (typeof arms)[number]) => boolean | undefined): Art =>
-      arms.filter(wantedArm).map(({ limb, idle }) => (idle ? trim(limb) : limb));
+    const idle = arms.filter((arm) => arm.idle && !arm.behind);
+    const posed = arms.filter((arm) => !arm.idle && !arm.behind);
     const { back, front } = seat();
     const grounded = pose.legs && !transferred && (wheeled || !stance.ownSeat);
     const crossed = poseName === "floor";
@@ -155,7 +167,7 @@ export function makeFigure(person: Person, stance: Stance): Figure {
       trim(back),
       action.behind,
       trim(onHead(head.back)),
-      limbs(({ behind }) => behind),
+      arms.map(({ behind, limb }) => behind && limb),
       !crossed && lowerBody,
       trim(
         arms.map(({ root }) => root),
@@ -163,11 +175,12 @@ export function makeFigure(person: Person, stance: Stance): Figure {
       ),
       crossed && lowerBody,
       front,
-      limbs(({ idle, behind }) => idle && !behind),
+      idle.map(({ cap, limb }) => [cap, limb]),
       action.worn,
+      posed.map(({ cap }) => cap),
       onHead(head.front),
       action.between,
-      limbs(({ idle, behind }) => !idle && !behind),
+      posed.map(({ limb }) => limb),
       arms.map(({ holds }) => holds),
       arms.map(({ grasp }) => grasp),
     ];

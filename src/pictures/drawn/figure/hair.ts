@@ -17,7 +17,7 @@ export type Hair = {
 };
 
 const SCARF = "#B5559B";
-const CENTRE_PARTING = "C-27-9-9-11 0-23C9-11 27-9 30 0";
+const CENTRE_PARTING = "C-27-14-10-14 0-24C10-14 27-14 30 0";
 const CAP = "M-31 8C-40-16-28-39 0-39S40-16 31 8Z";
 
 const mass = ({ hair, hairPrint }: Look, ...paths: string[]): Art =>
@@ -47,14 +47,19 @@ function curls(look: Look, y: number, radius: number, spread: number, size: numb
   ];
 }
 
+/** It swings out behind the shoulder, where no arm has to pass under it. */
 function braid(look: Look): Art {
-  const links = times(5, (index) => oval(31 - index * 0.8, 15 + index * 8, 6.6 - index * 0.4, 6));
-  const weave = times(4, (index) => `M${27 - index * 0.6} ${17 + index * 8}q3 5 8 2`);
-  return [
-    mass(look, ...links, "M28 52C22 57 23 62 27 66C32 62 34 57 28 52Z"),
-    fine(line(gloss(look), 1.2, ...weave)),
-    solid(COLOURS.yellow, oval(27.8, 53, 4.6, 2.4)),
-  ];
+  const links = times(4, (index) => oval(0, index * 7.4, 6.6 - index * 0.5, 5.6));
+  const weave = times(3, (index) => `M${-4 + index * 0.4} ${2 + index * 7.4}q3 5 7.4 2`);
+  return place(
+    [
+      mass(look, ...links, "M0 26C-6 31-5 36-1 40C4 36 6 31 0 26Z"),
+      fine(line(gloss(look), 1.2, ...weave)),
+      solid(COLOURS.yellow, oval(0, 27.4, 4.6, 2.4)),
+    ],
+    [30, 13],
+    { angle: -16, scale: 0.94 },
+  );
 }
 
 const PARTED_THREADS =
@@ -63,7 +68,7 @@ const PARTED_LOCKS = "M-8-32Q-19-29-25-19M9-32Q15-30 19-26";
 
 const STYLES: Record<Look["hairStyle"], (look: Look) => Hair> = {
   tousled: (look) => ({
-    hairline: "Q-26-4-24-12Q-13-11-5-18Q-5-14-8-11Q5-10 13-19Q17-12 24-11Q26-4 30 0",
+    hairline: "Q-26-4-24-14Q-13-14-5-20Q-5-16-8-14Q5-13 13-21Q17-14 24-13Q26-4 30 0",
     back: [
       mass(
         look,
@@ -91,7 +96,7 @@ const STYLES: Record<Look["hairStyle"], (look: Look) => Hair> = {
     ],
   }),
   long: (look) => ({
-    hairline: "C-22-4-1-10 9-23C14-12 24-8 30 0",
+    hairline: "C-26-15-4-13 8-24C14-15 26-13 30 0",
     hidesEars: true,
     back: [
       mass(
@@ -107,7 +112,7 @@ const STYLES: Record<Look["hairStyle"], (look: Look) => Hair> = {
     ],
   }),
   curly: (look) => ({
-    hairline: "Q-24-2-25-9Q-17-7-14-16Q-6-9 0-17Q7-9 14-16Q17-7 25-9Q24-2 30 0",
+    hairline: "Q-24-3-25-11Q-17-10-14-19Q-6-12 0-20Q7-12 14-19Q17-10 25-11Q24-3 30 0",
     hidesEars: true,
     back: [mass(look, puff(0, -4, 40, 37, 13)), curls(look, -3, 33.5, 108, 2.8)],
   }),
@@ -117,11 +122,10 @@ const STYLES: Record<Look["hairStyle"], (look: Look) => Hair> = {
   }),
   braids: (look) => ({
     hairline: CENTRE_PARTING,
-    back: [mass(look, CAP), strands(look, PARTED_LOCKS, PARTED_THREADS)],
-    front: mirrored(braid(look)),
+    back: [mass(look, CAP), strands(look, PARTED_LOCKS, PARTED_THREADS), mirrored(braid(look))],
   }),
   ponytail: (look) => ({
-    hairline: "C-26-8-18-12-13-22C-3-13 22-13 30 0",
+    hairline: "C-27-11-19-14-13-23C-3-15 25-17 30 0",
     back: [
       mass(look, "M-21-34C-28-51-53-46-53-21C-53-6-48 4-54 17C-38 16-33 0-34-18Z"),
       fine(line(gloss(look), 1.4, "M-36-38Q-47-34-46-16")),

@@ -59,12 +59,17 @@ function features(look: Look, expression: Expression): Art {
     natural
       ? [
           glow(lighter(look.skin, 0.4), 0.5, oval(-4, -9, 14, 6)),
-          mirrored(glow(blush, cheeks ? 0.7 : 0.26, oval(15, 13, 9, 7.5))),
-          glow(shade, 0.35, oval(3.2, 9.5, 3, 6)),
-          glow(shade, 0.45, oval(0.5, 14.6, 6, 2.4)),
-          glow(lighter(look.skin, 0.5), 0.5, oval(-0.5, 10.6, 3, 3.4)),
-          line(skinShade(look, 0.38), 0.75, "M-4 12Q-4.4 14-2.4 13.7Q0 15 2.4 13.7Q4.4 14 4 12"),
-          glow(shade, 0.3, oval(0, 27.5, 6, 2)),
+          mirrored(glow(blush, cheeks ? 0.6 : 0.22, oval(15, 14, 10, 8))),
+          glow(shade, 0.45, oval(3.4, 8, 3, 8)),
+          glow(shade, 0.5, oval(0.6, 14.6, 6.4, 2.6)),
+          glow(lighter(look.skin, 0.4), 0.7, oval(-0.8, 8.4, 2.8, 6)),
+          glow(lighter(look.skin, 0.4), 0.45, oval(-14, 10.6, 7, 3.6)),
+          line(
+            skinShade(look, 0.36),
+            0.7,
+            "M-3.8 11.2Q-5.2 13.6-2.6 13.6Q0 15 2.6 13.6Q5.2 13.6 3.8 11.2",
+          ),
+          glow(shade, 0.4, oval(0.4, 27, 6.4, 2)),
         ]
       : [
           faint(
@@ -73,7 +78,7 @@ function features(look: Look, expression: Expression): Art {
           ),
           fine(line(shade, 1.7, "M-2.4 9.8Q0 12 2.4 9.8")),
         ],
-    place(drawMouth(look, mouth), [0, natural ? 20.5 : 17.5], { scale: natural ? 0.95 : 1 }),
+    place(drawMouth(look, mouth), [0, natural ? 20.5 : 17.5], { scale: natural ? 0.88 : 1 }),
     drawEyes(look, expression),
     tears && mirrored(solid(COLOURS.water, drop(natural ? 14 : 17, 16, 3))),
     look.glasses && drawGlasses(look),
@@ -100,7 +105,7 @@ export function drawHead(
   const face = [
     skinShape(look, outline),
     look.hairStyle !== "bald" && rich(within(outline, fringeShadow)),
-    within(outline, glow(skinShade(look), 0.55, oval(32, 14, 15, 30))),
+    within(outline, glow(skinShade(look), 0.7, oval(31, 14, 17, 32))),
   ];
   // The chin follows a turn only half as far as the features do.
   const turnedFace = warp(face, turned(turn * 0.5, 30));
