@@ -19,6 +19,7 @@ import { type Listed, plainWords, readPhrases, withoutRepeats } from "./phrases"
 import { isEnglishWord, lookalikesOf } from "./realWords";
 
 const TASK_CATEGORIES = ["hygiene", "chores", "sport", "calm", "talk", "school", "health"];
+const SELDOM_SCHEDULED = ["animals", "nature", "basics", "talk", "health"];
 const OCCASIONS = /^(eat-.*|sleep|nap|wave-goodbye)$/;
 /** Found only by their own words, so that "take" or "tablet" never offers them. */
 const MEDICINES = ["take-medicine", "pill", "inhaler", "injection"];
@@ -74,7 +75,13 @@ function buildLexicon(language: SearchLanguage): Lexicon {
     ...each(unicode.map((found) => found?.emoji)).filter(({ words }) => !/\w/.test(words.join(""))),
     ...ownPhrases("en").filter(({ words }) => !/\w/.test(words.join(""))),
   ];
-  const phrases = withoutRepeats([...own, ...each(names), ...emoji]);
+  // Nobody chose Unicode's names for a schedule: a "Schlange" is more often a queue than a snake.
+  const named = each(names).map((phrase): Listed =>
+    language !== "en" && SELDOM_SCHEDULED.includes(ENTRIES[phrase.concept]?.category ?? "")
+      ? { ...phrase, strength: "alone" }
+      : phrase,
+  );
+  const phrases = withoutRepeats([...own, ...named, ...emoji]);
 
   const byFirstWord = new Map<string, Phrase[]>();
   for (const { words, concept, strength } of phrases) {

@@ -53,11 +53,20 @@ function looseness(tokens: Token[], placing: number[], isSure: boolean, role: Ro
   // "Put on your new shoes" holds "shoes on", but "play at school" holds no "school play".
   const canReorder =
     own[0]?.kind === "content" &&
-    own.every(({ kind, isParticle }) => kind === "content" || isParticle) &&
-    between.every(({ kind }) => kind !== "joins");
-  // "Water the tomato plants": one word may describe what a verb acts on.
-  const hasObject =
-    inOrder && role === "scene" && own.every(isContent) && between[0]?.kind === "determiners";
+    own.every((token) =>
+      isContent(token) ? !token.possessive : token.isParticle && token === own.at(-1),
+    ) &&
+    between.every(({ kind }) => kind !== "joins") &&
+    // Nor does "lay out work clothes" hold "work out".
+    !(
+      own.some(({ isParticle }) => isParticle) &&
+      tokens[Math.max(...placing) + 1]?.kind === "content"
+    );
+  // "Water the tomato plants", "turn off the hall light": one word may describe the object.
+  const startsWithVerb = inOrder
+    ? role === "scene" && own.every(isContent)
+    : own.at(-1)?.isParticle;
+  const hasObject = startsWithVerb === true && between[0]?.kind === "determiners";
   const isHarmless = (token: Token): boolean =>
     token.possessive ||
     token.kind === "filler" ||
@@ -97,7 +106,8 @@ function strengthOfWord(
   if (form === "verb" && (isNoun || isWeak)) return null;
   // One "chip" or one "tear" is often not what the listed plural means.
   if (form === "singular" && strength !== "whole") return isWeak ? null : "alone";
-  return strength;
+  // What somebody does says more than who they are.
+  return role === "person" && strength === "sure" ? "vague" : strength;
 }
 
 /** Every listed phrase that the tokens hold. */

@@ -51,8 +51,9 @@ function withoutOverlaps(candidates: Candidate[], tokens: Token[]): Candidate[] 
 }
 
 /** A noun used as a verb, as in "train the puppy". */
-function isNounAsVerb({ role, places, start }: Candidate, tokens: Token[]): boolean {
-  const isLoneNoun = role === "thing" && places.length === 1 && !tokens[start]?.possessive;
+function isNounAsVerb({ role, strength, places, start }: Candidate, tokens: Token[]): boolean {
+  const isNoun = role === "thing" || (role === "task" && strength === "alone");
+  const isLoneNoun = isNoun && places.length === 1 && !tokens[start]?.possessive;
   return isLoneNoun && start === 0 && tokens[1]?.kind === "determiners";
 }
 
@@ -60,7 +61,11 @@ function rankOf(candidate: Candidate, tokens: Token[], headLast: boolean): numbe
   const own = tokensOf(candidate, tokens);
   if (own[0]?.inOtherStep || (headLast && isNounAsVerb(candidate, tokens))) return RANK.aside;
   if (own.every(({ text }) => isEmoji(text))) return RANK.emoji;
-  if (!own.some(isContent)) return RANK.fillerOnly;
+  if (!own.some(isContent)) {
+    // Small words can make a set phrase, as in "show and tell".
+    const isSetPhrase = candidate.strength === "sure" && own.length > 1 && candidate.distance === 0;
+    return isSetPhrase ? RANK.vague : RANK.fillerOnly;
+  }
   if (candidate.strength !== "sure") return candidate.hasTypo ? RANK.fillerOnly : RANK.vague;
   // A misspelt word may be a name that we don't know, unless it is the opening verb.
   const isOpeningVerb = candidate.start === 0 && candidate.role === "scene";
@@ -77,9 +82,14 @@ function yieldsTo(first: Candidate, next: Candidate, tokens: Token[], headLast: 
   if (isObject && next.concept === NO_PICTURE && first.places.length === 1) return true;
   // "Eat an orange" is the orange, while "draw a dog" is drawing.
   if (isVagueVerb(first)) return isObject && next.role !== "person";
+  if (first.role === "scene") return false;
+  // "Aus dem Bett aufstehen": the verb may come last.
+  if (!headLast) return isObject && next.role === "scene" && next.strength === "sure";
   // The last noun of a compound is its subject, but "petrol in the car" is no compound.
-  if (first.role === "scene" || !headLast || tokens[next.start]?.kind === "links") return false;
-  return between.every(isContent) && (!isVagueVerb(next) || first.role === "person");
+  if (tokens[next.start]?.kind === "links") return false;
+  // "Mummy does your hair" is about the hair.
+  if (first.role === "person" && isObject && next.places.length === 1) return true;
+  return between.every(isContent) && !isVagueVerb(next);
 }
 
 /** The phrase that a label is about, or null where that is in doubt. */

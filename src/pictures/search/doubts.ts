@@ -48,17 +48,21 @@ export function standsAlone({ places, start, end }: Candidate, context: Context)
   return allUnderstood && !leansOnDoubt && !isOutweighed;
 }
 
-/** Whether one word makes a compound with a word that we don't know, where the last is the head. */
+/** Whether the phrase is part of an English compound that we don't know. */
 export function isInUnknownCompound(candidate: Candidate, context: Context): boolean {
-  const { role, strength, places, start } = candidate;
+  const { role, strength, places, start, end } = candidate;
   const { tokens, understood } = context;
-  if (places.length > 1) return false;
   const isUnexplained = (place: number): boolean =>
     tokens[place]?.kind === "content" && !understood.has(place);
 
+  // "Put on foot powder" is not "on foot".
+  if (places.length > 1)
+    return tokens[start]?.isParticle === true && end === start + 1 && isUnexplained(end + 1);
   // "Mum's orchids"
   if (tokens[start]?.possessive) return isUnexplained(start + 1);
-  if (role === "person") return false;
+  // A plural describes nothing: "get our passports checked".
+  if (role === "person" || [...(tokens[start]?.forms.values() ?? [])].join() === "plural")
+    return false;
   // "Musical chairs"
   if (strength === "vague" && isUnexplained(start - 1)) return true;
   // "The TV stand"

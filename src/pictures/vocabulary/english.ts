@@ -7,7 +7,7 @@ const LIGHT_VERBS = `go goes going gone went get gets getting got put puts putti
   wants like let lets start begin finish finished done continue remember check look say ask tell set
   turn open close shut ride stay meet join enjoy practise practice prepare leave arrive arrives head
   pull hop pop apply remove place return be is are am was were been being will can could should must may would
-  feel feels feeling felt gonna gotta wanna offer pack sort fill refill hang order earn learn show`;
+  feel feels feeling felt gonna gotta wanna offer gather notice save lay pack sort fill refill hang order earn learn show`;
 
 const PEOPLE = `i im ive me myself you youre yourself he him himself she herself it we us they
   them everyone everybody someone somebody something self child kid kids`;
@@ -30,7 +30,7 @@ const WEAK_HEADS = `lesson lessons class classes club session sessions group tra
   activity activities routine trip ride journey match recital performance team slice slices piece
   pieces bites sticks bar pot pack packet portion box area corner room centre center station stuff
   things kit day rehearsal project unit program programme hour course duty job helper pickup dropoff
-  cage edge side end part practice visit challenge hunt holder monitor`;
+  cage edge side end part practice visit challenge hunt holder monitor item pouch carton sachet`;
 
 export const ENGLISH: Grammar = {
   determiners: list(
@@ -78,14 +78,14 @@ export const ENGLISH_WITHOUT_PICTURE = `wine, beer, alcohol, vodka, whisky, gin,
   chickenpox, =take tablet, ice breaker, brain storm, rain check, fire exit,
   apple store, sea salt, pig tails, mouse mat, dog tired, turtle neck, hair spray, egg shell,
   ring binder, key words, fish oil,
-  sleeping bag, bus lane, nail biting, catch up, kick off, stand up, run out, table of contents, duct/duck tape,
+  sleeping bag, bus lane, nail biting, catch up, kick off, =stand up, run out, table of contents, duct/duck tape,
   block b/c/d, hot potato, period 1/2/3/4/5/6/7/8, first/second/third/last/free period, tooth pick,
   feeding/g tube, flush tube/line/port, exit ticket, time sheet, timesheet, morning bins/tubs,
   dry cleaning/cleaner/cleaners, water/oven/room temperature, brain dump, pop tart, match colours/colors,
-  date night, turtle time, buddy bench, read meter, gas/water/electric meter, =hand in/out,
+  date night, out of office, crisps, home school book, turtle time, buddy bench, read meter, gas/water/electric meter, =hand in/out,
   mickey/minnie mouse, shower curtain/cap, ice scraper, car insurance/tax, fire blanket, cat flap,
   stress test, sleep study, dream catcher, soap opera, blind spot, window shopping, coffee table,
-  egg cup, tea towel, rock paper scissors, simon says, sleeping lions, duck duck goose,
+  egg cup, rock paper scissors, simon says, sleeping lions, duck duck goose,
   red rover, leap frog, leapfrog, piggy back, dog tag, bear hunt, book mark, test strip, cotton bud/ball/wool,
   nail file/brush, tooth guard, mouth/gum guard/shield, shin/knee/elbow pads/guards, ear piercing,
   heat/ice/crash pad, hot water bottle, baby gate/monitor, stair gate, lint trap/filter/roller`;

@@ -12,7 +12,8 @@ export const SPANISH: Grammar = {
     yo que hay toca clase sesion cita visitar visita preparar lunes martes miercoles jueves viernes
     sabado domingo grande pequeno nuevo limpio limpia dos tres cinco diez decir ensenar mostrar llevar
     meter sacar subir bajar entrar salir volver llegar buscar quitar quitarse guardar echar echarse
-    tocar cambiar abrir cerrar apagar encender terminar empezar practicar pedir limpios limpias solo sola`),
+    tocar cambiar abrir cerrar apagar encender terminar empezar practicar pedir limpios limpias solo sola
+    llenar colgar dejar acabar entrenamiento`),
   negators: list("no nunca sin nada"),
   otherStep: list("despues antes durante"),
   titles: list("sr sra senor senora dr dra tio tia"),
@@ -39,7 +40,8 @@ export const FRENCH: Grammar = {
     rendez vous rdv visite preparer enfiler lundi mardi mercredi jeudi vendredi samedi dimanche grand
     grande petit petite propre deux trois cinq dix dire montrer donner chercher monter descendre entrer
     sortir retourner arriver partir enlever changer ouvrir fermer eteindre allumer finir commencer
-    demander passer vider propres seul seule`),
+    demander passer vider propres seul seule
+    remplir poser apprendre petits petites entrainement`),
   negators: list("pas ne n non jamais sans"),
   otherStep: list("apres avant pendant"),
   titles: list("mme monsieur madame dr tata tonton"),
@@ -64,13 +66,14 @@ export const GERMAN: Grammar = {
     stunde unterricht termin besuchen besuch fahren kommen montag dienstag mittwoch donnerstag freitag
     samstag sonntag gross grosse kleine neue frische zwei drei funf zehn sagen zeigen geben steigen stellen
     legen bringen abholen packen uben aufsetzen anmachen ausmachen einschalten ausschalten wegraumen
-    zuruck grundlich richtig allein alleine saubere training kurs`),
+    zuruck grundlich richtig allein alleine saubere training kurs abstellen rausholen
+    auffullen wegbringen einpacken auspacken anfangen`),
   negators: list("nicht kein keine keinen nie ohne"),
   otherStep: list("nach vor wahrend bis wenn"),
   titles: list("herr frau dr tante onkel"),
   names: list("rose wolf"),
   compoundHeads: list(`hose jacke handschuhe schuhe stiefel mutze socken pullover saft suppe kuchen
-    salat brot brotchen joghurt nudeln musik training unterricht termin stunde kurs zeit besuch`),
+    salat plan brot brotchen joghurt nudeln musik training unterricht termin stunde kurs zeit besuch`),
   numberEndings: pairs("n> en> e> s> er> >n >en >e"),
   verbEndings: pairs("e>en t>en st>en et>en >en e>n t>n"),
   respellings: [],
@@ -90,7 +93,7 @@ export const PORTUGUESE: Grammar = {
     favor muito bem mais pouco tudo eu que aula sessao consulta visitar visita preparar segunda terca
     quarta quinta sexta sabado domingo grande pequeno novo limpo limpa dois tres cinco dez dizer mostrar levar buscar entrar sair
     subir descer voltar chegar tirar guardar trocar passar abrir fechar ligar desligar tocar terminar
-    comecar pedir limpos limpas sozinho sozinha`),
+    comecar pedir limpos limpas sozinho sozinha encher pendurar deixar treino`),
   negators: list("nao nunca sem nada"),
   otherStep: list("depois antes durante"),
   titles: list("sr sra dona dr dra tio tia"),

@@ -24,7 +24,7 @@ sweater:option | Jumper | Jersey | Un pull | Pullover | Suéter
 trousers:option | Trousers | Pantalones | Pantalon | Eine Hose | Calça
 shorts | Shorts | Pantalones cortos | Un short | Shorts | Bermuda
 play-toys | Play with toys | Jugar con juguetes | Jouer avec les jouets | Mit Spielzeug spielen | Brincar com brinquedos
-build-blocks | Blocks | Bloques | Cubes | Bauklötze | Blocos
+build-blocks | Blocks | Bloques | Jouer aux cubes | Bauklötze | Blocos
 puzzle | Puzzle | Rompecabezas | Puzzle | Puzzle | Quebra-cabeça
 draw | Draw | Dibujar | Dessiner | Zeichnen | Desenhar
 read | Read a book | Leer un libro | Lire un livre | Buch lesen | Ler um livro

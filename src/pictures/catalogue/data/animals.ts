@@ -1,7 +1,7 @@
 export const animals = `
 dog | Pet dog | | puppy, doggy, doggie, pup, feed dog/puppy, dog food, let dog out, brush/pet/stroke dog, 🐶, dog dinner/breakfast/poo/poop/bowl/water/bath
-cat | Pet cat | | kitten, kitty, litter box/tray, cat litter, pet/stroke/brush cat, 🐱, scoop/change/clean litter
-pets | Pet paw prints | paw-prints | ~pet, ~animals, vet, veterinarian
+cat | Pet cat | | kitten, kitty, litter box/tray, cat litter, pet/stroke/brush cat, 🐱, scoop/change/clean litter, cat poo/poop/sick
+pets | Pet paw prints | paw-prints | =pet, ~animals, vet, veterinarian, ~pets
 guide-dog | Guide dog | |
 service-dog | Assistance dog | | therapy dog
 rabbit | Rabbit or bunny | | feed rabbit/bunny, easter, easter bunny, hutch, 🐰, ~rabbit

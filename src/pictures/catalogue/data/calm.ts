@@ -4,15 +4,15 @@ count-to-ten | Count to ten | scene | count, countdown, count backwards/down, 5 
 wear-headphones | Ear defenders or headphones | scene | ear defenders/muffs/protectors/plugs, earmuffs, earplugs, defenders, headphones on, wear headphones, noise cancelling/canceling, noise cancelling/canceling headphones, =loops
 headphones | Headphones | headphone | earphones, earbuds, airpods, headset
 squeeze-ball | Squeeze a stress ball | scene | ~squeeze, squeeze/stress/squishy ball, squishy, squish, squeeze hands/fists, stressball, squeeze lemons, clench fists, hand squeezes, squishmallow
-fidget-toy | Fidget toy | object | fidget, spinner, fidget spinner/cube, pop it, popit, sensory/stim toy, =stim, =tangle, fiddle toy, =chewy, chewie, chew toy/necklace, chewelry, worry stone, sensory box/bag, calm box/kit, infinity cube, stimming
-weighted-blanket | Weighted blanket | scene | blanket, blankie, blanky, heavy blanket, lap pad, deep pressure, wrap up in blanket, burrito blanket, =weighted, snuggle/cuddle/hide/lie in/under/with blanket, weighted vest/toy/lap, body sock, =cocoon
-quiet-corner | Quiet corner tent | scene | quiet/calm/calming/cosy/cozy/safe/peace/chill corner/space/place/spot/area/room/zone, calm down corner/space/spot/area/room, quiet/alone time, =den, calm/sensory/dark/quiet tent/den, be alone, need space, =hide, somewhere quiet, go in tent, quite corner/time/space, reset room/space, regulation station, nurture room, teepee, blanket fort, =fort, dark den, own space, leave me alone, find quiet, go to quiet, =hiding
+fidget-toy | Fidget toy | object | fidget, spinner, fidget spinner/cube, pop it, popit, sensory/stim toy, =stim, =tangle, fiddle toy, =chewy, chewie, chew toy/necklace, chewelry, worry stone, sensory box/bag, calm box/kit, infinity cube, stimming, stim break, fidget break, chew buddy, needoh, nee doh, wiki stix, monkey noodle
+weighted-blanket | Weighted blanket | scene | blanket, blankie, blanky, heavy blanket, lap pad, deep pressure, wrap up in blanket, burrito blanket, =weighted, snuggle/cuddle/hide/lie in/under/with blanket, weighted vest/toy/lap, body sock, =cocoon, like burrito, burrito roll, compression vest, steamroller
+quiet-corner | Quiet corner tent | scene | quiet/calm/calming/cosy/cozy/safe/peace/chill corner/space/place/spot/area/room/zone, calm down corner/space/spot/area/room, quiet/alone time, =den, calm/sensory/dark/quiet tent/den, be alone, need space, =hide, somewhere quiet, go in tent, quite corner/time/space, reset room/space, regulation station, nurture room, teepee, blanket fort, =fort, dark den, own space, leave me alone, find quiet, go to quiet, =hiding, make/build fort/den, some time alone
 take-break | Take a break | scene | =break, take/have/need/want break, ask for break, brain/sensory/rest break, relax, chill, chill out, bean bag, beanbag, downtime, down time, time out, timeout, wind down, unwind, decompress, break card, take five, take brake, take 5, take minute/moment, =breather, sit and relax, me time, chillax, cool down/off, step away, screen break, break/staff room, quiet rest, need minute/moment
 stretch | Stretch or yoga | scene | stretches, yoga, pilates, cosmic kids, touch toes, reach up, yoga mat, stretching, =pose, downward dog, child pose, tree pose, tai chi
-hug | Hug or cuddle | scene | snuggle, cuddles, big/bear/goodnight hug, ask for hug, goodnight cuddle/kiss, hug/kiss/cuddle goodnight/goodbye, =kiss, hug and kiss, tight squeeze, 🤗, self/butterfly hug, hug myself/yourself, snuggle time, back rub, massage, tickles
+hug | Hug or cuddle | scene | snuggle, cuddles, big/bear/goodnight hug, ask for hug, goodnight cuddle/kiss, hug/kiss/cuddle goodnight/goodbye, =kiss, hug and kiss, tight squeeze, 🤗, self/butterfly hug, hug myself/yourself, snuggle time, back rub, massage, tickles, back scratch/scratches/tickles, squishes, head rub, good night kiss/cuddle/hug
 cuddle-toy | Cuddle a teddy toy | scene | cuddle/hug/hold/squeeze/snuggle teddy/toy/stuffie/plushie/bear/bunny, cuddle/hug stuffed animal, comfort toy/item/object
 quiet-voice | Quiet voice | scene | =quiet, be quiet, inside/indoor/quiet voice, whisper, shh, shhh, shush, hush, silence, voice/voices off, quiet mouth, no talking/shouting/yelling, 🤫
-close-eyes | Close your eyes | scene | close/shut/rest eyes, eyes closed, meditate, meditation, mindfulness, body scan, grounding
+close-eyes | Close your eyes | scene | close/shut/rest eyes, eyes closed, meditate, meditation, mindfulness, body scan, grounding, mindful minute/moment, headspace, calm app, guided meditation/relaxation
 visual-timer | Visual timer | object | timer, set timer, time timer, =minutes, =more minutes, minute warning
 sand-timer | Sand timer or hourglass | hourglass-not-done | egg timer
 sensory-room | Sensory room | object | =sensory, snoezelen, bubble tube, sensory play/lights, lava lamp
@@ -24,5 +24,5 @@ feather | Feather | | =feather
 volume-down | Volume down | speaker-low-volume | turn it down, quieter, turn down volume/music/tv
 volume-up | Volume up | speaker-high-volume | louder, turn up volume/music/tv
 mute | Sound off | muted-speaker | no noise/sound, =mute
-notifications-off | Notifications off | bell-with-slash | do not disturb, mute/silence notifications
+notifications-off | Notifications off | bell-with-slash | do not disturb, mute/silence notifications, phone on do not disturb
 `;

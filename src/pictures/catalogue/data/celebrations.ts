@@ -1,5 +1,5 @@
 export const celebrations = `
-birthday | Birthday party cake | birthday-cake | birthday, bday, birthday party/cake, happy birthday, blow out candles, sing happy birthday
+birthday | Birthday party cake | birthday-cake | birthday, bday, birthday party/cake, happy birthday, blow out candles, sing happy birthday, birthday candles
 party | Party | party-popper | celebration, celebrate, pass parcel, musical chairs/statues/bumps, party games, pin tail on donkey, pinata, goody/goodie/party bag
 present | Present or gift | wrapped-gift | open/wrap/unwrap presents, =presents, secret santa
 disco | Disco | mirror-ball | prom, school disco/dance
@@ -8,7 +8,7 @@ sparkler | Sparkler | |
 flowers | Bunch of flowers | bouquet | bouquet, mother day
 wedding | Wedding | |
 christmas | Christmas tree | christmas-tree | xmas, decorate tree, advent, nativity, stocking
-santa | Santa Claus | santa-claus | father christmas
+santa | Santa Claus | santa-claus | father christmas, santa grotto
 halloween | Halloween pumpkin | jack-o-lantern | pumpkin, trick or treat/treating
 ghost | Ghost | |
 diwali | Diwali lamp | diya-lamp | diya, deepavali

@@ -1,6 +1,6 @@
 export const clothes = `
-get-dressed | Get dressed in clothes | scene | dressed, =dressing, clothes, clothes on, get changed, =change, change clothes, outfit, dress myself/yourself/self, =get ready, choose/pick/lay clothes, get ready for school/work, ~wardrobe, ~closet, out of pyjamas/pajamas/pjs
-get-undressed | Get undressed | scene | undress, undressed, clothes/pyjamas/pajamas/pjs/jammies/uniform off, take off clothes, remove clothes, =strip, strip off
+get-dressed | Get dressed in clothes | scene | dressed, =dressing, clothes, clothes on, get changed, =change, change clothes, outfit, dress myself/yourself/self, =get ready, choose/pick/lay clothes, get ready for school/work, ~wardrobe, ~closet, out of pyjamas/pajamas/pjs, something/what to wear
+get-undressed | Get undressed | scene | undress, undressed, clothes/pyjamas/pajamas/pjs/jammies/uniform off, take off clothes, remove clothes, =strip, strip off, pyjama/pajama pants/top/bottoms off
 underwear | Underwear | object | underpants, undies, knickers, briefs, boxers, boxer shorts, panties, clean/fresh pants, bra, vest and pants
 t-shirt | T-shirt | | shirt, tshirt, tee shirt, =top, top on, polo shirt, =tee, =tops, button shirt, long sleeve
 blouse | Blouse or shirt | womans-clothes | blouse, tunic
@@ -27,14 +27,14 @@ sun-hat | Sun hat | womans-hat | sunhat
 scarf | Scarf | | snood
 gloves | Gloves or mittens | | mitts
 pyjamas-on | Put pyjamas on | scene | pyjamas/pajamas/pjs/pj/jammies/jamas/nightie on, into pyjamas/pajamas/pjs/jammies, ready for bed, dressed/change/changed for bed
-pyjamas | Pyjamas or pajamas | object | pjs, pj, p j, jammies, jamas, jim jams, jimjams, nightie, nightgown, nightdress, nightwear, night clothes, onesie, sleepsuit, sleep sack/suit
+pyjamas | Pyjamas or pajamas | object | pjs, pj, p j, jammies, jamas, jim jams, jimjams, nightie, nightgown, nightdress, nightwear, night clothes, onesie, sleepsuit, sleep sack/suit, pyjama/pajama/pj pants/top/bottoms/shirt
 robe | Dressing gown or robe | kimono | bathrobe, housecoat, kimono
 swimsuit | Swimsuit | one-piece-swimsuit | swimming/swim/bathing costume/suit/trunks/shorts/kit/things/stuff/bag, =trunks, swimmers, cossie, swimwear, togs
-glasses | Glasses | | spectacles, specs, eyeglasses, reading glasses, clean glasses, ~glasses, glasses on/off, wear glasses
+glasses | Glasses | | spectacles, specs, eyeglasses, reading glasses, clean glasses, ~glasses, glasses on/off, wear glasses, new glasses, glasses fitted/fitting
 sunglasses | Sunglasses | | sun glasses, =shades
 tie | Shirt and tie | necktie | =tie, necktie, tie on, school tie, =suit
 wristwatch | Wristwatch | watch | =watch on, wear watch, smartwatch, fitbit
-backpack | Backpack or school bag | | ~bag, bag on, rucksack, schoolbag, bookbag, book bag, knapsack, satchel, back pack, hang bag/backpack, unpack bag/backpack, =unpack, empty bag/backpack, bag/backpack away, bag/backpack on peg/hook, get/grab bag, bags, school things/stuff
+backpack | Backpack or school bag | | ~bag, bag on, rucksack, schoolbag, bookbag, book bag, knapsack, satchel, back pack, hang bag/backpack, unpack bag/backpack, =unpack, empty bag/backpack, bag/backpack away, bag/backpack on peg/hook, get/grab bag, bags, school things/stuff, belongings
 pack-bag | Pack school bag | scene | pack bag/backpack/rucksack/schoolbag/bookbag, =pack, pack up, pack for school, books/homework/folder in bag/backpack, bag ready, pack things/books, lunch/lunchbox/bottle/folder in bag/backpack
 handbag | Handbag | |
 umbrella | Umbrella | | brolly

@@ -37,15 +37,15 @@ mushroom | Mushroom | brown-mushroom |
 aubergine | Aubergine or eggplant | eggplant |
 olives | Olives | olive |
 nuts | Nuts or peanuts | peanuts | peanut butter
-bread | Bread | | loaf, garlic bread, =bun
+bread | Bread | | loaf, garlic bread, =bun, yorkshire pudding, english muffin, hot cross bun, scone
 baguette | Baguette | baguette-bread | bread roll, bakery
 bagel | Bagel | |
-croissant | Croissant | | pastry
+croissant | Croissant | | pastry, sausage/cinnamon roll, pain au chocolat, brioche
 flatbread | Flatbread | | naan, pitta, pita, roti, chapati, tortilla
 pancakes | Pancakes | | crepe
 waffle | Waffle | |
 pretzel | Pretzel | |
-sandwich | Sandwich | | sarnie, butty, toastie, grilled cheese, pbj, pb j, peanut butter and jelly, panini, cheese/ham/tuna/egg/jam/chicken ham/cheese/mayo/salad sandwich/toastie
+sandwich | Sandwich | | sarnie, butty, toastie, grilled cheese, pbj, pb j, peanut butter and jelly, panini, cheese/ham/tuna/egg/jam/chicken ham/cheese/mayo/salad sandwich/toastie, uncrustable
 wrap | Wrap or burrito | burrito | =wrap, fajitas, chicken wrap
 taco | Taco | | quesadilla, nachos
 kebab | Kebab or stuffed pitta | stuffed-flatbread | gyro, shawarma
@@ -76,13 +76,13 @@ jar | Jar | | =jam, ~jar
 honey | Honey | honey-pot | =syrup
 salt | Salt | | ~salt
 popcorn | Popcorn | |
-cookie | Cookie or biscuit | | bickie, oreo, digestives, graham crackers, flapjack
+cookie | Cookie or biscuit | | bickie, oreo, digestives, graham crackers, flapjack, jaffa cake, custard cream, jammie dodger, animal crackers, rich tea, gingerbread, gingerbread man
 cake | Cake | shortcake | ~dessert, cheesecake, brownie
 cupcake | Cupcake or muffin | | fairy cake
 doughnut | Doughnut or donut | |
-pie | Pie | | tart, crumble, quiche
+pie | Pie | | tart, crumble, quiche, shepherds/shepherd/cottage/pot pie
 pudding | Pudding or custard | custard | flan, jello, =jelly, mousse, rice pudding, trifle
-chocolate | Chocolate | chocolate-bar | chocolate/candy bar, choc
+chocolate | Chocolate | chocolate-bar | chocolate/candy bar, choc, kit kat, kitkat, freddo, chocolate buttons, kinder egg, smarties, dairy milk, ~nutella
 sweets | Sweets or candy | candy | ~treat, sweetie, gummies, haribo, gummy bears, jelly beans, marshmallows, m and ms, gum, chewing gum, fruit gums
 lollipop | Lollipop | | lolly
 ice-cream | Ice cream | soft-ice-cream | icecream, gelato, ice cream cone/van/truck, ice lolly, popsicle, ice pop, dairy queen

@@ -2,10 +2,10 @@ export const home = `
 wake-up | Wake up | scene | wake, awake, waking, wakey, wakeup, =get up, =getting up, out of bed, rise and shine, good morning, =rise, !up, open eyes, eyes open, =up at, outta bed, get yourself/myself up
 alarm-clock | Alarm clock | | alarm, set alarm, alarm off, =snooze, stop alarm
 open-curtains | Open the curtains | scene | curtains, blinds, drapes, open curtains/blinds, draw curtains, shades up, open shades
-make-bed | Make the bed | scene | make/tidy/straighten/strip/fix/change bed, bedding, =sheets, change sheets, bed sheets, duvet, comforter, pull up covers, bedmaking
+make-bed | Make the bed | scene | make/tidy/straighten/strip/fix/change bed, bedding, =sheets, change sheets, bed sheets, duvet, comforter, pull up covers, bedmaking, duvet cover, bed linen, fitted sheet, pillows on bed, =covers, pull back covers
 morning | Morning sunrise | sunrise | ~morning, sunrise, dawn
 bedtime-story | Bedtime story book | scene | bedtime/bed/night/goodnight story/book/reading, read/story/book in bed, read/story/book before bed, sleep story
-sleep | Sleep in bed | scene | sleep, asleep, bedtime, go/get/climb/hop to/in/into bed, time for bed, in/into bed, night night, goodnight, good night, nite nite, tuck in, tucked in, beddy byes, sleepy time, sleepover, 😴, 🛌, sweet dreams, sleeping, close eyes and sleep, stay in bed, sleep tight, bye byes, go night night, bedtime routine, bed time
+sleep | Sleep in bed | scene | sleep, asleep, bedtime, go/get/climb/hop to/in/into bed, time for bed, in/into bed, night night, goodnight, good night, nite nite, tuck in, tucked in, beddy byes, sleepy time, sleepover, 😴, 🛌, sweet dreams, sleeping, close eyes and sleep, stay in bed, sleep tight, bye byes, go night night, bedtime routine, bed time, put teddy/doll/dolly to bed
 nap | Nap or rest | zzz | nap, naptime, napping, snooze time, siesta, rest time, =rest, doze, =have rest, resting, ~lie/lay down, rest on mat/cot/bed/sofa/couch, rest mat
 bed | Bed | | ~bedroom, cot, crib, bunk, mattress, =my/your room
 pillow | Pillow | object | cushion, pillowcase
@@ -26,10 +26,10 @@ clock | Clock | three-oclock | !time, tell/telling time, ~clock
 mirror | Mirror | | look in mirror
 torch | Torch or flashlight | flashlight |
 candle | Candle | |
-charger | Charger | object | ^charge, charging, recharge, charge phone/tablet/ipad/laptop/talker/device, phone/tablet/ipad on charge, phone/tablet/ipad charger, plug in, plug in phone/tablet/ipad/laptop/device, charge headphones/aac/watch/battery/wheelchair, charge, controller/switch/headphones/laptop/talker/watch/chromebook/wheelchair on charge
+charger | Charger | object | ^charge, charging, recharge, charge phone/tablet/ipad/laptop/talker/device, phone/tablet/ipad on charge, phone/tablet/ipad charger, plug in, plug in phone/tablet/ipad/laptop/device, charge headphones/aac/watch/battery/wheelchair, charge, controller/switch/headphones/laptop/talker/watch/chromebook/wheelchair on charge, plug phone/tablet/ipad/laptop/device in
 plug | Electric plug | electric-plug | =plug, unplug, =socket
 battery | Battery | |
-phone | Mobile phone | mobile-phone | =mobile, cellphone, cell phone, smartphone, iphone, ^text, texting, =messages, text message, whatsapp, social media, instagram, tiktok, =apps, check phone, snapchat, facebook, =discord, =scroll, scrolling, reply to messages/texts, check messages, =text, ^message, answer/read messages, slack
+phone | Mobile phone | mobile-phone | =mobile, cellphone, cell phone, smartphone, iphone, ^text, texting, =messages, text message, whatsapp, social media, instagram, tiktok, =apps, check phone, snapchat, facebook, =discord, =scroll, scrolling, reply to messages/texts, check messages, =text, ^message, slack, group chat, answer messages
 phone-off | Phone off | mobile-phone-off | phone away/down, no phone/phones, phone on silent
 phone-call | Phone call | telephone-receiver | telephone, ~call, call/phone/ring mum/mom/dad/mummy/mommy/daddy/grandma/grandpa/nan/nana/granny/friend, make call, ^facetime, video call/chat, call doctor/dentist/bank/gp, phone doctor/dentist/bank/gp, voicemail, ring doctor/dentist/gp, call/phone/ring someone, ^call, ^ring, ^phone, facetime, call/phone/ring back, call to/about/for, call to book/reschedule/cancel/confirm
 radio | Radio | | podcast, audiobook, audio book, yoto, tonies, toniebox

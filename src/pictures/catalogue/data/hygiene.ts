@@ -1,29 +1,29 @@
 export const hygiene = `
-toilet | Toilet | | loo, ~bathroom, restroom, washroom, lavatory, wc, wee, pee, wee wee, pee pee, peepee, weewee, tinkle, poo, poop, poo poo, toileting, toilet/bathroom/loo break, sit on toilet/loo, =bog, little boys/girls room, =number 2/two, urinal, bowel movement, =bm, =weewees, wees, poos, =pp, lid up/down, seat up/down, =toilette, for wee/pee/poo
+toilet | Toilet | | loo, ~bathroom, restroom, washroom, lavatory, wc, wee, pee, wee wee, pee pee, peepee, weewee, tinkle, poo, poop, poo poo, toileting, toilet/bathroom/loo break, sit on toilet/loo, =bog, little boys/girls room, =number 2/two, urinal, bowel movement, =bm, =weewees, wees, poos, =pp, lid up/down, seat up/down, =toilette, for wee/pee/poo, go to bathroom, use bathroom, to pee/wee/poo/poop
 potty | Potty or toilet | object | potty, potty chair/break/training, sit on potty, wee/pee/poo/poop in/on potty
 pants-down | Pull pants down | object | pants/trousers/underwear/knickers/undies/shorts/leggings/underpants/bottoms down, pull down, lower pants/trousers
 wipe | Wipe with toilet paper | roll-of-paper | =wipe, =wiping, toilet/loo paper/roll/tissue, wipe bottom/bum/butt/yourself/myself/front/bits, clean bottom/bum/butt, =tp, clean/wipe with paper, wipe until clean, bog roll, squares/sheets of paper, tear paper
 flush | Flush the toilet | object | flush, flush toilet/loo/potty, pull chain, pull/push/press handle, flushing
 pants-up | Pull pants up | object | pants/trousers/underwear/knickers/undies/shorts/leggings/underpants/bottoms up, pull up, raise pants/trousers
-nappy | Nappy or diaper change | object | nappy, diaper, pull ups, new/clean pull up, pullup, pull up on, pampers, change pull up, changing table/mat, bum change, change bum, night/overnight/dry/wet pull up, night time pull up
+nappy | Nappy or diaper change | object | nappy, diaper, pull ups, new/clean pull up, pullup, pull up on, pampers, change pull up, changing table/mat, bum change, change bum, night/overnight/dry/wet pull up, night time pull up, swim/swimming nappy/diaper
 wet-wipes | Wet wipes | object | wipes, baby wipes, wet wipe
-wash-hands | Wash hands with soap | scene | wash/clean/scrub/rub/rinse/wet/soap/lather hands, handwashing, handwash, hand washing, =wash, =have wash, =hands, =scrub, =get washed, wash for/before dinner/lunch/tea, wash up for dinner/lunch, scrub/rub for seconds, hand sanitiser/sanitizer/gel, sanitise, sanitize, soapy hands, =hand hygiene
-soap | Soap | | get/use/pump soap, soap on hands, lather, body wash, shower gel, wash body/arms/legs/feet/tummy/armpits, wash private parts, wash privates/bottom/bum/neck/back/underarms, wash under arms, wash behind ears
+wash-hands | Wash hands with soap | scene | wash/clean/scrub/rub/rinse/wet/soap/lather hands, handwashing, handwash, hand washing, =wash, =have wash, =hands, =scrub, =get washed, wash for/before dinner/lunch/tea, wash up for dinner/lunch, scrub/rub for seconds, hand sanitiser/sanitizer/gel, sanitise, sanitize, soapy hands, =hand hygiene, scrub nails
+soap | Soap | | get/use/pump soap, soap on hands, lather, body wash, shower gel, wash body/arms/legs/feet/tummy/armpits, wash private parts, wash privates/bottom/bum/neck/back/underarms, wash under arms, wash behind ears, wash bits, scrub/wash knees/elbows
 dry-hands | Dry hands with towel | scene | dry/wipe hands, hand dryer/towel, paper towel
-sink | Sink and tap | object | ~sink, basin, =tap, faucet, tap/taps/water/faucet on/off, turn on/off tap/water/faucet, washbasin, cold/hot/warm tap/faucet
+sink | Sink and tap | object | ~sink, basin, =tap, faucet, tap/taps/water/faucet on/off, turn on/off tap/water/faucet, washbasin, cold/hot/warm tap/faucet, test/check water
 wash-face | Wash face | scene | wash/clean/wipe/rinse/splash/cleanse face, =flannel, washcloth, wash cloth, face cloth, facecloth, =face, wipe mouth, cleanser, facewash, water on face
 brush-teeth | Brush teeth | scene | teeth, brush/clean/do/wash teeth/tooth, toothbrushing, tooth brushing, toothies, teethies, toothy pegs, brush tongue, brush top/bottom, =brush for minutes, teef, toofies, brushy brushy, brush for 2/two minutes
 toothbrush | Toothbrush | | tooth brush, wet/rinse toothbrush, =wet/rinse brush, electric toothbrush
 toothpaste | Toothpaste | object | tooth paste, =paste, toothpaste/paste on brush/toothbrush, squeeze toothpaste
 rinse-spit | Rinse and spit | scene | spit, =rinse, rinse mouth, spit out, mouthwash, gargle, swish, spit in sink, spit toothpaste, =rinsing
 floss | Floss teeth | scene | floss, dental floss, flosser
-bath | Bath | bathtub | bathtub, =tub, bathe, bathtime, bubble bath, run bath, tubby, =soak, bath toys, fill/drain tub, out of tub, get/hop/climb/play/sit in/into tub, let water out, pull plug, bath mat
+bath | Bath | bathtub | bathtub, =tub, bathe, bathtime, bubble bath, run bath, tubby, =soak, bath toys, fill/drain tub, out of tub, get/hop/climb/play/sit in/into tub, let water out, pull plug, bath mat, bathwater, bath water
 shower | Shower | | showering, rinse off/body, rinse bubbles/suds
 wash-hair | Wash hair with shampoo | scene | wash/rinse/shampoo/wet/condition hair, hairwash, hair wash
 shampoo | Shampoo | object | conditioner
 towel | Dry with a towel | object | towel, =dry, dry off/body/yourself/myself/face/feet, get dry, bath towel, pat dry, hang towel, dried, towel off, =drying, dry between toes, dry toes/legs/arms/back
 dry-hair | Dry hair | scene | hair dryer/drier, hairdryer, blow dry, blowdry, blow dry hair
-brush-hair | Brush hair | scene | brush/comb/do/fix/style/tie/plait/braid/detangle hair, ~hair, hair up, ponytail, plaits, braids, pigtails, detangle, detangler, brush hare, hair gel/tie, straighten/curl hair
+brush-hair | Brush hair | scene | brush/comb/do/fix/style/tie/plait/braid/detangle hair, ~hair, hair up, ponytail, plaits, braids, pigtails, detangle, detangler, brush hare, hair gel/tie, straighten/curl hair, hair in bun/bonnet/bunches, dry shampoo, dye/oil hair
 hairbrush | Hairbrush | object | hair brush
 comb | Hair comb | hair-pick | comb, afro pick/comb
 deodorant | Deodorant | object | deo, antiperspirant, roll on, body spray, perfume, cologne, aftershave, anti perspirant
@@ -31,7 +31,7 @@ nail-clippers | Nail clippers | object | =nails, cut/trim/clip/file nails/toenai
 blow-nose | Blow nose with tissue | scene | blow/wipe/clean/runny nose, ~tissue, kleenex, hanky, handkerchief, 🤧
 cover-cough | Cover a cough | scene | cough, sneeze, cover mouth, cough/sneeze in/into elbow
 sunscreen | Put on sunscreen | scene | sunscreen, suncream, sun cream/screen/block/lotion, sunblock, spf, suntan lotion
-lotion | Lotion or cream | lotion-bottle | lotion, =cream, moisturiser, moisturizer, moisturise, moisturize, skincare, skin care, face/hand/body/eczema/skin cream, ointment, emollient, vaseline, e45, aveeno, barrier/nappy/diaper/steroid cream, moisturise face, serum, acne cream, bug spray, insect repellent, cream on, ^cream, rub/put/apply cream
+lotion | Lotion or cream | lotion-bottle | lotion, =cream, moisturiser, moisturizer, moisturise, moisturize, skincare, skin care, face/hand/body/eczema/skin cream, ointment, emollient, vaseline, e45, aveeno, barrier/nappy/diaper/steroid cream, moisturise face, serum, acne cream, bug spray, insect repellent, cream on, ^cream, rub/put/apply cream, magic/numbing/emla cream
 shave | Shave with a razor | razor | shave, razor, shaver, shave legs/face, shaving cream/foam, trim beard
 make-up | Make-up or lipstick | lipstick | make up, makeup, lipstick, lip balm/gloss, chapstick, mascara
 nail-polish | Nail polish | | nail varnish, paint nails, manicure

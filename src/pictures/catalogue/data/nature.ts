@@ -4,7 +4,7 @@ weather | Weather | sun-behind-cloud | forecast, weather chart
 cloud | Cloudy | cloud | cloud, overcast
 rain | Rain | cloud-with-rain | rainy, raining, wet play, drizzle, ~rain
 storm | Thunderstorm | cloud-with-lightning-and-rain | thunder, lightning, stormy
-snow | Snow | cloud-with-snow | snowy, snowing, snow day, ~snow
+snow | Snow | cloud-with-snow | snowy, snowing, snow day, ~snow, snow angel, snowball, snowball fight
 snowflake | Snowflake | | =winter, =frost, =icy
 snowman | Snowman | snowman-without-snow | build snowman
 wind | Windy | leaf-fluttering-in-wind | =wind, breeze
@@ -30,6 +30,6 @@ clover | Clover | shamrock | shamrock, st patrick day
 conker | Conker or chestnut | chestnut |
 rock | Rock or stone | | =rock, =stone, pebbles
 wood | Logs | wood | =wood, firewood, =sticks, =logs
-shell | Seashell | spiral-shell | =shell
+shell | Seashell | spiral-shell | =shell, collect/find shells
 nest | Nest | nest-with-eggs | bird nest, =nest
 `;

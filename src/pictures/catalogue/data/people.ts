@@ -11,7 +11,7 @@ uncle | Uncle | man-beard | ~uncle
 cousin | Cousin | child | ~cousin, cousin house
 woman-in-headscarf | Woman in a headscarf | woman-with-headscarf | hijab, headscarf
 man-in-turban | Man in a turban | man-wearing-turban | turban
-adult | Grown-up | person | ~adult, ~grown up, ~grownup, ~carer, ~caregiver, ~babysitter, ~sitter, support/key/social worker, ~parent
+adult | Grown-up | person | ~adult, ~grown up, ~grownup, ~carer, ~caregiver, ~babysitter, ~sitter, support/key/social worker, ~parent, ~respite, ~pa, ~mentor, ~au pair, foster carer
 people | People or family | busts-in-silhouette | ~people, ~family, visitors, guests, =team, ~meeting, team meeting, =standup, family time, =visitor, =socialise, =socialize, support group, stand up meeting
 teacher | Teacher | woman-teacher | ~teacher, teaching assistant, =ta, =aide, ~tutor, headteacher, principal, =substitute, supply teacher, parents evening, parent teacher conference
 chef | Chef | cook | dinner/lunch lady
@@ -19,7 +19,7 @@ police-officer | Police officer | | police, policeman, policewoman
 firefighter | Firefighter | | fireman
 farmer | Farmer | |
 builder | Builder | construction-worker | construction worker
-mechanic | Mechanic | | =garage
+mechanic | Mechanic | | !garage
 pilot | Pilot | | =pilot
 scientist | Scientist | |
 artist | Artist | |

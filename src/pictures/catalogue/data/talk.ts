@@ -1,6 +1,6 @@
 export const talk = `
 all-done | All done or finished | scene | ~finished, ~done, =finish, all done/finished/gone, =end, =complete, =completed, 🙌, work finished/done, finished box/basket
-wait | Wait | scene | ~wait, be patient, hold on, wait turn, wait for turn, quiet/waiting hands, hands in lap, hang on, sit and wait, wait outside/here
+wait | Wait | scene | ~wait, be patient, hold on, wait turn, wait for turn, quiet/waiting hands, hands in lap, hang on, sit and wait, wait outside/here, wait inside/indoors
 ask-help | Ask for help | scene | =help, need/want/get help, help me/please, ask/tell/find/get teacher/adult/grownup, ask/tell/find/get grown up, help card, ask for support, =assistance, =stuck, ~helper, =helping, for help
 take-turns | Take turns and share | scene | turn taking, my/your turn, =turn, share, sharing, =swap, share toys, whose turn, =turns
 wave-goodbye | Wave goodbye | scene | goodbye, bye, bye bye, =wave, good bye, see you later/soon, say goodbye/bye, =farewell, wave bye
@@ -10,7 +10,7 @@ no | No | cross-mark | !no, no thanks, no thank you, !wrong, =cancelled, =cancel
 dislike | Thumbs down | thumbs-down | dislike, =dont like, yuck
 stop | Stop sign | stop-sign | =stop, =halt
 not-allowed | Not allowed | prohibited | forbidden, =not available
-tick | Tick or check mark | check-mark-button | checkmark, =correct, tick/check off, =tick
+tick | Tick or check mark | check-mark-button | checkmark, =correct, tick/check off, !tick, tick box
 more | More | plus | !more, =want more, !plus, =adding, !more please
 less | Less | minus | !less, !minus
 again | Again | counterclockwise-arrows-button | !again, =repeat, try again, change of plan, schedule change
@@ -20,18 +20,18 @@ arrow-up | Up arrow | up-arrow | upstairs, up stairs
 arrow-down | Down arrow | down-arrow | !down, downstairs, down stairs
 start | Start | play-button | !start, !go, !begin, ready steady/set go
 pause | Pause | pause-button | =pause
-question | Question mark | red-question-mark | =question, !what, !why, =mystery
+question | Question mark | red-question-mark | !what, !why, =mystery, !question
 important | Exclamation mark | red-exclamation-mark | !important, !oops
 warning | Warning | | danger, =careful, caution, =warning
-choose | Point to choose | index-pointing-up | =choose, =choice, =point, make choice, =pick one, =decide, =choosing
+choose | Point to choose | index-pointing-up | =choose, =choice, =point, make choice, =pick one, =decide, =choosing, choice board
 thank-you | Please and thank you | palms-up-together | !please, thank you, =thanks, =manners
 clap | Clap hands | clapping-hands | applause
 high-five | High five | raised-hand | hi five, high 5, fist bump, !hand
 gentle-hands | Gentle hands | open-hands | kind/safe/nice/soft hands, be gentle, hands to self/yourself/myself, hands not for hitting, hands are not for hitting
 handshake | Shake hands | | say sorry, =sorry, apologise, apologize
 sign-language | Sign language | love-you-gesture | makaton, bsl, asl, =signing
-look | Look | eyes | =look, =eyes, good looking, eyes on teacher/me, eye contact, =looking
-speech-bubble | Speech bubble | speech-balloon | =message, social story
-star | Reward star | | =star, gold star, ~reward, ~token, =prize, earn star, =points, treasure/prize box, pick/choose prize
-sticker-chart | Sticker reward chart | object | sticker, reward/star/token chart/board, =chart, sticker reward
+look | Look | eyes | =look, =eyes, good looking, eyes on teacher/me, eye contact, =looking, eyes on speaker/board
+speech-bubble | Speech bubble | speech-balloon | social story, !message
+star | Reward star | | =star, gold star, ~reward, ~token, =prize, earn star, =points, treasure/prize box, pick/choose prize, prize bin
+sticker-chart | Sticker reward chart | object | sticker, reward/star/token chart/board, =chart, sticker reward, behavior/behaviour chart, point sheet
 `;

@@ -11,7 +11,7 @@ postbox | Postbox or mailbox | | post/mail letter, letterbox, post box
 post-office | Post office | |
 parcel | Parcel or package | package | =delivery, =box, cardboard box
 calendar | Calendar | spiral-calendar | ~appointment, planner, =date, days of week, =weekend, plan day/week, =today, =tomorrow, book appointment, check diary/calendar, =month, ~calendar
-checklist | Checklist or schedule | clipboard | ~list, to do list, todo, timetable, clipboard, check schedule, shopping/grocery list, agenda, =plan, meal plan, check list/timetable/plan, =routine, visual schedule/timetable, make list, review goals, =priorities, write shopping list, write list, ~schedule, rota, roster, work rota/schedule
+checklist | Checklist or schedule | clipboard | ~list, to do list, todo, timetable, clipboard, check schedule, shopping/grocery list, agenda, =plan, meal plan, check list/timetable/plan, =routine, visual schedule/timetable, make list, review goals, =priorities, write shopping list, write list, ~schedule, rota, roster, work rota/schedule, first then, now and next, now next board, job/chore chart/list, planner check
 notepad | Notepad | spiral-notepad | take notes
 reminder | Reminder pin | pushpin | ~reminder, noticeboard, bulletin board
 paperclip | Paperclip | | stationery
