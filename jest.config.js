@@ -7,6 +7,7 @@ const esModules = [
   "@gorhom",
   "standard-navigation",
   "p-limit",
+  "quick-lru",
   "yocto-queue",
 ];
 const transformIgnorePatterns = [`/node_modules/(?!(${esModules.join("|")}))`];

@@ -1,6 +1,7 @@
 import { UNSET_LIKENESS, type Likeness } from "@/constants/likeness";
 import type { PictureStyle } from "@/constants/pictures";
 
+import { remembered } from "../remembered";
 import { makeStage } from "./figure/stage";
 import { DRAWINGS, GROUPS } from "./library";
 import { paintSvg } from "./paint/svg";
@@ -10,6 +11,8 @@ export const DRAWN_KEYS: string[] = [...DRAWINGS.keys()];
 /** The drawings that show the child. */
 export const SCENE_KEYS: string[] = DRAWN_KEYS.filter((key) => !(key in GROUPS.objects));
 
+const pictures = remembered<string>(200);
+
 /** A whole square SVG on a transparent ground, or null for a key that we do not draw. */
 export function drawOwnPicture(
   key: string,
@@ -17,5 +20,8 @@ export function drawOwnPicture(
   likeness: Likeness | null,
 ): string | null {
   const drawing = DRAWINGS.get(key);
-  return drawing ? paintSvg(drawing(makeStage(style, likeness ?? UNSET_LIKENESS)), style) : null;
+  if (!drawing) return null;
+  return pictures(JSON.stringify([key, style, likeness]), () =>
+    paintSvg(drawing(makeStage(style, likeness ?? UNSET_LIKENESS)), style),
+  );
 }

@@ -1,6 +1,7 @@
 import svgpath from "svgpath";
 
-import { between, times, type Point } from "./points";
+import { remembered } from "../../remembered";
+import { between, distance, times, type Point } from "./points";
 
 export type Curve = readonly [from: Point, pull: Point, push: Point, to: Point];
 /** Every path is held as cubic curves, so that it can be moved, bent, cut and measured. */
@@ -9,7 +10,7 @@ export type Bounds = { left: number; top: number; right: number; bottom: number 
 
 const straight = (from: Point, to: Point): Curve => [from, from, to, to];
 
-export function readPath(data: string): Contour[] {
+function parsePath(data: string): Contour[] {
   const parsed = svgpath(data);
   const { err } = parsed as unknown as { err: string };
   if (err) throw new Error(`${err} in "${data}"`);
@@ -25,7 +26,11 @@ export function readPath(data: string): Contour[] {
       const contour = contours[contours.length - 1]!;
       const pair = (at: number): Point => [segment[at] as number, segment[at + 1] as number];
       const add = (curve: Curve): void => void contour.curves.push(curve);
-      if (segment[0] === "Z") contour.closed = true;
+      if (segment[0] === "Z") {
+        const start = contour.curves[0]?.[0] ?? from;
+        if (distance(from, start) > 0.01) add(straight(from, start));
+        contour.closed = true;
+      }
       if (segment[0] === "L") add(straight(from, pair(1)));
       if (segment[0] === "H") add(straight(from, [segment[1], y]));
       if (segment[0] === "V") add(straight(from, [x, segment[1]]));
@@ -36,6 +41,11 @@ export function readPath(data: string): Contour[] {
     });
   return contours.filter(({ curves }) => curves.length > 0);
 }
+
+const paths = remembered<Contour[]>(1000);
+
+/** Faces, hands and props use the same path text again and again. */
+export const readPath = (data: string): Contour[] => paths(data, () => parsePath(data));
 
 export const mapContours = (contours: Contour[], move: (point: Point) => Point): Contour[] =>
   contours.map(({ curves, closed }) => ({
@@ -104,19 +114,22 @@ export function cutContours(contours: Contour[], level: number): Contour[] {
 
 const { round } = Math;
 const whole = (point: Point): string => `${round(point[0])} ${round(point[1])}`;
+const meet = (a: Point, b: Point): boolean =>
+  round(a[0]) === round(b[0]) && round(a[1]) === round(b[1]);
 
 export function writePath(contours: Contour[]): string {
-  const write = ({ curves, closed }: Contour): string => {
-    let pen = whole(curves[0]![0]);
-    let data = `M${pen}`;
-    for (const curve of curves) {
-      const [from, pull, push, to] = curve.map(whole);
-      if (from !== pen) data += `L${from}`;
-      if (from !== pull || push !== to) data += `C${pull} ${push} ${to}`;
-      else if (from !== to) data += `L${to}`;
-      pen = to!;
+  let data = "";
+  for (const { curves, closed } of contours) {
+    let pen = curves[0]![0];
+    data += `M${whole(pen)}`;
+    for (const { 0: from, 1: pull, 2: push, 3: to } of curves) {
+      if (!meet(from, pen)) data += `L${whole(from)}`;
+      if (!meet(from, pull) || !meet(push, to))
+        data += `C${whole(pull)} ${whole(push)} ${whole(to)}`;
+      else if (!meet(from, to)) data += `L${whole(to)}`;
+      pen = to;
     }
-    return closed ? `${data}Z` : data;
-  };
-  return contours.map(write).join("");
+    if (closed) data += "Z";
+  }
+  return data;
 }

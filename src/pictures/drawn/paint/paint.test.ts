@@ -27,6 +27,12 @@ test("placing turns clockwise about the origin, and cutting leaves a flat edge",
   expect(measure(cut[0].contours).bottom).toBeCloseTo(3);
 });
 
+test("cutting follows the edge that closes a path", () => {
+  const [cut] = cutBelow(5, solid("#112233", "M0 0L10 0L10 10Z"));
+  const corners = cut.contours[0].curves.flatMap(([from, , , to]) => [from, to]);
+  expect(corners).toContainEqual([5, 5]);
+});
+
 test("a faulty path is refused, not drawn in part", () => {
   expect(() => readPath("M0 0L5 NaN")).toThrow("M0 0L5 NaN");
 });

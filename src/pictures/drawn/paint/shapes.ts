@@ -32,27 +32,40 @@ export type Shape = {
 export type Art = Shape | false | null | undefined | readonly Art[];
 
 export function flatten(art: Art): Shape[] {
-  if (!art) return [];
-  return "kind" in art ? [art] : art.flatMap(flatten);
+  const shapes: Shape[] = [];
+  const collect = (part: Art): void => {
+    if (part && "kind" in part) shapes.push(part);
+    else if (part) part.forEach(collect);
+  };
+  collect(art);
+  return shapes;
 }
 
 export const restyle = (art: Art, change: Partial<Shape>): Shape[] =>
   flatten(art).map((shape) => ({ ...shape, ...change }));
 
-const filled = (kind: Shape["kind"], colour: string, paths: string[]): Shape => ({
+// Every shape has every field, in one order, which makes the many copies of it quick.
+const stroked = (kind: Shape["kind"], colour: string, width: number, paths: string[]): Shape => ({
   kind,
-  contours: paths.flatMap(readPath).map((contour) => clockwise({ ...contour, closed: true })),
+  contours: paths.flatMap(readPath),
   colour,
   styles: PICTURE_STYLES,
-  width: 0,
+  width,
   opacity: 1,
+  print: undefined,
+  edged: false,
+  smooth: false,
+  trueColour: false,
+  thin: false,
+  rim: undefined,
+  clip: undefined,
 });
 
-const stroked = (kind: Shape["kind"], colour: string, width: number, paths: string[]): Shape => ({
-  ...filled(kind, colour, []),
-  contours: paths.flatMap(readPath),
-  width,
-});
+function filled(kind: Shape["kind"], colour: string, paths: string[]): Shape {
+  const shape = stroked(kind, colour, 0, paths);
+  shape.contours = shape.contours.map(({ curves }) => clockwise({ curves, closed: true }));
+  return shape;
+}
 
 /** A thing with a body: outlined in the pictogram, shaded in the realistic style. Paths merge. */
 export const solid = (colour: string, ...paths: string[]): Shape => filled("solid", colour, paths);
