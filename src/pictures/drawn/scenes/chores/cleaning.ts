@@ -85,14 +85,14 @@ export const CLEANING: Drawings = {
   vacuum: ({ child, wheelchair }) => {
     const kid = child({ pose: "stand-side", face: "busy", gaze: [0.9, 1], lean: 4 });
     const hand = shift(kid.rightShoulder, 27, 22);
-    const nozzle: Point = [wheelchair ? 88 : 70, 0];
-    const body = shift(nozzle, 52, -18);
+    const nozzle: Point = [wheelchair ? 96 : 60, -9];
+    const body = shift(nozzle, 78, 9);
     const end = towards(hand, bearing(nozzle, hand), 10);
     const hose = `M${xy(end)}C${xy(shift(end, -2, -26))} ${xy(shift(body, -8, -116))} ${xy(shift(body, -6, -44))}`;
     return [
       tube(COLOURS.grey, 6.4, hose),
       place(vacuumCleaner(), body, { flip: true }),
-      groundShadow(nozzle[0], 60, 9),
+      groundShadow(nozzle[0], 60),
       kid.draw({
         right: {
           to: hand,

@@ -7,9 +7,9 @@ import {
   COLOURS,
   cup,
   darker,
+  edged,
   faint,
   fine,
-  foam,
   groundShadow,
   inked,
   lighter,
@@ -23,7 +23,6 @@ import {
   solid,
   spoon,
   star,
-  tap,
   times,
   within,
   type Art,
@@ -39,18 +38,18 @@ export const wideTable = (top: string = darker(wood, 0.2)): Art => [
   rich(faint(0.35, line(darker(top, 0.4), 0.6, "M-66 4H66M-74 43H74"))),
 ];
 
-/** A stack with scraps and a cup on top, resting on the origin. */
+/** Plates with scraps and a cup on top, resting on the origin. */
 export const dirtyDishes = (): Art => [
   times(3, (index) =>
-    place(solid(index === 1 ? sky : white, "M-31-7H31Q26 0 16 0H-16Q-26 0-31-7Z"), [
+    place(edged(solid(index === 1 ? sky : white, "M-33-8H33Q27 0 17 0H-17Q-27 0-33-8Z")), [
       index % 2 ? 2 : 0,
-      -index * 7,
+      -index * 8,
     ]),
   ),
-  place(spoon(), [-4, -34], { angle: 18, scale: 0.7 }),
-  place(bowl(blue), [-6, -20], { scale: 0.75 }),
-  place(cup(yellow, darker(yellow, 0.2)), [19, -20], { scale: 0.85 }),
-  patch(brown, "M-16-21h10q0 6-2 6t-2-3q-2 5-4 3t-2-6Z", circle(10, -10, 1.6)),
+  place(spoon(), [-20, -36], { angle: -24, scale: 0.8 }),
+  place(bowl(blue), [-12, -23], { scale: 0.8 }),
+  place(cup(yellow, darker(yellow, 0.2)), [19, -23], { scale: 0.9 }),
+  fine(patch(brown, "M-20-24h12q0 7-2.4 7t-2.4-3q-2.4 6-4.8 3t-2.4-7Z", circle(10, -12, 1.8))),
 ];
 
 /** Centred on the origin, with its nozzle to the left. */
@@ -153,18 +152,11 @@ export const foldedTop = (colour: string, onTop: boolean): Art => [
   fine(line(darker(colour, 0.25), 1, "M-10-5H20")),
 ];
 
-/** A worktop with a sink full of suds, whose far edge is on the origin. */
-export const kitchenSink = (): Art => [
-  solid(lighter(wood, 0.1), box(-74, 16, 164, 32, 2)),
-  line(darker(wood, 0.35), 1.6, "M8 24V47M-1 31v8M17 31v8"),
-  rich(line(darker(wood, 0.25), 0.7, "M-68 47V28H-8V47M84 47V28H24V47")),
-  solid(COLOURS.china, "M-68-8H86L94 16V23H-78V16Z"),
-  solid(steel, "M-50-4H52L58 14H-56Z"),
-  fine(patch(COLOURS.water, "M-49 1H51L54 12H-52Z")),
-  place(tap(), [-66, 4], { scale: 0.9 }),
-  line(COLOURS.water, 3, "M-40.8-26V4"),
-  foam(-14, 6, 15, 4.6),
-  foam(36, 6, 13, 4.6),
+/** Heaped with suds and standing on the origin, 80 wide. */
+export const washingUpBowl = (): Art => [
+  solid(white, puff(0, -23, 33, 6, 11)),
+  solid(blue, "M-38-20H38L34-4Q33 0 28 0H-28Q-33 0-34-4Z", box(-41, -23, 82, 6, 3)),
+  shine(1.6, "M-31-14l2 8"),
 ];
 
 /** Joined to its pipe at the origin, with crumbs ahead of it. */
@@ -174,5 +166,5 @@ export const vacuumHead = (): Art => [
     solid(charcoal, box(-26, 5, 54, 4, 2)),
   ),
   shine(1.2, "M-19 2q2-2 6-2"),
-  patch(brown, circle(36, 7, 2.4), circle(45, 3, 2), circle(53, 8, 2.2)),
+  patch(brown, circle(33, 7, 2.4), circle(39, 1, 2), circle(43, 8, 2.2)),
 ];

@@ -18,7 +18,7 @@ export const LAUNDRY: Drawings = {
   laundry: ({ child, wheelchair }) => {
     const kid = child({ pose: "stand-side", face: "busy", gaze: [0.9, 0.8], lean: 5 });
     const hand = shift(kid.rightShoulder, 30, 12);
-    const spot = wheelchair ? 82 : 62;
+    const spot = wheelchair ? 96 : 62;
     return [
       place(washingMachine(), [spot + 54, -4]),
       place([basket(washingPile()), place(sock(COLOURS.purple), [-14, -45])], [spot, 4], {

@@ -4,10 +4,9 @@ import {
   bubble,
   circle,
   COLOURS,
-  cup,
   darker,
+  edged,
   fine,
-  foam,
   inked,
   lighter,
   line,
@@ -15,17 +14,17 @@ import {
   patch,
   pictogramOnly,
   place,
-  plate,
   shift,
   solid,
   sparkle,
-  table,
+  tableTop,
+  tap,
   type Art,
   type Drawings,
   type Point,
 } from "../../kit";
 import { fork, knife } from "../home/foodProps";
-import { dirtyDishes, kitchenSink, sprayBottle, wideTable } from "./houseProps";
+import { dirtyDishes, sprayBottle, washingUpBowl, wideTable } from "./houseProps";
 
 const { green, white, steel, yellow, red } = COLOURS;
 
@@ -69,30 +68,24 @@ export const MEALTIME: Drawings = {
     ];
   },
 
-  "clear-table": ({ child, wheelchair }) => {
-    const kid = child({ pose: "walk", face: "content" });
-    const stack = shift(kid.rightShoulder, 44, 27);
-    const behind = wheelchair ? -92 : -76;
+  "clear-table": ({ child }) => {
+    const kid = child({ pose: "close-up", gaze: [1, 0], turn: 0.5, at: [-30, 0] });
+    const edge = kid.base - 6;
+    const stack: Point = [48, edge - 34];
+    const leftovers = [
+      solid(white, oval(0, 0, 25, 15)),
+      patch(COLOURS.brown, "M-15 0q2-7 8-4t3 6t-11-2Z", circle(-2, 8, 2), circle(-1, -8, 1.8)),
+      inked(place(knife(), [10, 7], { scale: 0.66, angle: 40 })),
+      patch(COLOURS.wood, circle(-33, 12, 2), circle(34, 14, 2.2), circle(40, 7, 1.8)),
+    ];
     return [
-      place(
-        [
-          table(76),
-          place(plate(), [-4, -71], { scale: 0.85 }),
-          patch(COLOURS.brown, circle(-10, -72, 2), circle(2, -71, 1.6)),
-        ],
-        [behind, 0],
-      ),
       kid.draw({
-        between: place(dirtyDishes(), stack),
-        left: {
-          to: shift(stack, -30, -3),
-          hand: "grip",
-          angle: 85,
-          elbow: shift(kid.leftShoulder, 13, 23),
-        },
-        right: { to: shift(stack, -6, 3), hand: "flat", angle: 90, behind: true },
+        between: [place(wideTable(COLOURS.navy), [4, edge]), place(leftovers, [-26, edge + 24])],
+        left: { to: [-42, edge - 4], angle: 110, elbow: [-62, edge - 13] },
+        right: { to: shift(stack, -14, 4), hand: "flat", angle: 90 },
       }),
-      arrow([behind - 8, -88], [-42, -128], green, 16),
+      place(dirtyDishes(), stack),
+      arrow([44, edge + 30], [102, edge - 44], green, -44, 6),
     ];
   },
 
@@ -135,42 +128,49 @@ export const MEALTIME: Drawings = {
   },
 
   "wash-dishes": ({ child }) => {
-    const kid = child({ pose: "close-up", face: "busy", gaze: [0, 1], at: [12, 0] });
-    const rim = kid.base + 2;
-    const dish: Point = [12, rim - 18];
+    const kid = child({
+      pose: "close-up",
+      face: "busy",
+      gaze: [0.9, 0.8],
+      turn: 0.5,
+      at: [-32, 0],
+    });
+    const worktop = kid.base + 16;
+    const dish: Point = [38, worktop - 60];
     const sponge = [
-      solid(yellow, box(-11, -7, 22, 14, 4)),
+      solid(yellow, box(-11, -6, 22, 14, 4)),
       inked(solid(green, box(-11, -9, 22, 5, 2))),
     ];
+    const cleanPlates = [white, COLOURS.sky, white].map((colour, index) =>
+      place(edged(solid(colour, "M-24-7H24Q20 0 12 0H-12Q-20 0-24-7Z")), [0, -index * 7]),
+    );
     return [
       kid.draw({
         between: [
-          place(kitchenSink(), [4, rim]),
-          [white, COLOURS.sky, white].map((colour, index) =>
-            place(solid(colour, "M-18-6H18Q15 0 9 0H-9Q-15 0-18-6Z"), [76, rim + 9 - index * 6]),
-          ),
-          place(cup(red), [76, rim - 9], { scale: 0.8 }),
-          solid(white, circle(...dish, 26)),
-          line(red, 1.8, circle(...dish, 17)),
-          foam(...shift(dish, 4, 23), 20, 5),
+          place(tableTop(196), [2, kid.base + 7]),
+          fine(place(tap(), [86, worktop - 4], { flip: true, scale: 0.86 })),
+          solid(white, circle(...dish, 29)),
+          line(red, 2, circle(...dish, 19)),
+          place(washingUpBowl(), [36, worktop]),
+          place(cleanPlates, [-44, worktop]),
         ],
         left: {
-          to: shift(dish, -27, 1),
+          to: shift(dish, -31, 18),
           hand: "grip",
-          angle: 110,
-          elbow: shift(kid.leftShoulder, -18, 12),
+          angle: 65,
+          elbow: shift(kid.leftShoulder, 24, 14),
         },
         right: {
-          to: shift(dish, 24, 0),
+          to: shift(dish, -19, -4),
           hand: "grip",
-          angle: -85,
-          elbow: shift(kid.rightShoulder, 22, 17),
-          holds: place(sponge, shift(dish, 13, -1), { angle: -80 }),
+          angle: 80,
+          elbow: shift(kid.rightShoulder, 17, 4),
+          holds: place(sponge, shift(dish, -7, -5), { angle: 80 }),
         },
       }),
-      bubble(68, rim - 66, 6.5),
-      bubble(-46, rim - 66, 5),
-      fine(bubble(74, rim - 84, 3.6)),
+      bubble(...shift(dish, 34, -40), 8),
+      bubble(...shift(dish, 8, -48), 5.4),
+      fine(bubble(...shift(dish, 26, -62), 4)),
     ];
   },
 };

@@ -13,13 +13,21 @@ import {
   shift,
   solid,
   star,
-  teddy,
   times,
   type Arm,
   type Drawings,
   type Point,
 } from "../../kit";
-import { basket, hanger, liftedJumper, sock, trousers, tShirt, washingPile } from "./props";
+import {
+  basket,
+  hanger,
+  liftedJumper,
+  pyjamas,
+  sock,
+  trousers,
+  tShirt,
+  washingPile,
+} from "./props";
 
 const { green, teal, orange, yellow } = COLOURS;
 
@@ -45,9 +53,9 @@ export const CHANGING: Drawings = {
       elbow: [side * 39, hem - 12],
       holds: [],
     });
-    const top = kid.crown[1];
+    const top = kid.crown[1] - (wheelchair ? 34 : 0);
     return [
-      place([hanger(), place(tShirt(COLOURS.red), [0, 8], { scale: 0.85 })], [-74, top - 2]),
+      place([hanger(), place(tShirt(COLOURS.red), [0, 8], { scale: 0.85 })], [-70, top - 2]),
       place([hanger(), place(trousers(COLOURS.blue), [0, 17], { scale: 0.78 })], [72, top - 2]),
       kid.draw({ worn: halfOn, left: tug(-1), right: tug(1) }),
       mirrored(arrow([70, top + 82], [70, top + 124], green, 0, 6)),
@@ -56,47 +64,43 @@ export const CHANGING: Drawings = {
 
   "get-undressed": ({ child }) => {
     const kid = child({ pose: "close-up", gaze: [0, -0.6] });
-    const jumper: Point = [0, kid.face[1] - 49];
+    const hem = shift(kid.forehead, 0, -8);
+    const lift = (side: number): Arm => ({
+      to: shift(hem, side * 44, 11),
+      hand: "grip",
+      angle: side * -10,
+      elbow: [side * 41, kid.neck[1]],
+    });
     return [
-      kid.draw({
-        between: place(liftedJumper(), jumper),
-        left: { to: shift(jumper, -45, 43), hand: "grip", angle: 5, elbow: "out" },
-        right: { to: shift(jumper, 45, 43), hand: "grip", angle: -5, elbow: "out" },
-      }),
-      arrow([-66, -150], [-66, -198], green, 0, 6),
-      arrow([66, -150], [66, -198], green, 0, 6),
-      place([basket(washingPile()), place(sock(COLOURS.purple), [12, -45])], [62, kid.base + 2], {
-        scale: 0.78,
+      kid.draw({ between: place(liftedJumper(), hem), left: lift(-1), right: lift(1) }),
+      arrow(shift(hem, -70, 46), shift(hem, -70, -4), green, 0, 6),
+      arrow(shift(hem, 70, -40), [92, kid.base - 58], green, 12, 6),
+      place([basket(washingPile()), place(sock(COLOURS.purple), [12, -45])], [84, kid.base + 1], {
+        scale: 0.9,
       }),
     ];
   },
 
   "pyjamas-on": ({ child, wheelchair }) => {
-    const kid = child({ pose: "stand", face: "content", outfit: "pyjamas", tilt: 5 });
+    const kid = child({ pose: "stand", face: "calm", outfit: "pyjamas", tilt: 5 });
     const legStars = [kid.leftKnee, kid.rightKnee].flatMap(([x, y]) => [
-      star(x, y - 2, 3.6),
-      star(x + (wheelchair ? 2 : 0), y + 15, 3.2),
+      star(x, y - 2, 4),
+      star(x + (wheelchair ? 2 : 0), y + 15, 3.6),
     ]);
-    const top = kid.crown[1];
+    const hook: Point = [wheelchair ? 116 : 106, -128];
+    const button = (side: number, shoulder: Point): Arm => ({
+      to: shift(kid.tummy, side * 14, side - 1),
+      hand: "pinch",
+      angle: side * -70,
+      elbow: shift(shoulder, side * 13, 23),
+    });
     return [
-      kid.draw({
-        left: {
-          to: shift(kid.tummy, -14, -2),
-          hand: "pinch",
-          angle: 70,
-          elbow: shift(kid.leftShoulder, -15, 22),
-        },
-        right: {
-          to: shift(kid.tummy, 15, 0),
-          hand: "pinch",
-          angle: -70,
-          elbow: shift(kid.rightShoulder, 16, 23),
-        },
-      }),
-      fine(patch(COLOURS.cream, ...legStars)),
-      place(moon(), [76, top + 26], { scale: 1.5 }),
-      patch(yellow, star(-60, top + 20, 9), star(-54, top + 52, 6), star(72, top + 74, 7)),
-      !wheelchair && place(teddy(), [-52, 0], { scale: 1.1 }),
+      kid.draw({ left: button(-1, kid.leftShoulder), right: button(1, kid.rightShoulder) }),
+      patch(COLOURS.cream, ...legStars),
+      place([hanger(), place(pyjamas(), [0, 8], { scale: 1.1 })], hook),
+      arrow(shift(hook, -24, 4), [38, -108], green, -10),
+      place(moon(), shift(hook, 6, -44), { scale: 1.5 }),
+      patch(yellow, star(hook[0] - 40, hook[1] - 48, 8)),
     ];
   },
 };

@@ -14,10 +14,13 @@ import {
   patch,
   place,
   rich,
+  rotate,
   shift,
   solid,
   tableTop,
+  through,
   times,
+  tube,
   xy,
   type Drawings,
   type Point,
@@ -74,22 +77,39 @@ export const GOING_OUT: Drawings = {
     ];
   },
 
-  "shoes-on": ({ child }) => {
-    const outfit = { ...OUTFITS.day, shoes: null };
-    const kid = child({ pose: "sit-side", face: "busy", gaze: [0.8, 1], outfit, lean: 14 });
-    const shoe: Point = [84, -62];
+  "shoes-on": ({ child, wheelchair }) => {
+    const kid = child({
+      pose: "floor-side",
+      face: "busy",
+      gaze: [0.8, 1],
+      outfit: { ...OUTFITS.day, shoes: null },
+      lean: wheelchair ? 20 : 6,
+      feet: [
+        [54, -12],
+        [50, -8],
+      ],
+    });
+    const ankle = wheelchair ? kid.rightFoot : kid.leftFoot;
+    const angle = wheelchair ? 0 : -38;
+    const onFoot = (point: Point): Point => shift(ankle, ...rotate(point, angle));
+    const knot = onFoot([12, -10]);
+    const [near, far] = wheelchair
+      ? [shift(knot, -22, -34), shift(knot, 14, -42)]
+      : [shift(knot, -25, -16), shift(knot, 3, -32)];
+    const laces = tube(COLOURS.white, 2, through(near, knot, far));
+    const spare: Point = wheelchair ? [ankle[0] + 68, 0] : [44, 38];
     return [
+      groundShadow(spare[0], 58, spare[1]),
       kid.draw({
-        right: {
-          to: shift(shoe, -28, -22),
-          hand: "grip",
-          angle: 95,
-          holds: place(trainer(), shoe, { scale: 1.1 }),
-        },
+        between: place(trainer(), onFoot([12, wheelchair ? 10 : 14]), { scale: 0.9, angle }),
+        left: { to: near, hand: "fist", holds: laces },
+        right: { to: far, hand: "fist", holds: [] },
       }),
-      arrow([84, -56], [58, -22], green, 3, 4.6),
-      groundShadow(106, 66, 6),
-      place(trainer(), [104, 6], { scale: 1.05 }),
+      place(trainer(), spare, { scale: 0.9 }),
+      place(
+        arrow([20, -44], [0, 0], green, 8),
+        shift(ankle, wheelchair ? 44 : 36, wheelchair ? -20 : -38),
+      ),
     ];
   },
 

@@ -9,12 +9,14 @@ import {
   lighter,
   line,
   mirrored,
+  OUTFITS,
   oval,
   patch,
   place,
   rich,
   shine,
   solid,
+  star,
   times,
   tube,
   within,
@@ -23,25 +25,31 @@ import {
 
 const { white, yellow, navy, red, wood, orange } = COLOURS;
 
-/** Centred on the origin, with cuffs at (±44, 40) when its sleeves are still on raised arms. */
+/** Pulled up over a head with its empty sleeves hanging. The middle of its hem is the origin. */
 export function liftedJumper(): Art {
   const seam = darker(orange, 0.28);
   const shape =
-    "M-9-26Q0-19 9-26L26-22Q42-12 52 36L38 39Q33 14 26 0V22Q0 17-26 22V0Q-33 14-38 39L-52 36Q-42-12-26-22Z";
+    "M-13-60Q0-54 13-60L34-54L66-24L52-11L35-28L45 6Q0-10-45 6L-35-28L-52-11L-66-24L-34-54Z";
   return [
     solid(orange, shape),
-    line(seam, 1.3, "M-12-24Q0-12 12-24M-26 15Q0 10 26 15M-50 29L-37 32M50 29L37 32"),
-    rich(line(seam, 0.6, ...times(11, (index) => `M${index * 4.4 - 22} 14v5`))),
+    patch(darker(orange, 0.55), "M-14-60Q0-56 14-60C12-41-12-41-14-60Z"),
+    line(seam, 1.3, "M-42-3Q0-18 42-3M-61-29L-47-16M61-29L47-16"),
+    fine(line(seam, 1, "M-35-28l2-14M35-28l-2-14M-22-22q8-5 15-4M8-25q8 0 14 4")),
     rich(
-      faint(
-        0.4,
-        line(
-          darker(orange, 0.5),
-          0.9,
-          "M-26 0l-1-12M26 0l1-12M-16 2q8 4 15 2M-41 10l6 3M41 10l-6 3",
-        ),
-      ),
+      line(seam, 0.6, ...times(13, (index) => `M${index * 5 - 30} ${(index - 6) ** 2 / 8 - 10}v6`)),
     ),
+  ];
+}
+
+/** A starry top over its trousers, with the collar on the origin, 76 wide and 104 long. */
+export function pyjamas(): Art {
+  const { top } = OUTFITS.pyjamas;
+  return [
+    solid(darker(top, 0.08), "M-18 44H18L22 104H4L0 62L-4 104H-22Z"),
+    edged(solid(top, "M-8 0H8L21 4Q30 12 38 42L27 45L20 24V50H-20V24L-27 45L-38 42Q-30 12-21 4Z")),
+    line(darker(top, 0.3), 1.1, "M0 10V50"),
+    fine(mirrored(solid(white, "M0 10L7-1L13 2L9 14Z"))),
+    patch(COLOURS.cream, star(-10, 25, 5), star(10, 37, 5), star(-11, 70, 4.6), star(12, 86, 4.6)),
   ];
 }
 

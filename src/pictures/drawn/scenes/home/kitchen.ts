@@ -68,26 +68,33 @@ export const KITCHEN: Drawings = {
     });
   },
 
-  "take-medicine": ({ child }) => {
-    const kid = child({ pose: "close-up", face: "talking", gaze: [-0.6, 0.6] });
-    const hand = shift(kid.mouth, -45, 12);
+  "take-medicine": ({ child, adult }) => {
+    const kid = child({ pose: "close-up", face: "talking", turn: 0.6, at: [-44, 0] });
+    const carer = adult({ pose: "close-up", turn: -0.6, gaze: [-1, 0.5], at: [58, 0] });
+    const hand = shift(kid.mouth, 47, 7);
     const spoonful = [
-      solid(white, capsule([-8, 0], [22, -2], 2), "M19-4H39Q38 4 29 4T19-4Z"),
-      patch(darker(pink, 0.12), oval(29, -4.4, 9, 2.6)),
+      solid(white, capsule([8, 0], [-22, -2], 2), "M-19-4H-39Q-38 4-29 4T-19-4Z"),
+      patch(darker(pink, 0.12), oval(-29, -4.4, 9, 2.6)),
     ];
-    return kid.draw({
-      between: [
-        place(tableTop(136), [8, kid.base]),
-        place(medicineBottle(), [52, kid.base + 6], { scale: 1.05 }),
-      ],
-      left: {
-        to: hand,
-        hand: "grip",
-        angle: 0,
-        elbow: shift(kid.leftShoulder, -20, 20),
-        holds: place(spoonful, hand),
-      },
-      right: { to: [12, kid.base - 2], angle: -120, elbow: [29, kid.base - 15] },
-    });
+    return [
+      kid.draw(),
+      carer.draw({
+        between: place(tableTop(190), [10, kid.base + 6]),
+        left: {
+          to: hand,
+          hand: "grip",
+          angle: -10,
+          elbow: shift(carer.leftShoulder, -17, 33),
+          holds: place(spoonful, hand),
+        },
+        right: {
+          to: [80, kid.base - 8],
+          hand: "grip",
+          angle: -100,
+          elbow: shift(carer.rightShoulder, 20, 33),
+          holds: place(medicineBottle(), [60, kid.base + 13], { scale: 1.1 }),
+        },
+      }),
+    ];
   },
 };

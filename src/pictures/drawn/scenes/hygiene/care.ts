@@ -3,13 +3,13 @@ import {
   capsule,
   COLOURS,
   darker,
-  edged,
   fine,
   lighter,
   line,
   OUTFITS,
   place,
   puff,
+  restyle,
   shift,
   solid,
   sun,
@@ -89,11 +89,14 @@ export const CARE: Drawings = {
     });
     const elbow = shift(kid.mouth, 16, 6);
     const sleeve = lighter(kid.outfit.top, 0.18);
-    const wrist = shift(kid.leftShoulder, 1, -5);
+    const wrist = shift(kid.leftShoulder, 8, -6);
     const shoulder = shift(kid.rightShoulder, -1, 5);
     // The elbow comes towards the viewer, so it is drawn wider than the figure's own arm.
     const nearSleeve = [
-      edged(solid(sleeve, capsule(shoulder, elbow, 7.6, 9), capsule(elbow, wrist, 9, 5.8))),
+      restyle(solid(sleeve, capsule(shoulder, elbow, 7.6, 9), capsule(elbow, wrist, 9, 5.8)), {
+        edged: true,
+        smooth: true,
+      }),
       fine(line(darker(sleeve, 0.3), 1.1, `M${xy(shift(elbow, -10, 10))}l7-7`)),
     ];
     const cough = shift(elbow, 36, -10);

@@ -4,26 +4,31 @@ import {
   blank,
   bubble,
   COLOURS,
-  edged,
   fine,
+  flatten,
   foam,
+  inked,
   line,
   pictogramOnly,
   place,
   shift,
-  solid,
   sparkle,
   tap,
   through,
   toothbrush,
   xy,
   type Drawings,
+  type Point,
 } from "../../kit";
-import { droplets, flossBox, glassOfWater } from "./props";
+import { flossBox, glassOfWater } from "./props";
 
 export const TEETH: Drawings = {
-  "brush-teeth": ({ child }) => {
+  "brush-teeth": ({ child, look }) => {
     const kid = child({ pose: "bust", face: "teeth", tilt: -3 });
+    // A white handle is lost on a white face in the pictogram.
+    const brush = flatten(toothbrush()).map((part) =>
+      part.colour === COLOURS.red && !look.deepSkin ? inked(part) : part,
+    );
     const hand = shift(kid.mouth, 39, 9);
     return [
       kid.draw({
@@ -31,12 +36,14 @@ export const TEETH: Drawings = {
           to: hand,
           hand: "grip",
           angle: -8,
-          holds: aim(toothbrush(), hand, shift(kid.mouth, 0, 5), { flip: true }),
+          holds: aim(brush, hand, shift(kid.mouth, 0, 5), { flip: true }),
         },
         between: fine(foam(...shift(kid.mouth, -9, 5), 3, 2.4)),
       }),
-      bubble(...shift(kid.leftEar, -16, -2), 4.5),
-      fine(bubble(...shift(kid.leftEar, -20, -14), 2.8)),
+      fine(
+        bubble(...shift(kid.leftEar, -16, -2), 4.5),
+        bubble(...shift(kid.leftEar, -20, -14), 2.8),
+      ),
       sparkle(...shift(kid.rightEar, 19, -14), 7),
     ];
   },
@@ -52,14 +59,23 @@ export const TEETH: Drawings = {
     });
     const rim = kid.base + 2;
     const hand = shift(kid.rightShoulder, 37, 12);
-    const spit = "M0 0Q-20 4-26 22Q-27 30-21 30Q-16 30-16 23Q-14 10 0 2Z";
+    const brushHand = shift(kid.leftShoulder, -42, -6);
+    const splash: Point = [-24, rim];
+    const jet = (dx: number): string =>
+      `M${xy(shift(kid.mouth, -2, 3))}Q${xy(shift(kid.mouth, dx - 17, 16))} ${xy(shift(splash, dx, -10))}`;
     return kid.draw({
       between: [
         place(basin(), [-8, rim], { scale: 1.1 }),
-        place(tap(), [-60, rim - 1], { scale: 0.72 }),
-        place(edged(solid(COLOURS.water, spit)), shift(kid.mouth, -1, 2)),
-        droplets([-29, rim - 7], [-19, rim - 16]),
+        fine(place(tap(), [-60, rim - 1], { scale: 0.5 })),
+        line(COLOURS.water, 2.4, jet(-4), jet(4)),
+        fine(foam(...splash, 11, 3.4)),
       ],
+      left: {
+        to: brushHand,
+        hand: "grip",
+        angle: -70,
+        holds: place(toothbrush(), brushHand, { angle: -10, scale: 0.9 }),
+      },
       right: {
         to: hand,
         hand: "grip",

@@ -1,23 +1,17 @@
 import {
   basin,
-  box,
   bubble,
   circle,
   COLOURS,
-  darker,
-  faint,
   fine,
   foam,
-  lighter,
   line,
   place,
-  rich,
   shift,
   solid,
   tap,
-  times,
+  towel,
   tube,
-  within,
   type Drawings,
 } from "../../kit";
 import { droplets, flannel } from "./props";
@@ -54,40 +48,25 @@ export const WASHING: Drawings = {
       face: "busy",
       gaze: [-0.8, 0.8],
       turn: -0.5,
-      at: [11, 0],
+      at: [12, 0],
     });
-    const cloth = COLOURS.blue;
-    const hanging = "M-56-136H-42C-30-126-22-112-22-46Q-48-42-76-46C-76-112-68-126-56-136Z";
     const hangingTowel = [
-      tube(COLOURS.steel, 3.4, circle(-49, -147, 13)),
-      solid(COLOURS.grey, circle(-49, -160, 4.4)),
-      line(darker(cloth), 1.6, ...times(11, (index) => `M${-73 + index * 4.8} -46v9`)),
-      solid(cloth, hanging, box(-58, -139, 18, 10, 4)),
-      within(hanging, line(COLOURS.white, 3, "M-80-55Q-48-48-18-55")),
-      line(darker(cloth, 0.28), 1.2, "M-52-130Q-57-112-65-96M-46-130Q-44-118-40-108"),
-      rich(
-        faint(
-          0.5,
-          line(
-            lighter(cloth, 0.5),
-            0.6,
-            ...times(24, (index) => `M${-68 + ((index * 17) % 40)} ${-96 + index * 1.5}q1-1.6 2 0`),
-          ),
-        ),
-      ),
+      tube(COLOURS.steel, 4, "M-96-118H-28"),
+      solid(COLOURS.grey, circle(-96, -118, 4.6)),
+      place(towel(), [-59, -117], { scale: 1.05 }),
     ];
     return [
       kid.draw({
         between: hangingTowel,
-        left: { to: [-42, -91], hand: "open", angle: -55 },
+        left: { to: [-48, -97], hand: "open", angle: -55 },
         right: {
-          to: [-19, -73],
+          to: [-26, -77],
           hand: "open",
           angle: -75,
-          elbow: shift(kid.rightShoulder, -18, 23),
+          elbow: shift(kid.rightShoulder, -22, 20),
         },
       }),
-      droplets([-85, -108], [-88, -88], [-80, -127]),
+      droplets([-76, -136], [-61, -142], [-46, -136]),
     ];
   },
 
@@ -99,8 +78,8 @@ export const WASHING: Drawings = {
         between: [
           kid.onHead([foam(-22, 15, 6, 4.6), fine(foam(-4, -10, 7, 3))]),
           place(basin(), [0, kid.base + 3], { scale: 1.05 }),
+          place(tap(), [-52, kid.base + 2], { scale: 0.72 }),
         ],
-        left: { to: [-41, kid.base - 3], angle: 170, elbow: [-37, kid.base - 21] },
         right: {
           to: shift(hand, 7, 5),
           hand: "flat",
