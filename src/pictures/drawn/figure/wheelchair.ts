@@ -68,8 +68,8 @@ export function wheelchairBack(half: number, shoulder: number, base: number): Ar
   const grey = (art: Art): Art => restyle(art, { print: BACKREST_PRINT });
   return [
     mirrored([
-      grey(solid(charcoal, box(post + 3, base - 18, 9, 32, 4.5))),
-      fine(tube(steel, 2.2, `M${post + 15} ${base - 1}V${base - 11}q0-3-2.6-3`)),
+      grey(solid(charcoal, box(post + 3, base - 14.5, 9, 30, 4.5))),
+      fine(tube(steel, 2.2, `M${post + 15} ${base - 1}V${base - 9}q0-3-2.6-3`)),
     ]),
     grey(solid(charcoal, box(-post, shoulder + 1, post * 2, base - shoulder + 9, 4))),
     rich(line(lighter(charcoal, 0.25), 0.7, `M${-post} ${shoulder + 5}H${post}`)),
