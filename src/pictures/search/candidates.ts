@@ -1,4 +1,4 @@
-import type { Phrase, Role, Strength } from "./lexicon";
+import type { Grammar, Lexicon, Phrase, Role, Strength } from "./lexicon";
 import { type Form, isContent, type Token } from "./reader";
 
 /** One phrase found in a label. */
@@ -76,12 +76,35 @@ function looseness(tokens: Token[], placing: number[], isSure: boolean, role: Ro
   return holds ? LOOSE_DISTANCE : null;
 }
 
+/** "Licht im Bad ausmachen": where or how may stand between a German noun and its verb. */
+function enclosesPlace(tokens: Token[], [noun = 0, verb = 0, ...more]: number[]): boolean {
+  const between = tokens.slice(noun + 1, verb);
+  return (
+    more.length === 0 &&
+    verb === tokens.length - 1 &&
+    tokens[noun]?.kind === "content" &&
+    between[0]?.kind === "links" &&
+    between.every(({ kind }) => kind !== "joins" && kind !== "break")
+  );
+}
+
 /** In "splash water on your face", "on" belongs to the face, so no water is turned on. */
 function endsInPreposition(tokens: Token[], placing: number[]): boolean {
   const end = placing.at(-1) ?? 0;
   const [last, next] = [tokens[end], tokens[end + 1]];
   if (!last?.isParticle || last.kind !== "links" || end !== Math.max(...placing)) return false;
   return placing.length > 1 && (next?.kind === "determiners" || next?.kind === "content");
+}
+
+/** "Poner el pijama en el cajón" is not putting it on. */
+function isPutSomewhere(
+  tokens: Token[],
+  verb: string,
+  placing: number[],
+  { putting }: Grammar,
+): boolean {
+  const next = tokens[Math.max(...placing) + 1]?.text ?? "";
+  return placing.length === 2 && putting.verbs.includes(verb) && putting.links.includes(next);
 }
 
 /** Whether the word opens its clause and has an object, as "ring" does in "ring the chemist". */
@@ -91,6 +114,13 @@ function isCommand(tokens: Token[], place: number): boolean {
   return (
     opens && (next?.kind === "determiners" || next?.kind === "content" || next?.kind === "name")
   );
+}
+
+/** Whether only words such as "je" and "ahora" come before this one in its clause. */
+function opensClause(tokens: Token[], place: number): boolean {
+  const before = tokens[place - 1];
+  if (!before || before.kind === "break" || before.kind === "joins") return true;
+  return before.kind === "filler" && opensClause(tokens, place - 1);
 }
 
 /** How firmly one word names its picture in the form typed, or null where it does not. */
@@ -114,14 +144,18 @@ function strengthOfWord(
 export function findCandidates(
   tokens: Token[],
   phrases: Map<string, Phrase[]>,
-  roles: Role[],
+  { roles, grammar }: Lexicon,
 ): Candidate[] {
   const found: Candidate[] = [];
   function add([, concept, listed]: Phrase, placing: number[], forms: Form[], gap: number): void {
     const role = listed === "command" ? "scene" : (roles[concept] ?? "thing");
     const firmness = listed === "command" ? "sure" : listed;
     const [form, ...more] = forms;
-    const strength = form && more.length === 0 ? strengthOfWord(form, firmness, role) : firmness;
+    // "Recoge" and "je range" are the listed verb, however weakly it is listed.
+    const isConjugated = form === "verb" && !grammar.headLast && role !== "person";
+    const isWord =
+      form && more.length === 0 && !(isConjugated && opensClause(tokens, placing[0] ?? 0));
+    const strength = isWord ? strengthOfWord(form, firmness, role) : firmness;
     if (strength === null) return;
     const places = [...placing].sort((a, b) => a - b);
     found.push({
@@ -147,8 +181,11 @@ export function findCandidates(
         if (rest.length === 0 && isListed && first !== token.text) continue;
         if (strength === "command" && !(first === token.text && isCommand(tokens, place))) continue;
         for (const placing of placings(tokens, rest, [place])) {
-          const gap = looseness(tokens, placing, strength === "sure", roles[concept] ?? "thing");
+          const gap =
+            looseness(tokens, placing, strength === "sure", roles[concept] ?? "thing") ??
+            (grammar.verbLast && enclosesPlace(tokens, placing) ? LOOSE_DISTANCE : null);
           if (gap === null || endsInPreposition(tokens, placing)) continue;
+          if (isPutSomewhere(tokens, first, placing, grammar)) continue;
           const forms = [first, ...rest].flatMap(
             (word, n) => tokens[placing[n] ?? 0]?.forms.get(word) ?? [],
           );

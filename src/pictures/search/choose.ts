@@ -1,7 +1,8 @@
 import type { Candidate } from "./candidates";
 import { contextOf, isInUnknownCompound, isWholeLabel, standsAlone } from "./doubts";
-import { NO_PICTURE } from "./lexicon";
+import { type Grammar, NO_PICTURE } from "./lexicon";
 import { isContent, type Token } from "./reader";
+import { isPoorlyUnderstood } from "./unknownWords";
 import { isEmoji } from "./words";
 
 const RANK = { sure: 6, misspelt: 5, vague: 4, fillerOnly: 3, emoji: 2, aside: 1 };
@@ -80,6 +81,8 @@ function yieldsTo(first: Candidate, next: Candidate, tokens: Token[], headLast: 
   );
   // "Flush the feeding tube" has nothing to do with the toilet.
   if (isObject && next.concept === NO_PICTURE && first.places.length === 1) return true;
+  // In "jugar tranquilo", the feeling only says how.
+  if (!headLast && next.role === "occasion" && next.strength !== "sure") return false;
   // "Eat an orange" is the orange, while "draw a dog" is drawing.
   if (isVagueVerb(first)) return isObject && next.role !== "person";
   if (first.role === "scene") return false;
@@ -93,7 +96,8 @@ function yieldsTo(first: Candidate, next: Candidate, tokens: Token[], headLast: 
 }
 
 /** The phrase that a label is about, or null where that is in doubt. */
-export function choose(found: Candidate[], tokens: Token[], headLast: boolean): Candidate | null {
+export function choose(found: Candidate[], tokens: Token[], grammar: Grammar): Candidate | null {
+  const { headLast } = grammar;
   const possible = found.filter(
     (candidate) =>
       !tokens[candidate.start]?.negated &&
@@ -118,5 +122,6 @@ export function choose(found: Candidate[], tokens: Token[], headLast: boolean): 
     (best, next) => (yieldsTo(best, next, tokens, headLast) ? next : best),
     first,
   );
-  return chosen.concept === NO_PICTURE ? null : chosen;
+  const isInDoubt = !headLast && top !== RANK.emoji && isPoorlyUnderstood(chosen, context, grammar);
+  return chosen.concept === NO_PICTURE || isInDoubt ? null : chosen;
 }

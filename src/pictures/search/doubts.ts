@@ -16,7 +16,7 @@ export type Context = {
 const placesOf = (candidates: Candidate[]): Set<number> =>
   new Set(candidates.flatMap(({ places }) => places));
 
-const isInThisStep = (token: Token): boolean => isContent(token) && !token.inOtherStep;
+export const isInThisStep = (token: Token): boolean => isContent(token) && !token.inOtherStep;
 
 export function contextOf(candidates: Candidate[], tokens: Token[]): Context {
   const understood = placesOf(candidates);

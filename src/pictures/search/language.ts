@@ -38,8 +38,8 @@ export function createLanguage(lexicon: Lexicon): Language {
 
   function match(label: string): ReturnType<Language["match"]> {
     const tokens = read(label);
-    const candidates = findCandidates(tokens, phrases, lexicon.roles);
-    const chosen = choose(candidates, tokens, lexicon.grammar.headLast);
+    const candidates = findCandidates(tokens, phrases, lexicon);
+    const chosen = choose(candidates, tokens, lexicon.grammar);
     const concept = chosen && CONCEPTS[chosen.concept];
     return concept ? { concept, words: chosen.places.length } : null;
   }

@@ -4,10 +4,18 @@ import type { AsPlainObject, Options } from "minisearch";
 export type Grammar = {
   /** Articles and possessives, which may stand anywhere inside a phrase. */
   determiners: string[];
+  /** The determiners that stand before a verb, as "se" does. Any other is followed by a noun. */
+  reflexives: string[];
   /** "And" and its kin: they may stand inside a phrase, and they end a negation. */
   joins: string[];
   /** Prepositions. A phrase never reaches across one that it does not hold itself. */
   links: string[];
+  /** The links that make one thing of two nouns, as in "pasta de dientes" and "pâte à sel". */
+  compoundLinks: string[];
+  /** The words for "of the", as in "el agua del pez". */
+  ownerLinks: string[];
+  /** One of these verbs with one of these links puts a thing somewhere, and not on the body. */
+  putting: { verbs: string[]; links: string[] };
   /** Words such as "on" that may come before or after their noun. */
   particles: string[];
   /** Words that say nothing about which picture is meant. */
@@ -24,10 +32,14 @@ export type Grammar = {
   /** Pairs of endings, as typed and as listed. */
   numberEndings: [string, string][];
   verbEndings: [string, string][];
+  /** Pairs of a verb's form that no ending explains and its infinitive. */
+  irregularVerbs: [string, string][];
   /** Irregular forms, and words that would become another if their accents were folded. */
   respellings: [string, string][];
   /** Whether "apple juice" is juice, as in English, or apple, as in Spanish. */
   headLast: boolean;
+  /** Whether a verb follows its object, as in "Zähne putzen". */
+  verbLast: boolean;
 };
 
 /**

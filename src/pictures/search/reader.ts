@@ -1,3 +1,4 @@
+import { type VerbRules, withVerbsLast } from "./clauses";
 import type { Grammar, Lexicon, Phrase } from "./lexicon";
 import { createSpeller } from "./spelling";
 import { BREAK, isEmoji, splitWords, type Word } from "./words";
@@ -78,6 +79,7 @@ export function createReader(
   const listed = new Set([...words, ...smallWords(grammar)]);
   const realWords = new Set(lookalikes);
   const names = new Set(grammar.names);
+  const irregular = new Map(grammar.irregularVerbs);
   const speller = createSpeller(listed, lookalikes === null);
 
   function inflections(text: string): Map<string, Form> {
@@ -90,7 +92,7 @@ export function createReader(
         forms.set(form, form.length > text.length ? "singular" : "plural");
       }
     }
-    forms.set(text, "exact");
+    forms.set(irregular.get(text) ?? text, "exact").set(text, "exact");
     return new Map([...forms].filter(([form]) => listed.has(form)));
   }
 
@@ -107,10 +109,20 @@ export function createReader(
     return word.capitalised || word.possessive || !listed.has(word.text);
   }
 
+  const isArticle = (word: Word | undefined): boolean =>
+    word !== undefined &&
+    kinds.get(word.text) === "determiners" &&
+    !grammar.reflexives.includes(word.text);
+
   function toToken(word: Word, place: number, all: Word[]): Token {
     const { text } = word;
     const named = isName(word, place, all);
     const forms = named ? new Map<string, Form>() : inflections(text);
+    // "Les jetons" are counters, though "jetons" is also a form of "jeter".
+    if (!grammar.headLast && isArticle(all[place - 1])) {
+      for (const [form, how] of forms)
+        if (how === "verb" || form === irregular.get(text)) forms.delete(form);
+    }
     // German capitalises every noun, so a capital marks a name only in English.
     const mayCorrect = mayBeSlip(word) && !word.possessive && !(named && grammar.headLast);
     for (const correction of mayCorrect ? speller.corrections(text) : []) {
@@ -138,13 +150,17 @@ export function createReader(
       (noun) => text.endsWith(noun) && text.length >= noun.length + MIN_COMPOUND_START,
     );
     if (head === undefined) return null;
-    return kinds.has(head) ? [text.slice(0, -head.length), head] : [head];
+    if (!kinds.has(head)) return [head];
+    // The halves may be joined by an "s", and a verb loses its ending: "Lesezeit".
+    const start = text.slice(0, -head.length);
+    const spellings = [start, start.replace(/s$/, ""), `${start}en`, `${start}n`, `${start}e`];
+    return [spellings.find((spelling) => listed.has(spelling)) ?? start, head];
   }
 
   /** "Brushteeth" and "bathtime" mean what their halves do. "Lockdown" does not. */
   const readsApart = ([first, second]: [string, string]): boolean =>
     phrases.get(first)?.some(([rest]) => rest[0] === second) ||
-    (kinds.get(second) === "filler" && !grammar.particles.includes(second));
+    (grammar.headLast && kinds.get(second) === "filler" && !grammar.particles.includes(second));
 
   function unglue(word: Word): Word[] {
     if (!mayBeSlip(word)) return [word];
@@ -154,5 +170,21 @@ export function createReader(
     return parts?.map((text) => ({ ...word, text, isHalf: true })) ?? [word];
   }
 
-  return (label) => markScopes(splitWords(label, grammar).flatMap(unglue).map(toToken));
+  const verbRules: VerbRules = {
+    infinitives: (text) =>
+      [irregular.get(text) ?? text, ...withEndings(text, grammar.verbEndings)].filter((form) =>
+        form.endsWith("n"),
+      ),
+    isListed: (text) => listed.has(text),
+    mayBeVerb: (text) => (kinds.get(text) ?? "filler") === "filler",
+    isParticle: (text) => grammar.particles.includes(text),
+    isDeterminer: (text) => kinds.get(text) === "determiners",
+    endsClause: (text) => kinds.get(text) === "joins",
+  };
+
+  return (label) => {
+    const typed = splitWords(label, grammar);
+    const ordered = grammar.verbLast ? withVerbsLast(typed, verbRules) : typed;
+    return markScopes(ordered.flatMap(unglue).map(toToken));
+  };
 }

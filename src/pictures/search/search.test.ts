@@ -142,11 +142,44 @@ describe("other languages", () => {
     ["pt_BR", "avô", "grandpa"],
     ["pt", "avó", "grandma"],
     ["pt", "no carro", "car"],
+    ["es", "Siéntate", "sit-down"],
+    ["es", "dibujar un monstruo", "draw"],
+    ["es", "leer en la terraza", "read"],
+    ["es", "desinfectar el biberón", "baby-bottle"],
+    ["es", "poner el pijama en el cajón", "pyjamas"],
+    ["es", "no olvides el paraguas", "umbrella"],
+    ["fr", "je range", "tidy-toys"],
+    ["fr", "N’oublie pas ta gourde", "water-bottle"],
+    ["de", "Zieh die Jacke an", "coat-on"],
+    ["de", "Wir räumen auf", "tidy-toys"],
+    ["de", "Mach dein Bett", "make-bed"],
+    ["de", "Licht im Bad ausmachen", "lights-off"],
+    ["de", "Lesezeit", "read"],
+    ["de", "nach Hause", "home"],
+    ["pt", "pôr a mesa", "set-table"],
     ["it", "brush teeth", "brush-teeth"],
     ["it", "cane", null],
     ["", "bath", "bath"],
   ])("in %p, %s is %s", async (language, label, key) => {
     expect(await matched(label, language)).toBe(key);
+  });
+
+  test.each([
+    ["es", "aparato de los dientes"],
+    ["es", "pelota de goma eva"],
+    ["es", "mesa de luz"],
+    ["es", "levantar la tapa"],
+    ["es", "pedir la cuenta"],
+    ["fr", "sable à maçonner"],
+    ["fr", "empiler les jetons"],
+    ["fr", "yaourtière avec papa"],
+    ["de", "Ball aufpumpen"],
+    ["de", "festhalten"],
+    ["de", "nach dem Essen Serviette falten"],
+    ["pt", "colocar água na panela"],
+    ["pt", "plantar bananeira"],
+  ])("in %p, one known word does not give %s a picture", async (language, label) => {
+    expect(await matched(label, language)).toBeNull();
   });
 
   test("search takes prefixes in the board's language and in English", async () => {

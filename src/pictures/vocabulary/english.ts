@@ -36,9 +36,13 @@ export const ENGLISH: Grammar = {
   determiners: list(
     "a an the my your ur his her our their its some this that these those any each every",
   ),
+  reflexives: [],
   joins: list("and then but or n"),
   links: list(`to at in into on onto with w for from of by under over near behind beside around
     about through across towards via as`),
+  compoundLinks: [],
+  ownerLinks: [],
+  putting: { verbs: [], links: [] },
   particles: list("on off up down out away in"),
   filler: list([LIGHT_VERBS, PEOPLE, TIMES, QUALITIES, WEAK_HEADS].join(" ")),
   negators: list("no not dont doesnt didnt cant cannot wont never without stop avoid skip quit"),
@@ -65,11 +69,13 @@ export const ENGLISH: Grammar = {
   numberEndings: pairs("s> es> ies>y ves>f >s sh>shes ch>ches x>xes y>ies"),
   verbEndings: pairs(`ing> ing>e ed> ed>e ied>y bbing>b dding>d gging>g mming>m nning>n pping>p
     tting>t bbed>b gged>g mmed>m pped>p tted>t`),
+  irregularVerbs: [],
   // "Forget" becomes a break, so that "don't forget your coat" negates nothing.
   respellings:
     pairs(`woke>wake ate>eat eaten>eat drank>drink slept>sleep swam>swim ran>run wrote>write
     sat>sit sang>sing fed>feed swept>sweep rode>ride hung>hang built>build SALT>slt b4>before forget>,`),
   headLast: true,
+  verbLast: false,
 };
 
 /** Phrases with no picture, listed so that no word of theirs picks a wrong one. */

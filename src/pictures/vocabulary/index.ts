@@ -2,11 +2,14 @@ import type { SearchLanguage } from "@/constants/pictures";
 
 import type { Grammar } from "../search/lexicon";
 import { ENGLISH, ENGLISH_WITHOUT_PICTURE } from "./english";
-import { FRENCH, GERMAN, PORTUGUESE, SPANISH } from "./otherLanguages";
-import { AT_HOME } from "./translationsAtHome";
-import { OUT_AND_ABOUT } from "./translationsOut";
+import { FRENCH, FRENCH_WITHOUT_PICTURE } from "./french";
+import { GERMAN, GERMAN_WITHOUT_PICTURE } from "./german";
+import { PORTUGUESE, PORTUGUESE_WITHOUT_PICTURE } from "./portuguese";
+import { SPANISH, SPANISH_WITHOUT_PICTURE } from "./spanish";
 
 // Only the build reads this folder. The app loads what it makes of it, one language at a time.
+
+export { TRANSLATED_COLUMNS, TRANSLATIONS } from "./translations";
 
 export const GRAMMARS: Record<SearchLanguage, Grammar> = {
   en: ENGLISH,
@@ -18,12 +21,8 @@ export const GRAMMARS: Record<SearchLanguage, Grammar> = {
 
 export const WITHOUT_PICTURE: Record<SearchLanguage, string> = {
   en: ENGLISH_WITHOUT_PICTURE,
-  es: "vino, cerveza, fumar",
-  fr: "vin, bière, fumer",
-  de: "wein, bier, rauchen",
-  pt: "vinho, cerveja, fumar",
+  es: SPANISH_WITHOUT_PICTURE,
+  fr: FRENCH_WITHOUT_PICTURE,
+  de: GERMAN_WITHOUT_PICTURE,
+  pt: PORTUGUESE_WITHOUT_PICTURE,
 };
-
-/** Each row of `TRANSLATIONS` is a key, then one cell of phrases for each of these. */
-export const TRANSLATED_COLUMNS: SearchLanguage[] = ["es", "fr", "de", "pt"];
-export const TRANSLATIONS = AT_HOME + OUT_AND_ABOUT;

@@ -1,0 +1,20 @@
+/** key | Spanish | French | German | Portuguese */
+export const FEELINGS = `
+happy | feliz, =contento, =contenta, alegre | content, contente, heureux, heureuse, joie, joyeux, joyeuse | glücklich, fröhlich, froh | feliz, contente, alegre
+sad | triste, llorar | triste, pleurer | traurig, weinen | triste, chorar
+angry | enfadado, enfadada, enojado, enojada, rabia, furioso, rabieta, berrinche, frustrado, enfadar, enojar | colère, fâché, fâchée, énervé, frustré, énerver, fâcher | wütend, wut, =sauer, wutanfall, zornig, ärgern | zangado, zangada, =bravo, raiva, brava, irritado, irritada, birra
+scared | miedo, asustado, asustada | peur | angst, ängstlich | medo, assustado, assustada
+worried | preocupado, preocupada, nervioso, nerviosa | inquiet, inquiète, stressé | besorgt, sorgen, nervös | preocupado, preocupada, ansioso, ansiosa
+tired | cansado, cansada, sueño | fatigué, fatiguée | müde | cansado, cansada, sono
+calm | =tranquilo, =tranquila, ~calma, calmar | ~calme, calmer | =ruhig, beruhigen | =calmo, ~calma, acalmar
+excited | emocionado, emocionada | excité, excitée | aufgeregt | animado, animada, entusiasmado
+surprised | sorprendido, sorprendida, =sorpresa | surpris, =surprise | überrascht, =überraschung | surpreso, =surpresa
+confused | confundido, confundida, no entiendo | confus, comprends pas, ne comprends pas | verwirrt, verstehe nicht | confuso, confusa, não entendo
+too-loud | ruido | bruit, trop fort | =laut, lärm | barulho
+feel-sick | enfermo, enferma, malito, vomitar, dolor de barriga/tripa, mareado | malade, vomir, mal au ventre, nausée | krank, übel, bauchweh, bauchschmerzen, erbrechen | doente, enjoado, vomitar, dor de barriga
+hurt | dolor, duele, pupa, daño | =mal, douleur, bobo | schmerzen, weh, aua, kopfschmerzen, kopfweh | dor, dói, dodói, machucado
+hungry | hambre | faim | hunger, hungrig | fome
+feel-hot | calor | =chaud | =heiß | calor
+feel-cold | =frío | =froid | =kalt | =frio
+love | amor, te quiero, =corazón | amour, je t'aime, =cœur | =liebe, =herz, hab dich lieb | amor, te amo, =coração
+`;

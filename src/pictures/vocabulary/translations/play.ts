@@ -1,0 +1,64 @@
+/** key | Spanish | French | German | Portuguese */
+export const PLAY = `
+play-toys | ~jugar, ~juega, juguetes, juego libre, muñecas, muñecos, jugar con juguetes/muñecas, playmobil, cocinita, juego simbólico, ludoteca | ~jouer, jouets, jeu libre, poupée, dînette, playmobil, jeux libres, ludothèque | ~spielen, spielzeug, freispiel, puppe, spielsachen, playmobil, puppenhaus, freies spielen, spielzeit | ~brincar, brinquedos, ~jogar, boneca, boneco, brincadeira, brinquedoteca, brincar de casinha, faz de conta
+play-together | jugar juntos, jugar con amigos, ~amigos, jugar con hermano/hermana/primos/papá/mamá, escondite, pilla pilla, ~amiga, ~compañeros, jugar con someone, jugar al escondite | jouer ensemble, ~copains, ~amis, jouer avec frère/sœur/cousins/copains/papa/maman, cache-cache, ~copine, ~amie, jouer avec someone, jouer au loup | zusammen spielen, ~freunde, verstecken spielen, fangen spielen, bruder/schwester/freunden/papa/mama spielen, ~freundin, spielverabredung, someone spielen | brincar juntos, ~amigos, brincar com irmão/irmã/primos/amigos/papai/mamãe, esconde-esconde, pega-pega, ~amiga, ~colegas, brincar com someone
+teddy | peluche, osito | doudou, peluche, nounours | teddy, kuscheltier | peluche, ursinho, pelúcia
+build-blocks | bloques, lego, construcciones, ~construir, hacer torre, duplo | cubes, lego, construction, kapla, duplo, ~construire | bauklötze, lego, ~bauen, bausteine, duplo, turm bauen, bauecke, klötze | blocos, lego, ~construir, blocos de montar
+puzzle | puzle, puzzle, rompecabezas, encajables | puzzle, encastrements, casse-tête | puzzle, puzzeln | puzzle, quebra-cabeça
+play-dough | plastilina, arcilla, slime, masa para modelar | pâte à modeler, pâte à sel, modelage, argile, slime | knete, =kneten, salzteig, töpfern | plasticina, massinha, argila, slime, massa/massinha de modelar
+blow-bubbles | pompas, burbujas, pompas/burbujas de jabón, soplar pompas/burbujas | bulles, bulles de savon, souffler bulles | seifenblasen | bolhas, bolas de sabão, bolhas/bolinhas de sabão
+sand-play | arena, arenero, castillo de arena | sable, bac à sable, château de sable | sand, sandkasten, sandburg, buddeln, sandkiste | areia
+water-play | jugar con agua, juegos de agua | jeux d'eau, jouer avec eau | wasserspiele, planschen, wasser spielen | brincar com/na água
+play-ball | pelota, balón | ballon, balle | ball, ballspiele | bola, jogar bola
+swing | columpio, columpiar, =hamaca | balançoire, balancer | schaukel, schaukeln | baloiço, balanço, balançar, balouço
+trampoline | cama elástica, trampolín, colchoneta elástica, brincolín | trampoline | trampolin, trampolinspringen, trampolin springen/hüpfen, hüpfburg | trampolim, pula-pula, cama elástica
+dance | bailar, baile, danza, zumba | danser, danse, zumba | tanzen, tanz | dançar, dança, zumba
+use-tablet | pantallas, jugar con tablet/tableta, usar tablet/tableta, tiempo de tablet/pantalla | écrans, jouer à tablette, temps d'écran, jouer sur tablette | tablet spielen, bildschirmzeit, medienzeit, tablet zeit, tabletzeit | tempo de tela/ecrã, jogar no tablet, usar tablet, =telas
+tablet | tablet, tableta, ipad | tablette, ipad | tablet, ipad | tablet, ipad
+watch-tv | tele, televisión, tv, dibujos animados, ver dibujos, bluey, peppa, pocoyó, patrulla canina, netflix, caricaturas, youtube, =serie, =capítulo, =vídeo, ver/mirar something, disney, ver partido | télé, télévision, tv, dessin animé, bluey, peppa, pat patrouille, netflix, youtube, =épisode, =série, =vidéo, regarder something, disney, gulli, regarder match | fernsehen, tv, fernseher, bluey, peppa, paw patrol, sandmännchen, kika, netflix, =serie, youtube, =folge, =video, sendung, sendung mit maus, zeichentrick, fernsehzeit, fernsehn, disney | televisão, tv, desenho animado, ver/assistir desenho, bluey, peppa, patrulha canina, galinha pintadinha, netflix, ~assistir, youtube, =episódio, =série, =vídeo, ver/assistir something, desenhos animados, disney, novela, ver/assistir jogo
+television | televisor | téléviseur, télécommande | fernbedienung | televisor, controle remoto
+film | película, peli | film | film | filme
+video-game | videojuego, consola, =play, switch, xbox, nintendo, minecraft, roblox, jugar a play, playstation, fortnite, mario kart | jeu vidéo, console, switch, playstation, xbox, nintendo, minecraft, roblox, fortnite, mario kart | videospiel, zocken, konsole, switch, playstation, xbox, nintendo, minecraft, roblox, fortnite, mario kart, computerspiel | videogame, videojogo, switch, playstation, xbox, nintendo, minecraft, roblox, fortnite, consola, video game
+board-game | juego de mesa, =juego, parchís, dominó, dados, juego de oca, bingo, lotería | jeu de société, =jeu, loto, dominos, dé, petits chevaux, jeu de oie | brettspiel, =spiel, gesellschaftsspiel, würfel, mensch ärgere dich nicht, domino, tischspiel | jogo de tabuleiro, =jogo, dominó, dados, bingo, ludo
+cards | jugar a cartas, naipes, baraja, memory, jugar al uno | jeu de cartes, jouer aux cartes, uno, memory, sept familles | kartenspiel, karten spielen, uno, memory, quartett, mau mau | baralho, jogar cartas, uno, jogo da memória, jogo de cartas
+chess | ajedrez, =damas | échecs, jeu de dames | schach | xadrez, =damas
+toy-cars | jugar con coches/carros, cochecitos de juguete, cochecitos, carritos, pista/circuito de coches | petites voitures, jouer aux voitures, circuit de voitures, garage de voitures | autos spielen, spielzeugauto, carrerabahn, matchbox | brincar de/com carrinho, carrinhos, pista de carrinhos, hot wheels
+toy-train | tren de juguete, jugar con trenes | petit train, jouer au train | eisenbahn | trenzinho
+robot | robot, robótica | robot, robotique | roboter | robô, robótica
+dinosaur | dinosaurio | dinosaure | dinosaurier, dino | dinossauro
+t-rex | tiranosaurio | tyrannosaure | tyrannosaurus | tiranossauro
+unicorn | unicornio | licorne | einhorn | unicórnio
+dragon | dragón | dragon | drache | dragão
+princess | princesa | princesse | prinzessin | princesa
+fairy | hada | fée | fee | fada
+rocket | cohete | fusée | rakete | foguete, foguetão
+magic | magia | magie | zaubern | mágica, magia
+superhero | superhéroe | super-héros | superheld | super-herói
+nesting-dolls | matrioska | poupées russes | matroschka | matriosca
+balloon | globo | ballon de baudruche, gonfler ballon | luftballon | balão, bexiga
+kite | cometa, papalote, barrilete | cerf-volant | drachen steigen | pipa, papagaio de papel
+yo-yo | yoyó | yoyo | jojo | ioiô
+frisbee | frisbi, frisbee | frisbee | frisbee | frisbee
+scooter | patinete, monopatín, patín del diablo | trottinette | roller, tretroller, rollerfahren | trotinete, patinete
+skateboard | skate, patineta | skate, skateboard | skateboard | skate
+roller-skates | patines, patinar, patinaje | rollers, patins à roulettes | inliner, rollschuhe, inlineskates | patins, patinar, patinação, patinagem
+piano | piano, =teclado | piano, synthé | klavier, keyboard | piano
+guitar | guitarra, ukelele | guitare, ukulélé | gitarre, ukulele | violão, guitarra, ukulele, cavaquinho
+drum | tambor, =batería | tambour, =batterie | trommel, trommeln, schlagzeug | tambor, =bateria
+violin | violín, violonchelo | violon, violoncelle | geige, cello | violino, violoncelo
+trumpet | trompeta | trompette | trompete | trompete
+saxophone | saxofón | saxophone | saxofon | saxofone
+flute | flauta | flûte, flûte à bec | flöte, blockflöte | flauta, flauta doce
+maracas | maracas | maracas | rassel | chocalho, maracas
+accordion | acordeón | accordéon | akkordeon | acordeão, sanfona
+bongo | bongó | djembé | bongo | bongô
+microphone | micrófono, karaoke | microphone, karaoké | mikrofon, karaoke | microfone, karaokê
+sheet-music | solfeo, partitura, lenguaje musical | solfège, partition | =noten | partitura, solfejo
+camera | foto, cámara | photo, appareil photo | foto, fotografieren, kamera, fotograf | foto, fotografia, câmera
+video-camera | grabar vídeo | filmer | filmen | filmar, gravar vídeo
+knitting | tejer, ganchillo, lana | tricot, tricoter, laine | stricken, häkeln, wolle | tricô, crochê
+sewing | coser, costura | coudre, couture, machine à coudre | nähen | costurar, costura
+telescope | telescopio | télescope | teleskop, fernrohr | telescópio
+fishing | pescar | pêcher, à pêche | angeln | pescar, pescaria
+ticket | =billete, boleto, tarjeta del/de bus/autobús/transporte, bonobús, abono transporte | =billet, ticket, carte/ticket de bus/transport/métro | fahrkarte, ticket, busfahrkarte, busticket, eintrittskarte | bilhete, =passagem, ingresso, cartão do/de ônibus/transporte, passe do autocarro
+`;
