@@ -19,7 +19,8 @@ import { type Listed, plainWords, readPhrases, withoutRepeats } from "./phrases"
 import { isEnglishWord, lookalikesOf } from "./realWords";
 
 const TASK_CATEGORIES = ["hygiene", "chores", "sport", "calm", "talk", "school", "health"];
-const SELDOM_SCHEDULED = ["animals", "nature", "basics", "talk", "health"];
+/** Elsewhere Unicode's name is often a word of many meanings, and serves only the picker's search. */
+const PLAINLY_NAMED = ["animals", "food"];
 const OCCASIONS = /^(eat-.*|sleep|nap|wave-goodbye)$/;
 /** Found only by their own words, so that "take" or "tablet" never offers them. */
 const MEDICINES = ["take-medicine", "pill", "inhaler", "injection"];
@@ -76,11 +77,11 @@ function buildLexicon(language: SearchLanguage): Lexicon {
     ...ownPhrases("en").filter(({ words }) => !/\w/.test(words.join(""))),
   ];
   // Nobody chose Unicode's names for a schedule: a "Schlange" is more often a queue than a snake.
-  const named = each(names).map((phrase): Listed =>
-    language !== "en" && SELDOM_SCHEDULED.includes(ENTRIES[phrase.concept]?.category ?? "")
-      ? { ...phrase, strength: "alone" }
-      : phrase,
-  );
+  const named = each(names).flatMap((phrase): Listed[] => {
+    if (language === "en") return [phrase];
+    const isPlain = PLAINLY_NAMED.includes(ENTRIES[phrase.concept]?.category ?? "");
+    return isPlain ? [{ ...phrase, strength: "alone" }] : [];
+  });
   const phrases = withoutRepeats([...own, ...named, ...emoji]);
 
   const byFirstWord = new Map<string, Phrase[]>();
