@@ -1,10 +1,15 @@
 import {
   blank,
+  box,
+  circle,
   COLOURS,
   darker,
   faint,
   fine,
+  groundShadow,
+  inked,
   line,
+  mirrored,
   patch,
   pictogramOnly,
   rich,
@@ -14,6 +19,8 @@ import {
   type Art,
   type Point,
 } from "../kit";
+
+const { white, charcoal } = COLOURS;
 
 /** A join or crease in something of this colour. The pictogram leaves it out. */
 export const seam = (colour: string, ...paths: string[]): Art =>
@@ -49,3 +56,14 @@ export const scatter = (count: number, [x, y]: Point, rx: number, ry: number): P
 /** Three wisps rising 20 from the origin. */
 export const steam = (): Art =>
   line(COLOURS.steel, 2.6, ...[-14, 0, 14].map((x) => `M${x} ${x ? 0 : -3}q-5-5 0-10t0-10`));
+
+/** An appliance's feet, `x` either side of the origin. */
+export const feet = (x: number): Art => [
+  groundShadow(0, x * 2 + 24),
+  mirrored(solid(charcoal, box(x - 5, -5, 10, 5, 1.5))),
+];
+
+export const dial = (x: number, y: number, radius: number, colour: string = charcoal): Art => [
+  inked(solid(colour, circle(x, y, radius))),
+  blank(line(white, radius * 0.28, `M${x} ${y}v${-radius * 0.65}`)),
+];

@@ -1,7 +1,5 @@
 import {
-  blank,
   box,
-  capsule,
   circle,
   COLOURS,
   darker,
@@ -13,12 +11,10 @@ import {
   inked,
   lighter,
   line,
-  mix,
   oval,
   patch,
   pictogramOnly,
   place,
-  puff,
   rich,
   shine,
   solid,
@@ -29,32 +25,10 @@ import {
   type Drawings,
 } from "../kit";
 import { sandwich } from "../scenes/home/foodProps";
-import { grid, panel, scatter, seam, steam } from "./details";
+import { grid, scatter, seam } from "./details";
+import { CRUST, GOLDEN } from "./foodProps";
 
-const {
-  white,
-  china,
-  steel,
-  red,
-  blue,
-  sky,
-  water,
-  yellow,
-  orange,
-  green,
-  leaf,
-  pink,
-  navy,
-  cream,
-} = COLOURS;
-const [CRUST, GOLDEN, OATS] = ["#B36A2E", "#EBAE55", "#F0D9A8"];
-
-/** Centred on the origin, 22 wide. */
-const strawberry = (): Art => [
-  solid(red, "M0-9C14-13 14 4 0 13C-14 4-14-13 0-9Z"),
-  patch(cream, ...scatter(7, [0, 1], 6.5, 7).map(([x, y]) => oval(x, y, 0.7, 1.1))),
-  inked(solid(green, "M0-14L2-11L8-11L5-7L2-8L0-4L-2-8L-5-7L-8-11L-2-11Z")),
-];
+const { red, orange, yellow, green, leaf, teal, blue, navy, sky, water, white } = COLOURS;
 
 /** Centred on the origin, 56 square. */
 function cracker(): Art {
@@ -106,7 +80,8 @@ export const FOOD: Drawings = {
         body,
         fine(patch(water, "M-25-58q12-6 25 0t25 0V2H-25Z")),
         pictogramOnly(line(water, 1.6, "M-25-58q12-6 25 0t25 0")),
-        glow(blue, 0.7, oval(20, -20, 20, 44)),
+        glow(navy, 0.6, oval(24, -24, 20, 54)),
+        glow(white, 0.6, oval(-10, -36, 12, 40)),
       ),
       patch(white, drop(0, -25, 9.5)),
       fine(line(white, 2.4, "M-16-50q3 8 0 16V-10")),
@@ -116,73 +91,6 @@ export const FOOD: Drawings = {
     ];
   },
 
-  yogurt: () => [
-    groundShadow(0, 70),
-    solid(lighter(steel, 0.4), "M-34-62C-52-76-44-100-24-99Q-6-98-2-84L-8-64Z"),
-    seam(steel, "M-33-69C-43-79-38-93-25-93"),
-    solid(white, "M-34-60H34L27-6Q26 0 19 0H-19Q-26 0-27-6Z"),
-    fine(
-      patch(lighter(pink, 0.2), "M-32-46Q0-38 32-46L28-12Q0-4-28-12Z"),
-      patch(white, circle(0, -25, 14.5)),
-    ),
-    place(strawberry(), [0, -24.5], { scale: 0.95 }),
-    solid(china, oval(0, -61, 38, 11)),
-    panel(lighter(pink, 0.55), oval(0, -61, 31, 7)),
-    solid(blue, "M6-60Q5-68 14-72L32-99a4.6 4.6 0 0 1 7.6 5L20-69Q22-63 19-59Z"),
-    fine(
-      patch(lighter(pink, 0.55), "M2-61q5-3 10-1t11 0v5H2Z"),
-      line(white, 1.6, "M-21-61q9-4 18-1"),
-    ),
-    shine(2, "M-27-40L-24-16"),
-  ],
-
-  toast: () => {
-    const slice = "M-34-14C-52-24-44-46 0-46S52-24 34-14V36Q34 42 28 42H-28Q-34 42-34 36Z";
-    return place(
-      [
-        fine(place(solid(darker(CRUST, 0.2), slice), [6, 4])),
-        inked(solid(CRUST, slice)),
-        pictogramOnly(blank(place(patch(white, slice), [0, -1], { scale: 0.86 }))),
-        fine(place(patch(GOLDEN, slice), [0, -1], { scale: 0.86 })),
-        pictogramOnly(line(CRUST, 2.4, "M-26-22l12-11M-20-12L2-33M2 30L21 11M16 31l6-6")),
-        glow(CRUST, 0.85, oval(0, 0, 31, 38)),
-        fine(
-          line(
-            mix(GOLDEN, CRUST, 0.55),
-            3.4,
-            "M-26-22l12-11M-20-10L4-33M-20 30l8-8M2 30L21 11M16 31l6-6M15-22l8-8",
-          ),
-        ),
-        rich(patch(CRUST, ...scatter(60, [0, -2], 27, 35).map(([x, y]) => oval(x, y, 0.9, 0.6)))),
-        fine(patch(yellow, "M-17 0C-18-12-4-14 4-12S20-6 18 4S10 12 6 17S-8 16-11 12S-17 8-17 0Z")),
-        place(solid("#FFEE9C", box(-10, -9, 20, 17, 3)), [0, 0], { angle: 18 }),
-        shine(1.4, "M-5-7l8 2.6"),
-      ],
-      [0, 0],
-      { angle: -6 },
-    );
-  },
-
-  porridge: () => [
-    groundShadow(0, 70),
-    place(steam(), [-10, -72]),
-    solid(lighter(blue, 0.55), oval(0, -46, 49, 16)),
-    solid(steel, capsule([22, -50], [45, -84], 2.6, 4.4)),
-    edged(solid(OATS, puff(0, -47, 41, 13, 13))),
-    patch(
-      darker(OATS, 0.25),
-      ...scatter(18, [0, -47], 38, 11).map(([x, y]) => oval(x, y, 2.2, 1.1)),
-    ),
-    rich(patch(white, ...scatter(41, [1, -48], 37, 11).map(([x, y]) => oval(x, y, 1.5, 0.7)))),
-    fine(
-      line("#E8A020", 2.4, "M-26-46q6-9 10-3t9-3"),
-      edged(solid(navy, circle(4, -52, 4.2), circle(12, -48, 4.2), circle(3, -44, 4.2))),
-    ),
-    solid(blue, "M-49-46C-44-26 44-26 49-46C50-22 36-9 20-5V0H-20V-5C-36-9-50-22-49-46Z"),
-    fine(line(white, 2.4, "M-42-27C-26-14 26-14 42-27")),
-    shine(2, "M-28-14q5 4 12 5"),
-  ],
-
   crackers: () => [
     place(cracker(), [-22, -22], { angle: -16 }),
     place(cracker(), [26, -10], { angle: 20 }),
@@ -191,12 +99,12 @@ export const FOOD: Drawings = {
   ],
 
   "fish-fingers": () => [
-    solid(white, oval(0, 6, 56, 45)),
-    fine(line(lighter(steel, 0.3), 1.2, oval(0, 6, 47, 37))),
+    solid(teal, oval(0, 6, 57, 46)),
+    fine(patch(white, oval(0, 6, 49, 38.5))),
     [-28, -5, 18].map((x, index) =>
       place(fishFinger(), [x, index * 3], { angle: 12, scale: 0.98 }),
     ),
-    solid(red, puff(39, 14, 6, 8, 6)),
+    fine(solid(red, "M35 6C44 0 48 12 44 20S30 24 33 16Z")),
     fine(solid(green, ...times(5, (index) => circle(index * 6.4 - 26, 35 + (index % 2) * 4, 3.2)))),
     place(
       [

@@ -5,12 +5,12 @@ import {
   COLOURS,
   darker,
   drop,
-  edged,
   faint,
   fine,
   glow,
   groundShadow,
   heart,
+  inked,
   lighter,
   line,
   looseHand,
@@ -19,40 +19,44 @@ import {
   musicNote,
   patch,
   pictogramOnly,
+  pillow,
   place,
+  restyle,
   rich,
   shine,
   solid,
   sparkle,
   star,
+  tableTop,
   through,
   times,
   towards,
   tube,
-  within,
+  warp,
   type Art,
   type Drawings,
   type Stage,
 } from "../kit";
-import { panel, seam, texture } from "./details";
+import { panel, texture } from "./details";
 
 const {
+  red,
+  orange,
+  yellow,
+  green,
+  leaf,
+  teal,
+  blue,
+  navy,
+  sky,
+  purple,
+  pink,
+  wood,
   white,
   china,
   steel,
   grey,
   charcoal,
-  wood,
-  yellow,
-  orange,
-  red,
-  green,
-  leaf,
-  blue,
-  sky,
-  pink,
-  purple,
-  teal,
 } = COLOURS;
 
 const GLASS = "M-11 22C-11 10-25 6-25-12A25 25 0 0 1 25-12C25 6 11 10 11 22Z";
@@ -103,50 +107,29 @@ export const HOME: Drawings = {
     place(lightSwitch(look, false), [37, 30], { scale: 0.72 }),
   ],
 
-  pillow: () => {
-    const cover =
-      "M-52-33Q-46-35-40-31Q0-40 40-31Q46-35 52-33Q53-27 49-22Q55 0 49 22Q53 27 52 33Q46 35 40 31Q0 40-40 31Q-46 35-52 33Q-53 27-49 22Q-55 0-49-22Q-53-27-52-33Z";
-    return [
-      place(
-        [
-          edged(solid(sky, cover)),
-          fine(
-            within(
-              cover,
-              line(
-                white,
-                5,
-                ...times(6, (index) => `M${index * 15 - 37.5}-38q${(index - 2.5) * 4} 38 0 76`),
-              ),
-            ),
-          ),
-          faint(
-            0.18,
-            patch(blue, "M-49 22Q0 34 49 20Q53 27 52 33Q46 35 40 31Q0 40-40 31Q-46 35-52 33Z"),
-          ),
-          mirrored(line(darker(sky, 0.25), 1.5, "M45-27l-9 7M45 27l-9-7")),
-          pictogramOnly(line(grey, 1.6, "M-16 4q16 10 32 0")),
-        ],
-        [0, 0],
-        { angle: -7 },
-      ),
-      place(moon(), [-28, -52], { scale: 0.8 }),
-      patch(yellow, star(-2, -54, 6), star(16, -60, 4)),
-    ];
-  },
+  pillow: () => [
+    place(inked(restyle(pillow(), { colour: navy })), [5, -9], { angle: 5, scale: 1.35 }),
+    place(
+      [
+        pillow(),
+        pictogramOnly(mirrored(line(grey, 1, "M30-13l-7 5M30 13l-7-5"))),
+        fine(
+          line(sky, 3, ...times(5, (index) => `M${index * 11 - 22}-17q${(index - 2) * 2} 17 0 34`)),
+        ),
+      ],
+      [-3, 12],
+      { angle: -6, scale: 1.4 },
+    ),
+    place(moon(), [-28, -54], { scale: 0.8 }),
+    patch(yellow, star(-2, -54, 6), star(16, -58, 4)),
+  ],
 
   table: () => [
     groundShadow(0, 108, -3),
-    mirrored(solid(darker(wood, 0.32), "M27-50h7L33-13h-5Z")),
-    mirrored(solid(darker(wood, 0.12), "M38-48H48L46-1q-3 2-6 0Z")),
-    solid(darker(wood, 0.2), box(-47, -50, 94, 11)),
-    solid(darker(wood, 0.06), box(-55, -55, 110, 8, 3)),
-    solid(lighter(wood, 0.22), "M-37-75H37q2 0 3 1L54-56q2 3-2 3H-52q-4 0-2-3L-40-74q1-1 3-1Z"),
-    seam(lighter(wood, 0.4), "M-43-68H43M-48-61H48"),
-    texture(
-      wood,
-      "M-30-72h28m10 1h20M-36-65q14-2 30 0m12 0h30M-42-57h22m8-1q16 2 44 0M-44-50h40M43-36V-8M-43-36V-12",
-    ),
+    mirrored(solid(darker(wood, 0.36), "M27-50h7L33-13h-5Z")),
+    mirrored(solid(darker(wood, 0.2), "M38-50H48L46-1q-3 2-6 0Z")),
+    texture(wood, "M43-40V-8M-43-40V-12"),
+    warp(tableTop(110), ([x, y]) => [x, y * 1.2 - 66]),
   ],
 
   tablet: () => [
@@ -165,7 +148,7 @@ export const HOME: Drawings = {
         circle(-21, 17, 4),
       ),
     ),
-    fine(
+    blank(
       place(musicNote(white), [-22, -5.6], { scale: 0.46 }),
       place(heart(white), [0, 17], { scale: 0.5 }),
       patch(white, drop(0, -4.6, 3.4)),
@@ -178,10 +161,10 @@ export const HOME: Drawings = {
 
   charger: () => [
     tube(grey, 3.6, "M-32 16V34C-32 62 22 64 22 42"),
-    solid(steel, box(-42, -30, 5, 16, 2), box(-27, -30, 5, 16, 2)),
+    solid(grey, box(-42, -30, 5, 16, 2), box(-27, -30, 5, 16, 2)),
     solid(grey, box(-37, 10, 10, 12, 2.5), box(16.5, 32, 11, 12, 2.5)),
-    solid(white, box(-48, -17, 32, 30, 7)),
-    place(patch(darker(yellow, 0.05), "M3-10L-6 2H-1L-3 10L6-2H1Z"), [-32, -2]),
+    solid(blue, box(-48, -17, 32, 30, 7)),
+    place(patch(yellow, "M3-10L-6 2H-1L-3 10L6-2H1Z"), [-32, -2]),
     solid(charcoal, box(-3, -50, 50, 84, 8)),
     blank(patch(china, box(1.5, -44, 41, 72, 4))),
     patch(charcoal, box(17, -34, 10, 6, 1.5)),

@@ -1,9 +1,12 @@
 import type { Drawings } from "../kit";
 import { AIDS } from "./aids";
-import { APPLIANCES } from "./appliances";
+import { BREAKFAST } from "./breakfast";
 import { CLOTHES } from "./clothes";
 import { FOOD } from "./food";
+import { GROOMING } from "./grooming";
 import { HOME } from "./home";
+import { KITCHEN } from "./kitchen";
+import { LAUNDRY } from "./laundry";
 import { PLACES } from "./places";
 import { SCHOOL } from "./school";
 import { TOILETING } from "./toileting";
@@ -12,11 +15,14 @@ import { WASHING } from "./washing";
 
 export const OBJECTS: Drawings = {
   ...WASHING,
+  ...GROOMING,
   ...TOILETING,
   ...CLOTHES,
   ...HOME,
   ...FOOD,
-  ...APPLIANCES,
+  ...BREAKFAST,
+  ...KITCHEN,
+  ...LAUNDRY,
   ...AIDS,
   ...SCHOOL,
   ...PLACES,

@@ -28,23 +28,22 @@ import {
 import { folds, scatter, seam, texture } from "./details";
 
 const {
-  white,
-  china,
-  steel,
-  grey,
-  charcoal,
-  wood,
-  brown,
   red,
   orange,
   yellow,
   green,
   leaf,
+  teal,
   blue,
   water,
   lilac,
   pink,
-  teal,
+  wood,
+  brown,
+  white,
+  steel,
+  grey,
+  charcoal,
 } = COLOURS;
 
 /** From the front, standing on the origin, 28 wide. */
@@ -121,34 +120,32 @@ export const PLACES: Drawings = {
 
   park: () => [
     place(sun(), [40, -88], { scale: 0.75 }),
-    solid(leaf, "M-60-4C-60-26 64-26 64-4C64 12-60 12-60-4Z"),
+    fine(solid(leaf, "M-60-4C-60-26 64-26 64-4C64 12-60 12-60-4Z")),
+    pictogramOnly(line(leaf, 2.4, "M-56 0H62")),
     solid(brown, "M-35-64H-23Q-24-30-20-18H-38Q-34-30-35-64Z"),
     solid(green, puff(-29, -78, 28, 23, 9)),
     fine(line(lighter(green, 0.35), 2, "M-46-80q4 5 9 1M-27-91q4 5 9 1M-24-71q4 5 9 1")),
     texture(green, ...scatter(30, [-29, -78], 25, 20).map((at) => `M${xy(at)}q1.5 2 3 0`)),
-    place(slide(), [26, -9]),
+    place(slide(), [24, -2]),
     place(bench(), [-27, 0], { scale: 0.85 }),
-    fine(patch(white, circle(12, 0, 2), circle(38, -3, 2)), patch(yellow, circle(24, 1, 2))),
+    fine(patch(white, circle(12, 4, 2), circle(38, -1, 2)), patch(yellow, circle(30, 3, 2))),
   ],
 
-  "swimming-pool": () => {
-    const surface = "M-40-60H40L50-6H-50Z";
-    return [
-      solid(china, "M-43-70H43q4 0 5 4L60-2q1 6-5 6H-55q-6 0-5-6L-48-66q1-4 5-4Z"),
-      seam(china, ...times(9, (index) => `M${index * 12 - 48}-5v8`)),
-      { ...solid(water, surface), smooth: true },
-      fine(patch(darker(water, 0.16), "M-40-60H40L41.6-51H-41.6Z")),
-      texture(water, ...times(11, (index) => `M${index * 7 - 35}-60v9`)),
-      glow(white, 0.45, oval(-6, -28, 36, 16)),
-      line(
-        white,
-        2,
-        "M-38-16q4 4 8 0q4 4 8 0q4 4 8 0M10-16q4 4 8 0q4 4 8 0q4 4 8 0M-6-27q4 4 8 0q4 4 8 0",
-      ),
-      line(grey, 2.8, "M12-62H28M12-53H28M12-44H28"),
-      tube(steel, 3.8, "M12-38V-78C12-90 0-90 0-78V-66", "M28-38V-78C28-90 16-90 16-78V-66"),
-      tube(COLOURS.yellow, 6, oval(-20, -37, 13, 10)),
-      fine(line(red, 5.6, "M-33-38v2M-7-38v2M-22-47h4M-22-27h4")),
-    ];
-  },
+  "swimming-pool": () => [
+    solid("#F0C48A", "M-43-82H43q4 0 5 4L58 0q1 6-5 6H-53q-6 0-5-6L-48-78q1-4 5-4Z"),
+    seam(wood, ...times(9, (index) => `M${index * 12 - 48}-3v8`)),
+    { ...solid(water, "M-40-70H40L48-4H-48Z"), smooth: true },
+    fine(patch(darker(water, 0.2), "M-40-70H40L41.2-60H-41.2Z")),
+    texture(water, ...times(11, (index) => `M${index * 7 - 35}-70v10`)),
+    glow(white, 0.45, oval(-6, -32, 36, 20)),
+    line(
+      white,
+      2.2,
+      ...["M-38-16", "M10-16", "M2-31"].map((start) => start + "q4.5 5 9 0".repeat(3)),
+    ),
+    line(charcoal, 2.6, "M13-74H31M13-64H31M13-54H31"),
+    tube(grey, 3.4, "M13-46V-90C13-101 3-101 3-90V-77", "M31-46V-90C31-101 41-101 41-90V-77"),
+    tube(yellow, 7, oval(-20, -42, 13, 11)),
+    line(red, 6.4, "M-33-43v2M-7-43v2M-21-53h2M-21-31h2"),
+  ],
 };

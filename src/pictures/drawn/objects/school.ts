@@ -12,6 +12,7 @@ import {
   line,
   mirrored,
   patch,
+  pictogramOnly,
   place,
   rich,
   shine,
@@ -25,40 +26,39 @@ import { glueBottle } from "../scenes/school/artProps";
 import { seam, texture } from "./details";
 
 const {
+  red,
+  orange,
+  yellow,
+  green,
+  teal,
+  blue,
+  navy,
+  purple,
+  pink,
+  cream,
+  wood,
   white,
   china,
   steel,
   grey,
   charcoal,
-  wood,
-  red,
-  orange,
-  yellow,
-  green,
-  blue,
-  purple,
-  pink,
-  teal,
-  navy,
-  cream,
 } = COLOURS;
+
 const SPINES = [red, blue, yellow, green, purple, orange, teal];
 
 /** Books standing on the origin, 80 wide. Each shelf starts on a different colour. */
 const shelfOfBooks = (shelf: number): Art =>
-  times(7, (index) => {
-    const [colour, height] = [
-      SPINES[(index + shelf * 3) % 7]!,
-      20 + ((index * 2 + shelf) % 3) * 2.5,
-    ];
+  times(5, (index) => {
+    const colour = SPINES[(index + shelf * 4) % SPINES.length]!;
+    const height = 30 + ((index * 2 + shelf) % 3) * 3;
     const spine = [
-      solid(colour, box(-10, -height, 10, height, 1.4)),
-      line(lighter(colour, 0.75), 1.4, `M-7.5 ${5 - height}h5`),
-      fine(line(lighter(colour, 0.75), 1.4, "M-7.5-5h5")),
+      solid(colour, box(-14, -height, 14, height, 1.6)),
+      line(lighter(colour, 0.75), 1.8, `M-10.5 ${7 - height}h7`),
+      fine(line(lighter(colour, 0.75), 1.8, "M-10.5-6h7")),
     ];
-    const leans = index === 6;
-    return place(spine, [index * 10.6 - 30 + (leans ? 6 : 0), leans ? -3 : 0], {
-      angle: leans ? -16 : 0,
+    const leans = index === 4;
+    return place(spine, [index * 14.6 - 26 + (leans ? 8 : 0), leans ? -3.6 : 0], {
+      angle: leans ? -15 : 0,
     });
   });
 
@@ -75,14 +75,15 @@ export const SCHOOL: Drawings = {
   library: () => [
     groundShadow(0, 104),
     solid(wood, box(-48, -102, 96, 102, 4)),
-    times(3, (shelf) => [
-      patch(darker(wood, 0.5), box(-42, shelf * 32 - 96, 84, 27, 1)),
-      place(shelfOfBooks(shelf), [0, shelf * 32 - 69]),
+    pictogramOnly(line(wood, 2.4, "M-48-54H48")),
+    times(2, (shelf) => [
+      fine(patch(darker(wood, 0.5), box(-42, shelf * 48 - 96, 84, 42, 1))),
+      place(shelfOfBooks(shelf), [0, shelf * 48 - 54]),
     ]),
-    texture(wood, "M-45-92v40m0 8v34M45-88v60M-30-66.5h40M-12-34.5h44"),
+    texture(wood, "M-45-92v40m0 8v34M45-88v60M-30-51h40"),
     place(
       [
-        solid(navy, "M-29-15H29V17H5q-5 4-10 0H-29Z"),
+        inked(solid(navy, "M-29-15H29V17H5q-5 4-10 0H-29Z")),
         mirrored([
           solid(white, "M0-14Q11-23 26-19V13Q11 9 0 16Z"),
           line(steel, 1.4, "M6-9q7-4 15-3M6-2q7-4 15-3M6 5q7-4 15-3"),

@@ -2,13 +2,11 @@ import {
   arrow,
   blank,
   box,
-  capsule,
   circle,
   COLOURS,
   darker,
   drop,
   fine,
-  flatten,
   groundShadow,
   inked,
   lighter,
@@ -21,40 +19,38 @@ import {
   shine,
   solid,
   star,
-  times,
   within,
   xy,
   type Art,
   type Drawings,
+  type Stage,
 } from "../kit";
-import { folds, panel, scatter, seam, texture } from "./details";
+import { tiledRoom, toilet } from "./bathroomProps";
+import { folds, scatter, seam, texture } from "./details";
 
-const { white, china, steel, sky, water, blue, green, leaf, yellow, orange, teal, navy } = COLOURS;
+const { orange, yellow, green, leaf, teal, blue, navy, sky, water, purple, white, china, steel } =
+  COLOURS;
 
-/** With the middle of the waistband on the origin, 84 long, or rumpled and `length` long. */
-function jeans(length: number): Art {
-  const rumpled = length < 84;
-  const leg = rumpled
-    ? `M0 5H24Q31 12 26 18Q33 25 27 30Q32 37 27 ${length}H5Q1 36 4 31Q0 26 0 20Z`
-    : "M0 5H22Q26 30 27 84H6L0 32Z";
-  const denim = lighter(navy, 0.12);
-  const legs = flatten(mirrored(solid(denim, leg)));
-  return [
-    { ...legs[0]!, contours: legs.flatMap(({ contours }) => contours) },
-    mirrored([
-      line(
-        darker(denim, 0.35),
-        1.3,
-        rumpled ? "M26 18q-6 4-15 2M27 30q-8 3-15 1" : "M12 7q1 10 11 11",
-      ),
-      solid(sky, box(4, length - 5, 25, 8, 2.5)),
-      !rumpled && folds(denim, "M12 50q5 3 10 1M13 56q4 2 8 0M4 30l8-4"),
-    ]),
-    line(darker(denim, 0.35), 1.3, `M0 7V${rumpled ? 18 : 24}`),
-    inked(solid(darker(denim, 0.22), box(-24, -1, 48, 8, 2.5))),
-    blank(patch(yellow, circle(0, 3, 2.3))),
-  ];
-}
+const DENIM = lighter(navy, 0.12);
+const STRAIGHT_LEGS = "M-22 5H22Q26 30 27 80H6L0 32L-6 80H-27Q-26 30-22 5Z";
+const BUNCHED_LEGS =
+  "M-23 5H23L25 22Q33 29 27 35Q34 42 28 47Q33 53 27 58H7Q2 52 6 47Q1 41 5 35L0 24L-5 35Q-1 41-6 47Q-2 52-7 58H-27Q-33 53-28 47Q-34 42-27 35Q-33 29-25 22Z";
+
+/** Held by the waistband, whose middle is on the origin. */
+const heldJeans = (look: Stage["look"], bunched: boolean): Art => [
+  solid(DENIM, bunched ? BUNCHED_LEGS : STRAIGHT_LEGS),
+  line(darker(DENIM, 0.4), 1.3, "M0 7V21"),
+  mirrored([
+    bunched
+      ? line(darker(DENIM, 0.4), 1.5, "M27 35q-7 3-14 1M28 47q-8 3-15 0")
+      : folds(DENIM, "M12 50q5 3 10 1M13 56q4 2 8 0M4 30l8-4"),
+    fine(line(yellow, 0.9, "M11 8q1 10 11 11")),
+    solid(sky, box(4.5, bunched ? 55 : 77, 24, 8, 2.5)),
+  ]),
+  inked(solid(darker(DENIM, 0.22), box(-24, -1, 48, 8, 2.5))),
+  blank(patch(yellow, circle(0, 3, 2.3))),
+  mirrored(place(looseHand(look, "grip"), [25, -2], { angle: -150, scale: 1.15, flip: true })),
+];
 
 export const TOILETING: Drawings = {
   potty: () => [
@@ -69,38 +65,32 @@ export const TOILETING: Drawings = {
   ],
 
   flush: ({ look }) => [
-    groundShadow(0, 60),
-    solid(china, box(-30, -98, 60, 50, 6)),
-    solid(white, box(-33, -103, 66, 9, 4)),
-    solid(china, "M-17-22H17L22-3Q22 0 18 0H-18Q-22 0-22-3Z"),
-    solid(white, "M-38-46C-38-22-20-15 0-15S38-22 38-46Z"),
-    solid(white, oval(0, -47, 41, 18)),
-    panel(blue, oval(0, -47, 32, 12.5)),
-    line(white, 2.4, "M1-47c-9 2-10-4 0-4.5c17 0 17 9-1 9.5c-28 0-27-14 2-14q14 0 22 5"),
-    solid(water, drop(-46, -58, 4), drop(-41, -74, 3)),
-    inked(solid(COLOURS.grey, circle(8, -82, 5), capsule([8, -82], [31, -76], 2.6, 3.6))),
-    place(looseHand(look, "flat"), [41, -90], { angle: -112, scale: 1.6, flip: true }),
-    arrow([54, -74], [54, -46], green, 0, 6),
-    shine(2, "M-24-88V-70M-29-30q6 8 15 10"),
+    tiledRoom(),
+    toilet(),
+    fine(patch(blue, oval(11, -49, 28, 8.8))),
+    line(white, 2, "M12-49c-7 1.4-8-2.6 0-3c14 0 14 6.4-1 6.6c-24 0-23-10 2-10q12 0 19 4"),
+    place(looseHand(look, "flat"), [3, -90], { angle: -108, scale: 1.6, flip: true }),
+    arrow([44, -98], [44, -68], orange, 0, 6),
   ],
 
-  "pants-down": () => [
-    line(
-      steel,
-      1.8,
-      ...times(6, (index) => `M-24 ${index * 7 + 4}v3M24 ${index * 7 + 4}v3`),
-      ...times(6, (index) => `M${index * 8.4 - 23} 0h4`),
-    ),
-    place(jeans(44), [0, 46]),
-    arrow([52, 4], [52, 88], orange, 0, 11),
+  "pants-down": ({ look }) => [
+    place(heldJeans(look, true), [0, 22]),
+    mirrored(arrow([47, 30], [47, 86], orange, 0, 7)),
   ],
 
-  "pants-up": () => [jeans(84), arrow([52, 82], [52, 0], green, 0, 11)],
+  "pants-up": ({ look }) => [
+    heldJeans(look, false),
+    mirrored(arrow([46, 82], [46, 16], green, 0, 7)),
+  ],
 
   nappy: () => {
     const front =
       "M-44-26Q0-18 44-26Q47-12 45 0C28 2 22 16 19 32Q0 44-19 32C-22 16-28 2-45 0Q-47-12-44-26Z";
     return [
+      fine(
+        { ...solid(purple, box(-56, -50, 112, 104, 16)), smooth: true },
+        patch(lighter(purple, 0.25), box(-50, -44, 100, 92, 11)),
+      ),
       solid(darker(china, 0.1), "M-44-25Q0-44 44-25Q0-10-44-25Z"),
       mirrored(solid(sky, "M44-2Q50 4 44 8Q45 15 38 17Q38 25 30 26Q27 35 17 32L10 0Z")),
       solid(

@@ -26,7 +26,7 @@ import {
 import { smallCar } from "../scenes/outings/streetProps";
 import { folds, texture } from "./details";
 
-const { white, steel, grey, charcoal, red, yellow, blue, teal, navy } = COLOURS;
+const { red, yellow, teal, blue, navy, white, steel, grey, charcoal } = COLOURS;
 
 const wheel = (x: number, radius: number): Art => [
   solid(charcoal, circle(x, -radius, radius)),
@@ -48,14 +48,20 @@ export const TRAVEL: Drawings = {
         "M-18-104H18Q31-104 31-90V-78Q37-72 36-58L35-42Q41-38 40-22Q40-8 28-8H-28Q-40-8-40-22Q-41-38-35-42L-36-58Q-37-72-31-78V-90Q-31-104-18-104Z",
       ),
     ),
-    solid(red, box(-23, -80, 46, 54, 8)),
+    fine(solid(red, box(-23, -80, 46, 54, 8))),
     solid(red, box(-19, -99, 38, 23, 8)),
     mirrored(
-      solid(darker(red, 0.2), capsule([23, -95], [23, -82], 6), capsule([29, -68], [27, -48], 5.4)),
+      fine(
+        solid(
+          darker(red, 0.2),
+          capsule([23, -95], [23, -82], 6),
+          capsule([29, -68], [27, -48], 5.4),
+        ),
+      ),
     ),
     solid(lighter(red, 0.14), box(-28, -32, 56, 20, 8)),
     mirrored([
-      solid(darker(red, 0.2), capsule([32, -36], [33, -20], 6)),
+      inked(solid(darker(red, 0.2), capsule([32, -36], [33, -20], 6))),
       line(charcoal, 4, "M11-73Q12-52 2-38L22-32"),
       solid(charcoal, capsule([11, -70], [9.6, -56], 3.8)),
       folds(red, "M18-72V-42M14-26v10"),
@@ -63,12 +69,12 @@ export const TRAVEL: Drawings = {
     line(charcoal, 5, "M0-38V-22"),
     solid(steel, circle(0, -39, 6.4)),
     patch(red, circle(0, -39, 3.2)),
-    place(smallCar(), [58, -82], { scale: 0.58 }),
+    place(smallCar(), [62, -84], { scale: 0.58 }),
   ],
 
   pushchair: () => [
     groundShadow(2, 92),
-    fine(solid(steel, "M-20-30H20L14-17H-16Z")),
+    fine(solid(steel, "M-9-28H19L28-17H-21Z")),
     tube(grey, 4, "M-42-92L34-12M6-42L-26-13"),
     tube(charcoal, 6, "M-40-90l-5-5h-9"),
     solid(navy, "M-30-80L-16-84L0-54H24Q30-54 32-48L38-30H46q3 3 0 6H33L24-42H-8Q-14-42-16-48Z"),
