@@ -15,3 +15,16 @@ test.each([
     expect(wrong.slice(Math.floor(total / 100))).toEqual([]);
   },
 );
+
+// Never tune on these files: they stand for the labels that we have not seen.
+test("of the fresh labels in other languages, 85% get the right picture and at most 4% a wrong one", async () => {
+  const sum = { total: 0, right: 0, wrong: 0 };
+  for (const language of ["es", "fr", "de", "pt"]) {
+    const score = scoreLabels(`test/pictures/fresh-${language}.tsv`, await loadFinder(language));
+    sum.total += score.total;
+    sum.right += score.right;
+    sum.wrong += score.wrong.length;
+  }
+  expect(sum.right / sum.total).toBeGreaterThanOrEqual(0.85);
+  expect(sum.wrong / sum.total).toBeLessThanOrEqual(0.04);
+});

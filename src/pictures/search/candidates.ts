@@ -152,7 +152,8 @@ export function findCandidates(
     const firmness = listed === "command" ? "sure" : listed;
     const [form, ...more] = forms;
     // "Recoge" and "je range" are the listed verb, however weakly it is listed.
-    const isConjugated = form === "verb" && !grammar.headLast && role !== "person";
+    const isConjugated =
+      form === "verb" && !grammar.headLast && role !== "person" && role !== "thing";
     const isWord =
       form && more.length === 0 && !(isConjugated && opensClause(tokens, placing[0] ?? 0));
     const strength = isWord ? strengthOfWord(form, firmness, role) : firmness;
@@ -175,10 +176,12 @@ export function findCandidates(
     const isListed = phrases
       .get(token.text)
       ?.some(([rest, , how]) => rest.length === 0 && how !== "command");
+    const isMisused =
+      grammar.intransitives.includes(token.text) && tokens[place + 1]?.kind === "determiners";
     for (const first of token.forms.keys()) {
       for (const phrase of phrases.get(first) ?? []) {
         const [rest, concept, strength] = phrase;
-        if (rest.length === 0 && isListed && first !== token.text) continue;
+        if (rest.length === 0 && (isMisused || (isListed && first !== token.text))) continue;
         if (strength === "command" && !(first === token.text && isCommand(tokens, place))) continue;
         for (const placing of placings(tokens, rest, [place])) {
           const gap =

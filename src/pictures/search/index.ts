@@ -17,7 +17,8 @@ const FLUENT = 0.8;
 
 /** English picture words that mean something else in a language written with the same letters. */
 const FALSE_FRIENDS =
-  /^\W*(boot|camera|cane|car|chair|chat|coin|den|gift|hat|hen|lake|latte|mad|man|pain|pan|pet|pie|red|rock|sad|sang|ten|van)\W*$/i;
+  /^\W*(band|blind|block|boot|box|bra|camera|cane|car|chair|chat|coin|crane|date|den|dose|doze|gift|hat|hen|jet|lake|latte|lime|mad|man|mate|mince|mist|pain|pan|pet|pie|point|red|rock|sad|salon|sang|stick|taste|ten|top|van)\W*$/i;
+const ACCENTED = /[\u00c0-\u00ff]/;
 
 const languages = new Map<SearchLanguage, Language>();
 const finders = new Map<string, Finder>();
@@ -35,8 +36,13 @@ function createFinder(english: Language, own: Language | undefined): Finder {
     if (own === english) return english.match(label)?.concept ?? null;
     // Plenty of people type English, or English brand names, on a phone set to another language.
     const fluency = english.fluency(label);
+    // One word with an English-looking ending proves little: "cornes" are horns, not corn.
+    const needed = /\s/.test(label.trim()) || !own ? FLUENT : 1;
     const isEnglish =
-      fluency >= FLUENT && fluency > (own?.fluency(label) ?? 0) && !FALSE_FRIENDS.test(label);
+      fluency >= needed &&
+      (own?.fluency(label) ?? 0) < FLUENT &&
+      !FALSE_FRIENDS.test(label) &&
+      !(own && ACCENTED.test(label.normalize("NFC")));
     return (isEnglish ? english : own)?.match(label)?.concept ?? null;
   }
 

@@ -31,10 +31,17 @@ const MIN_FUZZY_LENGTH = 4;
 
 export function createLanguage(lexicon: Lexicon): Language {
   const phrases = new Map(lexicon.phrasesByFirstWord);
-  const read = createReader(lexicon, phrases);
+  const readAnew = createReader(lexicon, phrases);
   const index = MiniSearch.loadJS(lexicon.index, INDEX_OPTIONS);
   const realWords = new Set(lexicon.lookalikes);
   const borrowed = new Set(lexicon.borrowed);
+
+  // One keystroke asks for the same label's fluency, match and search.
+  let last = { label: "", tokens: [] as Token[] };
+  function read(label: string): Token[] {
+    if (label !== last.label) last = { label, tokens: readAnew(label) };
+    return last.tokens;
+  }
 
   function match(label: string): ReturnType<Language["match"]> {
     const tokens = read(label);

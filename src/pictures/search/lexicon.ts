@@ -23,12 +23,16 @@ export type Grammar = {
   negators: string[];
   /** "After", "when" and their kin: what follows them is another step. */
   otherStep: string[];
+  /** Verbs that mean something else with an object: "slide the tray in", "goûter la soupe". */
+  intransitives: string[];
   /** What follows one of these is somebody's name. */
   titles: string[];
   /** First names that are also, or are close to, a picture's word. */
   names: string[];
   /** Nouns that may end a compound written as one word, as "Hose" ends "Matschhose". */
   compoundHeads: string[];
+  /** Words that may begin such a compound and leave its meaning alone, as in "Lieblingslied". */
+  compoundStarts: string[];
   /** Pairs of endings, as typed and as listed. */
   numberEndings: [string, string][];
   verbEndings: [string, string][];

@@ -146,6 +146,9 @@ export function createReader(
 
   /** "Matschhose" is trousers, while "Klavierstunde", whose head says nothing, is the piano. */
   function splitCompound(text: string): string[] | null {
+    const aside = grammar.compoundStarts.find((word) => text.startsWith(word));
+    const rest = aside && text.slice(aside.length);
+    if (rest && listed.has(rest) && !kinds.has(rest)) return [rest];
     const head = grammar.compoundHeads.find(
       (noun) => text.endsWith(noun) && text.length >= noun.length + MIN_COMPOUND_START,
     );

@@ -42,6 +42,7 @@ describe("match", () => {
     ["watch Encanto", "watch-tv"],
     ["water the tomato plants", "water-plants"],
     ["put petrol in the car", "fuel"],
+    ["slide the tray into the oven", "oven"],
     ["wash hans", "wash-hands"],
     ["baby sister", "sister"],
     ["feed the baby", "baby"],
@@ -53,7 +54,7 @@ describe("match", () => {
     ...["", "  ", "12B", "bush", "training", "Beth", "Mrs Bird", "step 3", "chicken pox"],
     ...["no TV", "don’t run", "no more iPad", "take tablet", "glass of wine", "constructor"],
     ...["lockdown", "Mum's begonias", "the TV stand", "tear along the edge", "good boy"],
-    ...["flush the feeding tube", "pour water on the coals"],
+    ...["flush the feeding tube", "pour water on the coals", "stretch the cover over it"],
   ])("%p gets no picture", async (label) => expect(await matched(label)).toBeNull());
 
   test("text as people type it matches as clean text does", async () => {
@@ -148,15 +149,22 @@ describe("other languages", () => {
     ["es", "desinfectar el biberón", "baby-bottle"],
     ["es", "poner el pijama en el cajón", "pyjamas"],
     ["es", "no olvides el paraguas", "umbrella"],
+    ["fr", "goûter la soupe", "soup"],
     ["fr", "je range", "tidy-toys"],
     ["fr", "N’oublie pas ta gourde", "water-bottle"],
     ["de", "Zieh die Jacke an", "coat-on"],
     ["de", "Wir räumen auf", "tidy-toys"],
     ["de", "Mach dein Bett", "make-bed"],
     ["de", "Licht im Bad ausmachen", "lights-off"],
+    ["de", "Lieblingspuppe", "play-toys"],
     ["de", "Lesezeit", "read"],
     ["de", "nach Hause", "home"],
     ["pt", "pôr a mesa", "set-table"],
+    ["pt", "bandeira", null],
+    ["pt", "escovar os dentess", "brush-teeth"],
+    ["de", "schreien", null],
+    ["de", "Schlafanzgu", "pyjamas"],
+    ["fr", "cornes", null],
     ["it", "brush teeth", "brush-teeth"],
     ["it", "cane", null],
     ["", "bath", "bath"],
@@ -166,11 +174,11 @@ describe("other languages", () => {
 
   test.each([
     ["es", "aparato de los dientes"],
-    ["es", "pelota de goma eva"],
+    ["es", "cama de clavos"],
     ["es", "mesa de luz"],
     ["es", "levantar la tapa"],
     ["es", "pedir la cuenta"],
-    ["fr", "sable à maçonner"],
+    ["fr", "four à céramique"],
     ["fr", "empiler les jetons"],
     ["fr", "yaourtière avec papa"],
     ["de", "Ball aufpumpen"],
@@ -178,6 +186,9 @@ describe("other languages", () => {
     ["de", "nach dem Essen Serviette falten"],
     ["pt", "colocar água na panela"],
     ["pt", "plantar bananeira"],
+    ["pt", "ver se a água está morna"],
+    ["de", "Tag am See"],
+    ["pt", "termômetro das emoções"],
   ])("in %p, one known word does not give %s a picture", async (language, label) => {
     expect(await matched(label, language)).toBeNull();
   });

@@ -42,10 +42,12 @@ function isNeighbouringKey(typed: string, word: string): boolean {
 /** How unlikely the slip is, or null where it is more likely another word altogether. */
 function slipCost(typed: string, word: string, edits: number, cautious: boolean): number | null {
   const { length } = typed;
-  if (undoubled(typed) === undoubled(word) || isSwap(typed, word)) {
-    return length >= (cautious ? 6 : word.length > 3 ? 4 : 3) ? 1 : null;
+  const isPlainSlip = undoubled(typed) === undoubled(word) || isSwap(typed, word);
+  if (cautious) {
+    if (isPlainSlip && length >= 7) return 1;
+    return (isPlainSlip || edits === 1) && length >= 5 ? 2 : null;
   }
-  if (cautious) return edits === 1 && length >= 8 ? 2 : null;
+  if (isPlainSlip) return length >= (word.length > 3 ? 4 : 3) ? 1 : null;
   const soundsAlike = sound(typed) === sound(word);
   if (edits === 1 && soundsAlike && length >= 4) return 2;
   if (edits === 1 && length < word.length) {
@@ -73,9 +75,11 @@ export function createSpeller(words: Set<string>, cautious: boolean): Speller {
 
   function corrections(typed: string, slack = 0): string[] {
     if (!/^[a-z]{3,20}$/.test(typed)) return [];
+    // With no dictionary, one wrong letter is only a guess: a "bandeira" is no "banheira".
+    const dearest = cautious ? 1 + slack : Infinity;
     const slips = [...treeFor(typed.charAt(0)).fuzzyGet(typed, 2)].flatMap(([word, [, edits]]) => {
       const cost = word.length < 3 ? null : slipCost(typed, word, edits, cautious);
-      return cost === null ? [] : [{ word, cost }];
+      return cost === null || cost > dearest ? [] : [{ word, cost }];
     });
     const least = Math.min(...slips.map(({ cost }) => cost));
     return slips.filter(({ cost }) => cost <= least + slack).map(({ word }) => word);

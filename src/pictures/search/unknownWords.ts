@@ -5,6 +5,8 @@ import { ANY_NAME, isContent, type Token } from "./reader";
 
 // Outside English our vocabulary is thin, so a word that we don't know may well be the subject.
 
+const MAX_SMALL_WORDS = 2;
+
 const isNoun = (token: Token): boolean => isContent(token) || token.kind === "name";
 const isBoundary = ({ kind }: Token): boolean => kind === "break" || kind === "joins";
 
@@ -22,23 +24,32 @@ function isInfinitive(token: Token | undefined, { verbEndings }: Grammar): boole
   return token?.kind === "content" && verbEndings.some(([, ending]) => token.text.endsWith(ending));
 }
 
+/** "Ballen" ends as a verb does, but we know it only as a form of "Ball". */
+const isListedInfinitive = (token: Token | undefined, grammar: Grammar): boolean =>
+  token?.forms.get(token.text) === "exact" && isInfinitive(token, grammar);
+
 /** Whether the two places are where a verb and its direct object stand. */
-function governs(verb: number, object: number, tokens: Token[], { verbLast }: Grammar): boolean {
-  if (verbLast)
+function governs(verb: number, object: number, tokens: Token[], grammar: Grammar): boolean {
+  const { verbLast, reflexives } = grammar;
+  if (verbLast) {
     return object < verb && tokens.slice(object + 1, verb).every(({ kind }) => kind === "filler");
+  }
+  const before = tokens[verb - 1];
   const [article, ...adjectives] = tokens.slice(verb + 1, object);
   return (
     article?.kind === "determiners" &&
     adjectives.every(({ kind }) => kind === "filler") &&
-    tokens[verb - 1]?.kind !== "determiners"
+    (before?.kind !== "determiners" || reflexives.includes(before.text))
   );
 }
 
-/** "Con Marta", "Tante Moni", "abuela Carmen". After a German article, a capital marks no name. */
+/** "Con Marta", "Tante Moni", "abuela Carmen". */
 function isSomebody(place: number, phrase: Candidate, tokens: Token[], grammar: Grammar): boolean {
   const before = tokens[place - 1];
   const link = linkBefore(tokens, place, grammar);
-  const followsLink = link !== undefined && (!grammar.verbLast || before === link);
+  // German capitalises every noun, so there the phrase must also be a firm one.
+  const mayBeGermanName = before === link && phrase.strength !== "alone";
+  const followsLink = link !== undefined && (!grammar.verbLast || mayBeGermanName);
   const followsPerson = phrase.role === "person" && place === phrase.end + 1;
   const followsTitle = grammar.titles.includes(before?.text ?? "");
   return tokens[place]?.kind === "name" && (followsLink || followsPerson || followsTitle);
@@ -47,7 +58,8 @@ function isSomebody(place: number, phrase: Candidate, tokens: Token[], grammar: 
 /** Whether an unknown word leaves the phrase's meaning alone. */
 function isHarmless(place: number, phrase: Candidate, tokens: Token[], grammar: Grammar): boolean {
   const { role, strength, places, start, end, hasTypo } = phrase;
-  const isVagueAction = strength === "vague" && (role === "scene" || role === "occasion");
+  const isAction = role === "scene" || role === "occasion";
+  const isVagueAction = strength === "vague" && isAction;
   if (hasTypo || (strength !== "sure" && !isVagueAction)) return false;
 
   const link = linkBefore(tokens, place, grammar);
@@ -56,7 +68,9 @@ function isHarmless(place: number, phrase: Candidate, tokens: Token[], grammar: 
   if (between.some(isBoundary)) return follows || places.length > 1;
   // It makes another thing of it, as in "cama de clavos".
   const isCompound = between.length === 1 && grammar.compoundLinks.includes(link?.text ?? "");
-  if (follows && isCompound) return false;
+  // So may its owner: a "termômetro das emoções" takes no temperature.
+  const isOwned = places.length === 1 && grammar.ownerLinks.includes(between[0]?.text ?? "");
+  if (follows && (isCompound || isOwned) && !(isAction && strength === "sure")) return false;
   if (places.length > 1) return true;
   // It says where or how: "leer en la terraza", "im Hof schaukeln".
   if (link && (follows ? between.includes(link) : !linkBefore(tokens, start, grammar))) return true;
@@ -64,8 +78,13 @@ function isHarmless(place: number, phrase: Candidate, tokens: Token[], grammar: 
   // It describes the thing: "la toalla áspera".
   if (place === end + 1 && !grammar.verbLast) return true;
   // A definite action takes any object, and a definite thing any verb: "desinfectar el biberón".
-  if (role === "scene") return governs(start, place, tokens, grammar);
-  return isInfinitive(tokens[place], grammar) && governs(place, start, tokens, grammar);
+  const isVerb =
+    role !== "thing" && (!grammar.verbLast || isListedInfinitive(tokens[start], grammar));
+  if (isVerb && governs(start, place, tokens, grammar)) return true;
+  if (role === "scene") return false;
+  if (isInfinitive(tokens[place], grammar) && governs(place, start, tokens, grammar)) return true;
+  // It belongs to the task: "le fauteuil du dentiste".
+  return !follows && role === "task" && grammar.ownerLinks.includes(between[0]?.text ?? "");
 }
 
 /** Whether a word of many meanings has an object or an owner: "levantar la tapa", "el agua del pez". */
@@ -91,6 +110,11 @@ export function isPoorlyUnderstood(phrase: Candidate, context: Context, grammar:
   // One word of many meanings does not vouch for another.
   const known = phrase.strength === "alone" ? context.trusted : context.understood;
   if (isQualified(phrase, tokens, grammar)) return true;
+  // Small words add up: "ver se a água está morna" is no drink.
+  const small = tokens.filter(
+    ({ kind, text }) => (kind === "filler" || kind === "links") && !/\d/.test(text),
+  );
+  if (phrase.strength === "alone" && small.length > MAX_SMALL_WORDS) return true;
   // "Nach dem Essen Mund abwischen" is not the meal, even when nothing else matches.
   if (tokens[phrase.start]?.inOtherStep && tokens.some(isInThisStep)) return true;
   return tokens.some(

@@ -47,6 +47,7 @@ export const ENGLISH: Grammar = {
   filler: list([LIGHT_VERBS, PEOPLE, TIMES, QUALITIES, WEAK_HEADS].join(" ")),
   negators: list("no not dont doesnt didnt cant cannot wont never without stop avoid skip quit"),
   otherStep: list("after before until till while during instead when whenever if because unless"),
+  intransitives: list("slide swing stretch rest catch spit swish"),
   titles: list("mr mrs ms miss mx sir dr aunt auntie aunty uncle"),
   names: list(`
     abby aiden alex alfie amy ann anna archie ash ava bea bailey bella ben benny beth betty bill billy
@@ -66,6 +67,7 @@ export const ENGLISH: Grammar = {
     tia tilly tim timmy tina toby todd tom tommy tony trent tyler violet wade walt wendy will
     willow zac zach zara zoe`),
   compoundHeads: [],
+  compoundStarts: [],
   numberEndings: pairs("s> es> ies>y ves>f >s sh>shes ch>ches x>xes y>ies"),
   verbEndings: pairs(`ing> ing>e ed> ed>e ied>y bbing>b dding>d gging>g mming>m nning>n pping>p
     tting>t bbed>b gged>g mmed>m pped>p tted>t`),
@@ -94,4 +96,5 @@ export const ENGLISH_WITHOUT_PICTURE = `wine, beer, alcohol, vodka, whisky, gin,
   egg cup, rock paper scissors, simon says, sleeping lions, duck duck goose,
   red rover, leap frog, leapfrog, piggy back, dog tag, bear hunt, book mark, test strip, cotton bud/ball/wool,
   nail file/brush, tooth guard, mouth/gum guard/shield, shin/knee/elbow pads/guards, ear piercing,
-  heat/ice/crash pad, hot water bottle, baby gate/monitor, stair gate, lint trap/filter/roller`;
+  heat/ice/crash pad, hot water bottle, baby gate/monitor, stair gate, lint trap/filter/roller,
+  visitor/guest book, swing by`;

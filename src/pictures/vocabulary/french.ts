@@ -11,20 +11,21 @@ const LIGHT_VERBS = `aller va vais vas allons faire fais fait mettre mets met re
   visiter participer entrainer garder laisser reviser suivre distribuer trouver rejoindre beurrer
   brosser frotter mouiller tenir reprendre reparer decorer vient viennent trier melanger battre
   remuer casser recevoir envoyer preter emprunter gagner redonner deplacer saisir attraper lacher
-  recommencer profiter frapper emballer couper signer boutonner noter`;
+  recommencer profiter frapper sonner lancer pousser caresser glisser allonger cueillir repeter
+  tirer secouer appuyer etaler emballer couper signer boutonner noter`;
 
 const TIMES = `heure temps moment abord maintenant aujourdhui demain matin soir midi aprem jour
-  journee matinee soiree semaine minute minutes min secondes fois demi demie quart tot tard
+  journee matinee nuit soiree semaine minute minutes min secondes fois demi demie quart tot tard
   toujours lundi mardi mercredi jeudi vendredi samedi dimanche deux trois quatre cinq six sept
-  huit neuf dix quinze vingt trente`;
+  huit neuf dix onze douze quinze vingt trente`;
 
 const QUALITIES = `je j tu il elle on nous vous c ce ca y moi toi lui qui que qu plait stp svp
   tres bien plus peu tous doucement lentement vite tranquillement correctement proprement
-  calmement sagement sec seche rapidement soigneusement gentiment fort moins assez beaucoup dedans
-  dessus quel quelle comment autonomie facile quotidien quotidienne long longue confortable vide
-  ensemble aussi ici propre sale libre rouge jaune rose blanc blanche bon bonne beau belle nouveau
-  nouvelle gros grosse tiede frais scolaire premier premiere dernier derniere autre meme gauche
-  quelques enfant`;
+  calmement sagement sec seche rapidement soigneusement gentiment trop comme vraiment fort moins
+  assez beaucoup dedans dessus quel quelle comment autonomie facile quotidien quotidienne long
+  longue confortable vide ensemble aussi ici propre sale libre rouge jaune rose blanc blanche bon
+  bonne beau belle nouveau nouvelle gros grosse tiede frais scolaire premier premiere dernier
+  derniere autre meme gauche quelques enfant`;
 
 const ADJECTIVES = `tout grand petit seul prefere bleu vert noir gris violet droit special profond
   mouille plein entier joli`;
@@ -33,8 +34,9 @@ const ADJECTIVES = `tout grand petit seul prefere bleu vert noir gris violet dro
 const WEAK_HEADS = `cours seance rendez rdv visite entrainement atelier activite match repetition
   routine rituel consultation controle morceau tranche part affaires boite paquet trajet groupe
   club stage place salle lecon exercices espace depart retour arrivee sortie partie tour coup
-  excursion cage couvercle housse changement lavage ligne page responsable passage etape projet
-  corps week end weekend coin spectacle initiation decouverte`;
+  excursion cage couvercle housse changement lavage ligne page responsable passage etape tete
+  gorge ventre cou domicile exercice jambes bras dos doigts genoux cotes ete printemps piece
+  projet corps week end weekend coin spectacle initiation decouverte`;
 
 export const FRENCH: Grammar = {
   determiners:
@@ -55,11 +57,13 @@ export const FRENCH: Grammar = {
   ],
   negators: list("pas ne n non jamais sans interdit"),
   otherStep: list("apres avant pendant quand lorsque si"),
+  intransitives: list("gouter goute sauter saute arreter arrete reposer repose balancer"),
   titles: list("mme monsieur madame dr tata tonton"),
   names:
     list(`rose pierre olive prune alice arthur camille chloe emma gabriel hugo ines jade jules lea
       leo lina louis louise lucas manon marie nathan noah paul sophie theo tom zoe`),
   compoundHeads: [],
+  compoundStarts: [],
   numberEndings: pairs("s> x> aux>al >s >x"),
   verbEndings: pairs(`e>er es>er ez>er ons>er eons>er ent>er is>ir it>ir issons>ir s>re ez>re
     ons>re d>dre oie>oyer uie>uyer aie>ayer`),

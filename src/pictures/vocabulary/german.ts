@@ -8,10 +8,13 @@ const LIGHT_VERBS = `geh gehe geht mach mache macht nimm nehme benutzen haben ha
   eingiessen aufwarmen kontrollieren prufen suchen treffen bleiben erledigen beenden einsetzen
   reinigen sortieren schmieren versorgen bekommen lassen austeilen aufheben schneiden wischen
   bursten halten reparieren schmucken aufsammeln einsammeln sammeln ruhren mischen schicken finden
-  herausnehmen aufschlagen besorgen richten herrichten dabei klopfen anprobieren durfen mussen
-  wollen konnen starten teilnehmen unterschreiben anschauen ansehen angucken`;
+  herausnehmen aufschlagen besorgen richten herrichten dabei klopfen drucken klingelt aufschutteln
+  streicheln schieben pflucken streichen aufhalten ausschutteln anprobieren durfen mussen wollen
+  konnen starten teilnehmen unterschreiben anschauen ansehen angucken`;
 
-const PARTICLES = list("an aus auf ab ein weg hoch runter raus rein zuruck hin los mit zu um vor");
+const PARTICLES = list(
+  "an aus auf ab ein weg hoch runter raus rein zuruck hin los mit zu um vor zusammen",
+);
 
 /** These say as little with any particle, as in "weglegen" and "hochmachen". */
 const SEPARABLE = list(`machen stellen legen bringen holen nehmen packen gehen fahren kommen geben
@@ -24,7 +27,8 @@ const TIMES = `zeit zuerst erst jetzt heute morgen morgens abend abends mittags 
 
 const QUALITIES = `ich du er sie es wir uns bitte sehr mehr etwas alle alles noch auch nur ganz
   bisschen paar allein alleine selbst selber selbststandig zusammen gemeinsam hier oben unten kind
-  lange gleich immer schon so viel viele wenig weiter kurz dazu darauf drinnen links rechts`;
+  lange gleich immer schon so viel viele wenig weiter kurz dazu herum darauf drinnen links rechts
+  ag`;
 
 const ADJECTIVES = `gut gross klein neu alt frisch sauber schmutzig dreckig warm dick kurz lang
   schnell langsam richtig grundlich ordentlich vorsichtig tief schon eigen erst letzt nachst ander
@@ -32,8 +36,9 @@ const ADJECTIVES = `gut gross klein neu alt frisch sauber schmutzig dreckig warm
 
 /** Nouns that say nothing beside another, alone or as the end of a compound. */
 const WEAK_HEADS = `stunde unterricht termin besuch training kurs probe ubungen ubung gruppe
-  verein ausflug betreuung projekt forderung kafig stall wechsel seite runde fahrt stuck scheibe
-  sachen zeug kontrolle untersuchung dienst raum ecke platz kiste ag`;
+  verein ausflug betreuung praktikum fruhdienst spatdienst kopf hals bauch test teile schachtel
+  kugel portion packung beine arme rucken finger hof projekt forderung kafig stall wechsel seite
+  runde fahrt stuck scheibe sachen zeug kontrolle untersuchung dienst raum ecke platz kiste`;
 
 export const GERMAN: Grammar = {
   determiners: [
@@ -56,6 +61,7 @@ export const GERMAN: Grammar = {
   ],
   negators: list("nicht kein keine keinen nie ohne"),
   otherStep: list("nach vor vorm wahrend bis wenn bevor nachdem"),
+  intransitives: [],
   titles: list("herr herrn frau dr tante onkel"),
   names:
     list(`rose wolf anna ben elias emil emma felix finn hanna hannah jonas lea lena leon lina lisa
@@ -64,10 +70,12 @@ export const GERMAN: Grammar = {
     list(`badehose unterhose hose jacke mantel handschuhe hausschuhe schuhe stiefel mutze socken
       pullover pulli kleid saft suppe kuchen torte salat plan brot brotchen joghurt nudeln musik
       milch kekse wurst brei musli pizza rucksack puzzle geschichte buch lied film museum
-      hausaufgaben heft stifte kissen windel bus gebet feier therapie spaziergang gymnastik yoga
-      fest geschenk ${WEAK_HEADS.replace(" ag", "")} zeit tag abend`),
+      hausaufgaben heft stifte kissen schaukel eisenbahn spielzeug impfung schirm bucherei garten
+      teller snack mull spiele lieder arzt windel bus gebet feier therapie spaziergang gymnastik
+      yoga fest geschenk ${WEAK_HEADS} zeit tag abend`),
+  compoundStarts: list("lieblings kinder schul abend morgen nachmittags sonntags sommer winter"),
   numberEndings: pairs("n> en> e> s> er> >n >en"),
-  verbEndings: pairs("e>en t>en st>en et>en >en e>n t>n"),
+  verbEndings: pairs("e>en t>en st>en et>en >en e>n elt>eln ert>ern"),
   irregularVerbs: conjugations(`essen:iss,isst lesen:lies,liest nehmen:nimm,nimmt geben:gib,gibt
     waschen:wascht helfen:hilf,hilft werfen:wirf,wirft sehen:sieh,sieht sprechen:sprich tun:tu`),
   // "Nicht vergessen" becomes a break, so that it negates nothing.
@@ -81,5 +89,6 @@ export const GERMAN: Grammar = {
   verbLast: true,
 };
 
-export const GERMAN_WITHOUT_PICTURE = `wein, bier, rauchen, schlafsack, tablett, sandkuchen,
-  hundekuchen, chips, reise nach jerusalem, windhose, alltag, freizeit, mahlzeit, feiertag`;
+export const GERMAN_WITHOUT_PICTURE = `wein, bier, rauchen, schlafsack, tablett, eisen, schwindel,
+  sandkuchen, hundekuchen, chips, reise nach jerusalem, windhose, alltag, freizeit, mahlzeit,
+  feiertag`;

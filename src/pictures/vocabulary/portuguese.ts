@@ -9,17 +9,18 @@ const LIGHT_VERBS = `ir vamos vou vai fazer faz faco colocar coloca botar meter 
   praticar provar experimentar descascar servir esquentar aquecer devolver entregar acompanhar
   cuidar lembrar tentar poder pode ficar continuar amarrar abotoar aplicar montar participar
   completar recolher juntar procurar cortar bater assinar escovar esfregar molhar segurar
-  consertar pingar enfeitar embrulhar misturar mexer receber mandar enviar emprestar ganhar
-  encontrar achar soltar largar retirar repor tem aproveitar`;
+  consertar pingar atar empurrar ensaiar sacudir chupar enfeitar embrulhar misturar mexer receber
+  mandar enviar emprestar ganhar encontrar achar soltar largar retirar repor tem aproveitar`;
 
 const TIMES = `hora horas horinha tempo momento agora hoje amanha manha tarde noite dia semana
   minuto minutos min segundos vez vezes cedo ja sempre segunda terca quarta quinta sexta feira
-  sabado domingo dois duas tres quatro cinco seis sete oito nove dez quinze vinte trinta`;
+  sabado domingo dois duas tres quatro cinco seis sete oito nove dez onze doze quinze vinte
+  trinta`;
 
 const QUALITIES = `favor muito bem mais tudo eu voce gente que lhe devagar direitinho cuidado
   tambem aqui la grande livre especial quente forte escolar infantil semanal individual azul verde
-  rosa bom boa pouquinho crianca devagarinho direito rapidinho calmamente corretamente menos
-  bastante algum alguma como onde cima baixo perto normal autonomia`;
+  rosa bom boa pouquinho crianca devagarinho demais meio direito rapidinho calmamente corretamente
+  menos bastante algum alguma como onde cima baixo perto normal autonomia`;
 
 const ADJECTIVES = `pouco todo outro primeiro ultimo pequeno novo velho limpo sujo sozinho junto
   favorito preferido rapido curto comprido vermelho amarelo branco preto roxo fresco morno proprio
@@ -29,7 +30,9 @@ const ADJECTIVES = `pouco todo outro primeiro ultimo pequeno novo velho limpo su
 /** Nouns that say nothing beside another, as in "aula de piano". */
 const WEAK_HEADS = `aula sessao consulta visita treino oficina atividade ensaio rotina pedaco
   fatia coisas caixa pote pacote grupo curso lugar sala cantinho exercicios ida volta chegada
-  escolinha excursao saida entrada tampa gaiola projeto corpo capa troca folha pagina`;
+  escolinha excursao saida entrada tampa gaiola turma estagio predio cabeca garganta barriga
+  pescoco pernas bracos costas dedos joelhos lados verao primavera peca projeto corpo capa troca
+  folha pagina`;
 
 export const PORTUGUESE: Grammar = {
   determiners:
@@ -49,11 +52,13 @@ export const PORTUGUESE: Grammar = {
   ],
   negators: list("nao nunca sem nada nem proibido"),
   otherStep: list("depois antes durante quando enquanto apos"),
+  intransitives: list("correr pular pula parar descansar balancar"),
   titles: list("sr sra dona dr dra tio tia"),
   names:
     list(`rosa sol lua leo alice ana arthur beatriz bernardo davi gabriel helena ines joao julia
       laura lucas maria mariana matilde miguel pedro rafael sofia tiago`),
   compoundHeads: [],
+  compoundStarts: [],
   numberEndings: pairs(
     "s> es> oes>ao aes>ao is>l ns>m >s >es inho>o inha>a inhos>es inhos>os inhas>as inho>e zinho> zinha>",
   ),
@@ -67,6 +72,7 @@ export const PORTUGUESE: Grammar = {
   respellings: [
     ...pairs("avô>avoo vovô>vovoo vô>vovoo cocô>cocoo cocó>cocoo pôr>colocar esquecer>, esqueça>,"),
     ["meia hora", "hora"],
+    ["e meia", ""],
   ],
   headLast: false,
   verbLast: false,

@@ -11,21 +11,22 @@ const LIGHT_VERBS = `ir hacer poner tomar coger agarrar usar ver dar tener quere
   acompanar cuidar recordar acordar olvidar intentar poder deber quedar seguir pasar abrochar
   desabrochar atar aplicar organizar acomodar alistar armar utilizar disfrutar asistir participar
   completar repartir untar viene vienen tirar cortar partir cepillar frotar aclarar mojar sujetar
-  reparar arreglar emparejar clasificar mezclar batir remover escurrir enchufar coloca sostener
-  mantener soltar recibir mandar enviar prestar conseguir ganar encontrar quedarse irse acercar
-  apartar retirar reponer decorar envolver mover apuntar firmar buscarme`;
+  reparar arreglar emparejar recoge suene suena empujar recargar acariciar ensayar pulsar sacudir
+  clasificar mezclar batir remover escurrir enchufar coloca sostener mantener soltar recibir
+  mandar enviar prestar conseguir ganar encontrar quedarse irse acercar apartar retirar reponer
+  decorar envolver mover apuntar firmar buscarme`;
 
 const TIMES = `hora rato ratito tiempo momento ahora hoy manana tarde noche mediodia dia semana
   finde minutos minuto min segundos vez veces temprano pronto ya siempre lunes martes miercoles
-  jueves viernes sabado domingo uno dos tres cuatro cinco seis siete ocho nueve diez quince veinte
-  treinta media`;
+  jueves viernes sabado domingo uno dos tres cuatro cinco seis siete ocho nueve diez once doce
+  quince veinte treinta media`;
 
 const QUALITIES = `favor muy bien mas yo que le les lo mismo despacio despacito cuidado tambien
   aqui alli grande libre especial caliente suave fuerte diario escolar infantil familiar semanal
   individual azul verde rosa gris marron primer mejor casi porfa ti nosotros cuanto poquito
-  poquita suavemente lentamente tranquilamente correctamente rapidamente nuevamente mientras fuera
-  afuera adentro atras adelante delante cerca menos bastante algo algun alguna cual como donde
-  normal autonomia pasos paso`;
+  poquita demasiado mitad suavemente lentamente tranquilamente correctamente rapidamente
+  nuevamente mientras fuera afuera adentro atras adelante delante cerca menos bastante algo algun
+  alguna cual como donde normal autonomia pasos paso`;
 
 const ADJECTIVES = `poco todo mucho otro primero ultimo pequeno nuevo viejo limpio sucio solo
   solito juntos juntas favorito preferido rapido largo corto rojo amarillo blanco negro morado
@@ -37,8 +38,9 @@ const ADJECTIVES = `poco todo mucho otro primero ultimo pequeno nuevo viejo limp
 const WEAK_HEADS = `clase sesion cita visita entrenamiento entreno taller actividad extraescolar
   partido ensayo rutina revision consulta rincon trozo pieza rebanada loncha cosas caja bote
   paquete viaje grupo curso sitio lugar zona sala control ejercicios practica excursion salida
-  llegada entrada vuelta ida tanda proyecto cuerpo festival bolsa tapa jaula funda cambio hoja
-  encargado`;
+  llegada entrada vuelta ida tanda boton cabeza garganta barriga cuello partida envase academia
+  piernas brazos espalda dedos rodillas lados verano primavera obra proyecto cuerpo festival bolsa
+  tapa jaula funda cambio hoja encargado`;
 
 export const SPANISH: Grammar = {
   determiners: list(`el la los las un una unos unas mi mis tu tus su sus nuestro nuestra este
@@ -58,11 +60,13 @@ export const SPANISH: Grammar = {
   ],
   negators: list("no nunca sin nada ni prohibido"),
   otherStep: list("despues antes durante cuando mientras tras"),
+  intransitives: list("correr corre saltar salta parar descansar descansa"),
   titles: list("sr sra senor senora dr dra don dona tio tia seno miss"),
   names:
     list(`rosa sol luna leo leon mar paloma ana carlos carmen daniel diego elena hugo javier juan
       laura lucas lucia luis marcos maria marta martin martina mateo pablo paula pedro sara sofia`),
   compoundHeads: [],
+  compoundStarts: [],
   numberEndings: pairs("s> es> ces>z >s >es ito>o ita>a itos>os itas>as"),
   verbEndings:
     pairs(`arse>ar arme>ar arte>ar arnos>ar arle>ar arlo>ar arla>ar ate>ar ando>ar amos>ar an>ar

@@ -3,7 +3,7 @@ take-medicine | Take medicine | scene | medicine, medication, meds, calpol, tyle
 pill | Medicine pill | | pills, vitamins, capsule, =take/morning/night/evening/bedtime/swallow tablets, supplements, prescription, pharmacy, chemist, pill box, multivitamin, vitamin gummy, =swallow tablet, iron/allergy/vitamin tablets, pill organiser/organizer, probiotic, probiotics, omega 3, magnesium, birth control, antidepressant, antidepressants, hrt
 inhaler | Inhaler | object | puffer, asthma, asthma pump, spacer, nebuliser, nebulizer
 doctor | Doctor | health-worker | dr, gp, g p, paediatrician, pediatrician, checkup, check up, physician, =surgery, clinic, doctor appointment/office, psychiatrist, =consultant, =doc, =physical, =well visit, annual physical, =medical, neurologist, dermatologist, =specialist, =examination
-nurse | Nurse | woman-health-worker | school nurse, health visitor, midwife
+nurse | Nurse | woman-health-worker | school nurse, health visitor, midwife, medical room
 stethoscope | Doctor's stethoscope | | listen to heart/chest/lungs/breathing/heartbeat, check heart/chest, heartbeat, blood pressure, heart check, listen heart, =pulse
 hospital | Hospital | | emergency room, =er, =a and e, urgent care, =operation, =ward, =outpatients
 dentist | Dentist, tooth | tooth | tooth, dental, orthodontist, hygienist, =braces, retainer, dentist chair, tooth fairy, =filling, toothache, teeth cleaning/checked, dental checkup/check, teeth checkup, dentist checkup, teeth cleaned/polished, fluoride

@@ -15,11 +15,11 @@ wash-face | Wash face | scene | wash/clean/wipe/rinse/splash/cleanse face, =flan
 brush-teeth | Brush teeth | scene | teeth, brush/clean/do/wash teeth/tooth, toothbrushing, tooth brushing, toothies, teethies, toothy pegs, brush tongue, brush top/bottom, =brush for minutes, teef, toofies, brushy brushy, brush for 2/two minutes
 toothbrush | Toothbrush | | tooth brush, wet/rinse toothbrush, =wet/rinse brush, electric toothbrush
 toothpaste | Toothpaste | object | tooth paste, =paste, toothpaste/paste on brush/toothbrush, squeeze toothpaste
-rinse-spit | Rinse and spit | scene | spit, =rinse, rinse mouth, spit out, mouthwash, gargle, swish, spit in sink, spit toothpaste, =rinsing
+rinse-spit | Rinse and spit | scene | spit, =rinse, rinse mouth, spit out, mouthwash, gargle, swish, spit in sink, spit toothpaste, =rinsing, spit water/foam/mouthwash
 floss | Floss teeth | scene | floss, dental floss, flosser
 bath | Bath | bathtub | bathtub, =tub, bathe, bathtime, bubble bath, run bath, tubby, =soak, bath toys, fill/drain tub, out of tub, get/hop/climb/play/sit in/into tub, let water out, pull plug, bath mat, bathwater, bath water
 shower | Shower | | showering, rinse off/body, rinse bubbles/suds
-wash-hair | Wash hair with shampoo | scene | wash/rinse/shampoo/wet/condition hair, hairwash, hair wash
+wash-hair | Wash hair with shampoo | scene | wash/rinse/shampoo/wet/condition hair, hairwash, hair wash, out of hair
 shampoo | Shampoo | object | conditioner
 towel | Dry with a towel | object | towel, =dry, dry off/body/yourself/myself/face/feet, get dry, bath towel, pat dry, hang towel, dried, towel off, =drying, dry between toes, dry toes/legs/arms/back
 dry-hair | Dry hair | scene | hair dryer/drier, hairdryer, blow dry, blowdry, blow dry hair

@@ -4,7 +4,7 @@ play-together | Play with a friend | scene | play together, playdate, play date,
 teddy | Teddy bear toy | teddy-bear | teddy bear, teddy, stuffed animal/toy, soft/cuddly toy, stuffie, =stuffy, plushie, plush, lovey, build a bear
 build-blocks | Build with blocks | scene | blocks, lego, duplo, bricks, =build, building blocks, build tower, magnatiles, magna/magnet/magnetic tiles, =construction, jenga, =stacking, block play/center/centre/area/corner
 puzzle | Jigsaw puzzle | puzzle-piece | jigsaw, shape sorter, crossword, sudoku, word search, wordsearch, wordle, rubiks cube
-play-dough | Play dough | scene | playdough, playdoh, play doh/doo, dough, clay, plasticine, slime, putty, theraputty, dough disco, pottery
+play-dough | Play dough | scene | playdough, playdoh, play doh/doo, =dough, clay, plasticine, slime, putty, theraputty, dough disco, pottery, roll/squash/squeeze dough
 blow-bubbles | Blow bubbles | scene | bubbles, bubble wand/machine, pop bubbles, bubble play/time
 sand-play | Sand play | scene | sand, sandpit, sandbox, sand pit/box/tray/castle, sandcastle, kinetic sand, messy play, =dig, sensory bin/tray, tuff tray, digging, mud kitchen
 water-play | Water play | sweat-droplets | water table/tray, =splash, splash pad/park, sprinkler, play with/in water, water balloons, =paddling, water fight, =pouring

@@ -44,8 +44,8 @@ pen | Pen | | biro, ~pen
 ruler | Ruler | straight-ruler | =measure, =measuring
 shapes | Geometry set square | triangular-ruler | geometry, shapes
 notebook | Notebook or journal | | diary, exercise book, journaling, journalling, reading log/record, =notes, write in journal/diary, gratitude journal, bullet journal, sketchbook
-paper | Sheet of paper | page-facing-up | =paper, =document, permission slip, rip/scrunch/shred/crumple paper, scrap paper, shred documents
-folder | Folder | file-folder | =binder, =file, =filing, homework folder
+paper | Sheet of paper | page-facing-up | =paper, =document, permission slip, rip/scrunch/shred/crumple paper, scrap paper, shred documents, fold paper
+folder | Folder | file-folder | =binder, =file, =filing, homework folder, reading/school/take-home folder
 school-bell | Bell | bell | bell rings, ~bell, ring bell
 magnifying-glass | Magnifying glass | magnifying-glass-tilted-left | =search, =investigate, scavenger hunt, i spy
 graduation | Graduation cap | graduation-cap | college, university, uni, lecture, seminar

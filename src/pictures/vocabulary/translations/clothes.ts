@@ -13,8 +13,8 @@ dress | vestido | robe | kleid | vestido
 sweater | jersey, suéter, sudadera, chompa, buzo, rebeca | pull, sweat, gilet, pull-over, polaire | pullover, pulli, sweatshirt, strickjacke, hoodie | camisola, suéter, moletom, agasalho, blusa de frio
 school-uniform | uniforme, babi, guardapolvo | uniforme | schuluniform | uniforme, farda
 socks | calcetines, medias, calcetas | chaussettes | socken, strümpfe | meias, peúgas
-shoes-on | poner/ponte/pongo zapatos/zapatillas, calzar, cordones, atar zapatos, poner tenis, amarrar/abrochar zapatos, agujetas | mettre/mets chaussures, chausser, lacets, enfiler chaussures/baskets, mettre baskets, mettre souliers | schuhe anziehen/an, schuhe binden/zubinden, schnürsenkel, schleife binden | ~calçar, calçar/colocar sapatos/tênis, cadarço, atacadores, amarrar sapatos/tênis, calçar sapatilhas
-shoes | zapatos, zapatillas, deportivas, descalzar, championes | chaussures, baskets, souliers, déchausser | schuhe, turnschuhe | sapatos, sapatilhas, =tênis, descalçar, tirar/guardar tênis
+shoes-on | poner/ponte/pongo zapatos/zapatillas, calzar, cordones, atar zapatos, poner tenis, amarrar/abrochar zapatos, agujetas | mettre/mets chaussures, chausser, lacets, enfiler chaussures/baskets, mettre baskets, mettre souliers | schuhe anziehen/an, schuhe binden/zubinden, schnürsenkel, schleife binden | ~calçar, calçar/colocar sapatos/tênis, cadarço, atacadores, amarrar sapatos/tênis, calçar sapatilhas, atar tênis/sapatos
+shoes | zapatos, zapatillas, deportivas, descalzar, championes, zapatillas de deporte | chaussures, baskets, souliers, déchausser, chaussures de sport | schuhe, turnschuhe, sneaker | sapatos, sapatilhas, =tênis, descalçar, tirar/guardar tênis, sapato
 smart-shoes | zapatos de vestir | chaussures de ville | lackschuhe | sapato social
 sandals | sandalias, chanclas | sandales, tongs | sandalen | sandálias
 boots | botas | bottes | stiefel | botas, calçar botas
@@ -31,14 +31,14 @@ pyjamas-on | poner/ponte/pongo pijama, poner piyama | mettre/mets pyjama, en pyj
 pyjamas | pijama, piyama, camisón | pyjama, chemise de nuit | schlafanzug, pyjama, nachthemd | pijama, camisa de dormir
 robe | albornoz, =bata | peignoir, robe de chambre | bademantel | roupão, robe
 swimsuit | bañador, traje de baño, bikini, gorro de piscina/natación, bolsa/mochila de piscina | maillot, maillot de bain, bonnet de bain, affaires de piscine, sac de piscine | badeanzug, badehose, badesachen, schwimmsachen, bikini, badekappe | maiô, sunga, roupa/fato de banho, biquíni, calções de banho, bolsa/saco/mochila da natação/piscina
-glasses | gafas, lentes, anteojos | lunettes | brille | óculos
+glasses | gafas, lentes, anteojos | lunettes, lunettes de vue | brille | óculos, óculos de grau
 sunglasses | gafas/lentes de sol | lunettes de soleil | sonnenbrille | óculos de sol, óculos escuros
 tie | corbata | cravate | krawatte | gravata
 wristwatch | reloj de pulsera, poner reloj | mettre montre | armbanduhr | relógio de pulso
 backpack | mochila, cartera del cole, morral | cartable, ~sac, sac à dos, sac d'école, sac de sport | rucksack, schulranzen, ranzen, schultasche, ~tasche, turnbeutel, sporttasche, tornister, kindergartentasche, schwimmtasche | mochila
 pack-bag | preparar/hacer mochila, libros/cuadernos/estuche en mochila, meter en mochila, guardar en mochila, alistar/revisar mochila | préparer/faire cartable/sac, cahiers/livres/trousse dans cartable/sac, préparer affaires, vérifier cartable | ranzen/tasche/rucksack/schulranzen packen, hefte/bücher/brotdose in ranzen/rucksack/tasche, ranzen/rucksack/tasche einpacken, schultasche/sporttasche/turnbeutel packen | arrumar/preparar mochila, caderno/livros/estojo na mochila, guardar na mochila, organizar mochila
 handbag | bolso | sac à main | handtasche |
-umbrella | paraguas | parapluie | regenschirm | guarda-chuva
+umbrella | paraguas | parapluie | regenschirm, schirm | guarda-chuva
 sari | sari | sari | sari | sári
 safety-vest | chaleco reflectante | gilet jaune/fluo, gilet de sécurité | warnweste | colete refletor
 lab-coat | bata de laboratorio | =blouse | kittel | jaleco

@@ -10,9 +10,9 @@ calm | =tranquilo, =tranquila, ~calma, calmar | ~calme, calmer | =ruhig, beruhig
 excited | emocionado, emocionada | excité, excitée | aufgeregt | animado, animada, entusiasmado
 surprised | sorprendido, sorprendida, =sorpresa | surpris, =surprise | überrascht, =überraschung | surpreso, =surpresa
 confused | confundido, confundida, no entiendo | confus, comprends pas, ne comprends pas | verwirrt, verstehe nicht | confuso, confusa, não entendo
-too-loud | ruido | bruit, trop fort | =laut, lärm | barulho
+too-loud | ruido, tapar/taparse oídos/orejas | bruit, trop fort, boucher oreilles | =laut, lärm, ohren zuhalten | barulho, tapar/tampar ouvidos/orelhas
 feel-sick | enfermo, enferma, malito, vomitar, dolor de barriga/tripa, mareado | malade, vomir, mal au ventre, nausée | krank, übel, bauchweh, bauchschmerzen, erbrechen | doente, enjoado, vomitar, dor de barriga
-hurt | dolor, duele, pupa, daño | =mal, douleur, bobo | schmerzen, weh, aua, kopfschmerzen, kopfweh | dor, dói, dodói, machucado
+hurt | dolor, duele, pupa, daño | =mal, douleur, bobo, mal à/au/aux | schmerzen, weh, aua, kopfschmerzen, kopfweh, wehtun, tut weh | dor, dói, dodói, machucado
 hungry | hambre | faim | hunger, hungrig | fome
 feel-hot | calor | =chaud | =heiß | calor
 feel-cold | =frío | =froid | =kalt | =frio

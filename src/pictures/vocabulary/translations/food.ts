@@ -19,8 +19,9 @@ broccoli | brócoli, ~verdura, judías verdes, coliflor, calabacín | brocoli, ~
 cucumber | pepino | concombre | gurke | pepino
 corn | maíz, elote, choclo | maïs | mais | milho
 peas | guisantes, chícharos, arvejas | petits pois | erbsen | ervilhas
-beans | lentejas, frijoles, alubias, garbanzos | haricots, lentilles | bohnen, linsen | feijão, lentilha
+beans | lentejas, frijoles, alubias, garbanzos | haricots, lentilles, pois chiches | bohnen, linsen | feijão, lentilha, grão-de-bico
 potato | patata, =papas, ~puré | pomme/pommes de terre, patate, ~purée | kartoffel, kartoffelbrei | batata, ~purê
+sweet-potato | boniato, camote | patate douce | süßkartoffel | batata-doce
 pepper | pimiento | poivron | paprika | pimentão, pimento
 lettuce | lechuga, espinacas | laitue, épinards | spinat | alface, espinafre, ~verduras
 salad | ensalada | salade | salat | salada
@@ -28,7 +29,7 @@ mushroom | champiñón, seta | champignon | pilz | cogumelo
 nuts | frutos secos, nueces, cacahuetes, maní | noix, noisettes, cacahuètes | nüsse, erdnüsse | nozes, amendoim
 bread | pan, panadería, pan de molde | pain, boulangerie, pain de mie | brot, brötchen, bäcker, bäckerei, semmel | pão, padaria, pãozinho, pão de queijo, pão de forma
 croissant | cruasán | croissant, pain au chocolat, chocolatine | croissant, hörnchen | croissant
-pancakes | tortitas, crepes, panqueques | crêpes | pfannkuchen | panqueca, tapioca
+pancakes | tortitas, crepes, panqueques | crêpes | pfannkuchen, eierpfannkuchen, eierkuchen | panqueca, tapioca
 waffle | gofre | gaufre | waffel | waffle
 pretzel | | bretzel | brezel, breze |
 sandwich | bocadillo, sándwich, bocata | sandwich, casse-croûte, croque-monsieur | sandwich, butterbrot, stulle | sanduíche, sandes, misto quente, tosta mista
@@ -40,7 +41,7 @@ hot-dog | salchicha, perrito caliente | saucisse, hot-dog | wurst, würstchen | 
 fries | patatas/papas fritas | frites | pommes, pommes frites | batata/batatas frita/fritas
 fish-fingers | palitos de pescado, pescado, merluza, salmón, atún | poisson pané, saumon, thon, manger poisson | fischstäbchen, lachs, fisch essen | douradinhos, salmão, atum, comer peixe
 chicken | pollo, nuggets | poulet, nuggets | hähnchen, nuggets, hühnchen | frango, nuggets
-meat | carne, filete, albóndigas, milanesa, jamón, chuleta | viande, steak, boulettes, jambon | fleisch, schnitzel, frikadelle, schinken | carne, bife, almôndegas, churrasco, presunto, fiambre
+meat | carne, filete, albóndigas, milanesa, jamón, chuleta, barbacoa, asado | viande, steak, boulettes, jambon, barbecue | fleisch, schnitzel, frikadelle, schinken, grillen | carne, bife, almôndegas, churrasco, presunto, fiambre
 egg | huevo, tortilla francesa, tortilla de patatas | œuf, omelette | ei, rührei, eier, omelett | ovo, omelete
 cheese | queso | fromage | käse | queijo
 butter | mantequilla | beurre | butter | manteiga
@@ -60,5 +61,5 @@ pudding | flan, natillas, gelatina | flan, crème dessert | pudding | pudim, gel
 chocolate | chocolate | chocolat | schokolade | chocolate
 sweets | caramelo, chuches, dulces, golosinas, gominolas | bonbon | süßigkeiten, bonbon, gummibärchen, naschen, süßes | doces, rebuçado, =bala, gomas, brigadeiro
 lollipop | piruleta, chupachups | =sucette | lutscher, lolli | pirulito, chupa-chupa
-ice-cream | helado, heladería | glace, glacier | eis, vanilleeis, schokoeis, erdbeereis, eis essen | sorvete, =gelado, picolé, sorveteria
+ice-cream | helado, heladería | glace, glacier, sorbet | eis, vanilleeis, schokoeis, erdbeereis, eis essen | sorvete, =gelado, picolé, sorveteria
 `;

@@ -13,7 +13,7 @@ waiting-room | sala de espera | salle d'attente | wartezimmer | sala de espera
 take-temperature | =temperatura, fiebre | =température, fièvre | fieber, =temperatur, fieber messen | =temperatura, febre, medir febre/temperatura
 thermometer | termómetro | thermomètre | thermometer, fieberthermometer | termômetro
 weigh | =pesar, báscula, pesarse | peser, =balance | =wiegen, waage | =pesar, balança
-injection | vacuna, inyección, análisis de sangre, sacar sangre, pinchazo, insulina | vaccin, piqûre, prise de sang, vaccination, insuline | impfung, spritze, impfen, blut abnehmen, blutabnahme, insulin | vacina, injeção, exame de sangue, tirar sangue, insulina
+injection | vacuna, inyección, análisis de sangre, sacar sangre, pinchazo, insulina, vacuna de gripe, análisis | vaccin, piqûre, prise de sang, vaccination, insuline | impfung, spritze, impfen, blut abnehmen, blutabnahme, insulin | vacina, injeção, exame de sangue, tirar sangue, insulina, colher sangue, vacina da gripe
 plaster | tirita, curita, venda, vendaje | pansement, bandage | pflaster, verband | curativo, =penso, band-aid, esparadrapo
 x-ray | radiografía, rayos x | radiographie | röntgen | raio-x, radiografia
 eye-test | revisión de vista, oculista, oftalmólogo | test de vue, ophtalmo, ophtalmologue, opticien | sehtest, augenarzt, optiker | exame de vista, oftalmologista, oculista
@@ -24,7 +24,7 @@ occupational-therapy | terapia ocupacional, terapeuta ocupacional, motricidad/ps
 physiotherapy | fisioterapia, fisio, fisioterapeuta, rehabilitación, terapia física | kiné, kinésithérapie, kinésithérapeute, rééducation, physio | physiotherapie, physio, krankengymnastik, physiotherapeutin, physiotherapeut | fisioterapia, fisio, fisioterapeuta
 use-talker | comunicador, pictogramas, pecs | caa, tablette de communication, pictogrammes, pecs | talker, pecs | comunicador, caa, pecs, prancha de comunicação
 counselling | ~terapia, psicólogo, psicóloga, ~terapeuta, psicopedagoga, psicología, ~aba, atención temprana | ~thérapie, psychologue, psy, ~aba | ~therapie, psychologin, psychologe, ~therapeutin, frühförderung, ~aba | ~terapia, psicólogo, psicóloga, ~terapeuta, psicopedagoga, psicologia, ~aba
-haircut | peluquería, cortar pelo, corte de pelo, peluquero, peluquera, barbería, cortar cabello | coiffeur, couper cheveux, coiffeuse, coupe de cheveux | friseur, frisör, haare schneiden, haarschnitt | cabeleireiro, barbeiro, cortar cabelo, cabeleireira, barbearia, corte de cabelo
+haircut | peluquería, cortar pelo, corte de pelo, peluquero, peluquera, barbería, cortar cabello, pelu | coiffeur, couper cheveux, coiffeuse, coupe de cheveux | friseur, frisör, haare schneiden, haarschnitt | cabeleireiro, barbeiro, cortar cabelo, cabeleireira, barbearia, corte de cabelo
 wheelchair | silla de ruedas | fauteuil roulant | rollstuhl | cadeira de rodas
 power-chair | silla eléctrica | fauteuil électrique | e-rollstuhl | cadeira elétrica/motorizada
 crutch | muletas | béquilles | krücken | muletas

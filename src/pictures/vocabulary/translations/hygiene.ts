@@ -3,7 +3,7 @@ export const HYGIENE = `
 toilet | váter, inodoro, wc, retrete, pis, pipí, caca, ir/voy/vamos al baño, =aseo, pipi, popó, popo, orinar, al baño, usar baño, excusado, ir al servicio, ir al wáter | toilettes, wc, pipi, caca, petit coin, cabinets | toilette, klo, wc, pipi, pinkeln, kacka, kacken, aa machen, pullern, pieseln, toilettengang | banheiro, casa de banho, sanita, vaso sanitário, xixi, chichi, cocô, privada, urinar, quarto de banho, no vaso, usar vaso
 potty | orinal, bacinica, bacín, pelela, nica | =pot, sur pot, au pot | töpfchen, topf gehen | penico, bacio, troninho
 pants-down | bajar pantalón/pantalones | baisser pantalon/culotte | hose runter/herunterziehen/runterziehen | baixar/abaixar calças
-wipe | papel higiénico, =limpiarse, limpiar culo/culete, limpiar colita/pompis, papel de baño, limpiarse/limpiar con papel | papier toilette, =essuyer, essuyer fesses | =abwischen, klopapier, toilettenpapier, po abputzen, =abputzen, po/popo abwischen, popo abputzen | papel higiénico, limpar rabo/bumbum, limpar-se
+wipe | papel higiénico, =limpiarse, limpiar culo/culete, limpiar colita/pompis, papel de baño, limpiarse/limpiar con papel | papier toilette, =essuyer, essuyer fesses | =abwischen, klopapier, toilettenpapier, po abputzen, =abputzen, po/popo abwischen, popo abputzen, wc-papier | papel higiénico, limpar rabo/bumbum, limpar-se
 flush | tirar de cadena, cisterna, jalar cadena, jalar palanca, bajar palanca, tirar cadena | =chasse, tirer chasse, chasse d'eau | =spülen, spülung, klo spülen, =abziehen, toilette spülen, runterspülen | descarga, autoclismo
 pants-up | subir pantalón/pantalones | remonter pantalon/culotte | hose hoch/hochziehen | subir/puxar/levantar calças
 nappy | pañal, cambio de pañal | =couche, changer couche, =change, mettre/enlever couche | windel, wickeln | fralda
@@ -22,9 +22,9 @@ bath | =baño, bañar, bañera, tina, dar/tomar baño, hora del baño, baño de 
 shower | ducha, duchar | douche, doucher | dusche, duschen, abduschen | duche, ducha, chuveiro, banho de chuveiro
 wash-hair | lavar pelo/cabello/cabeza, mojar/enjuagar/aclarar pelo/cabello, lavado de pelo/cabello, aclarar/enjuagar cabeza | laver cheveux, mouiller/rincer cheveux, lavage de/des cheveux, laver/rincer tête | haare waschen, haare nass/ausspülen/abspülen/einschäumen, haarewaschen, kopf waschen/abspülen | lavar cabelo/cabeça, molhar/enxaguar cabelo, lavagem do cabelo, enxaguar cabeça
 shampoo | champú, shampoo, acondicionador | shampoing, shampooing, après-shampoing | shampoo, haarshampoo | champô, xampu, shampoo, condicionador, amaciador
-towel | toalla, =secar, secar cuerpo, secarse, secar bien | serviette, =sécher, sécher/essuyer corps, se sécher, bien essuyer | handtuch, abtrocknen, badetuch | toalha, =secar, secar/enxugar corpo, =enxugar, secar bem
+towel | toalla, =secar, secar cuerpo, secarse, secar bien, secar cara | serviette, =sécher, sécher/essuyer corps, se sécher, bien essuyer, sécher/essuyer visage | handtuch, abtrocknen, badetuch | toalha, =secar, secar/enxugar corpo, =enxugar, secar bem, secar/enxugar rosto/cara
 dry-hair | secar pelo/cabello, secador | sécher cheveux | föhnen, föhn, haare trocknen/föhnen | secar cabelo, secador
-brush-hair | peinar, cepillar pelo/cabello, coleta, trenza, desenredar, recoger pelo, =pelo | coiffer, peigner, brosser cheveux, =cheveux, attacher cheveux, démêler, =tresse, queue de cheval | kämmen, haare bürsten/kämmen, =haare, zopf, zöpfe, haare machen/flechten, frisieren | pentear, escovar/pentear cabelo, =cabelo, prender/amarrar/arrumar cabelo, trança, rabo de cavalo
+brush-hair | peinar, cepillar pelo/cabello, coleta, trenza, desenredar, recoger pelo, =pelo | coiffer, peigner, brosser cheveux, =cheveux, attacher cheveux, démêler, =tresse, queue de cheval | kämmen, haare bürsten/kämmen, =haare, zopf, zöpfe, haare machen/flechten, frisieren, pferdeschwanz, durchkämmen | pentear, escovar/pentear cabelo, =cabelo, prender/amarrar/arrumar cabelo, trança, rabo de cavalo, desembaraçar, maria-chiquinha
 hairbrush | cepillo de/del pelo | brosse à cheveux | haarbürste, bürste | escova de cabelo
 comb | peine | =peigne | kamm | pente
 deodorant | desodorante, =colonia, perfume | déodorant, déo, parfum | deo, deodorant, parfüm | desodorante, desodorizante, perfume
@@ -32,7 +32,7 @@ nail-clippers | uñas, cortaúñas, cortar uñas | ongles, couper ongles, coupe-
 blow-nose | sonar nariz, sonarse, pañuelo, mocos, limpiar nariz, clínex, kleenex | moucher, mouchoir, laver/nettoyer nez, lavage de nez | nase putzen, taschentuch, schnäuzen, naseputzen | assoar, assoar nariz, lenço, limpar nariz
 cover-cough | toser, tos, estornudar | tousser, toux, éternuer | husten, niesen | tossir, tosse, espirrar
 sunscreen | crema/protector solar, bloqueador, crema del sol, protección solar | crème solaire | sonnencreme, sonnenmilch, sonnenschutz | protetor/creme solar, =protetor, filtro solar
-lotion | =crema, crema hidratante, pomada, loción | =crème, crème hydratante, pommade | eincremen, =creme, salbe, bodylotion, hände/gesicht/körper eincremen | =creme, hidratante, pomada
+lotion | =crema, crema hidratante, pomada, loción, echar/poner/dar crema | =crème, crème hydratante, pommade, mettre crème, crème sur jambes/bras/visage/corps | eincremen, =creme, salbe, bodylotion, hände/gesicht/körper eincremen | =creme, hidratante, pomada, passar/colocar creme
 shave | afeitar | raser | rasieren | barbear, fazer barba
 make-up | maquillaje, maquillar, pintalabios, pintar labios | maquillage, maquiller, rouge à lèvres | schminken, lippenstift | maquiagem, maquilhagem, batom, maquiar
 nail-polish | pintar uñas, esmalte, pintaúñas | vernis, vernis à ongles | nagellack, nägel lackieren | esmalte, pintar unhas, verniz

@@ -5,7 +5,7 @@ weather | =clima, qué tiempo hace | météo | wetter | =clima, previsão do tem
 cloud | nube, nublado | nuage, nuageux | wolke, bewölkt | nuvem, nublado
 rain | lluvia, llueve | pluie, pleut | regen, regnet | chuva
 storm | tormenta | orage | gewitter | tempestade, trovoada
-snow | nieve | neige | schnee | neve
+snow | nieve, nevar | neige, neiger | schnee, schneien, schneit | neve, nevar
 snowflake | copo de nieve, =invierno | flocon, =hiver | schneeflocke, =winter | floco de neve, =inverno
 snowman | muñeco de nieve | bonhomme de neige | schneemann | boneco de neve
 wind | viento | vent | wind, windig | vento

@@ -4,7 +4,7 @@ park | parque, =plaza, picnic | parc, square, pique-nique | park, picknick | par
 garden | jardín, ~patio de casa, cortar césped | jardin, jardinage, jardiner, tondre, pelouse | garten, gartenarbeit, rasen mähen | jardim, quintal, jardinagem, cortar grama/relva
 neighbourhood | ~vecinos, ~barrio | ~voisins, ~quartier | ~nachbarn | ~vizinhos, ~bairro
 go-shopping | compra, ~comprar, supermercado, tienda, =súper, mercado, mercadona, mandado, recados, mercadillo | courses, supermarché, magasin, ~acheter, marché, commissions, épicerie, faire courses | einkaufen, supermarkt, einkauf, ~kaufen, =markt, wochenmarkt, aldi, lidl, rewe, edeka, drogerie, flohmarkt | compras, supermercado, mercado, loja, ~comprar, ir à/na feira, mercadinho
-trolley | carrito/carro de compra, carrito del súper | caddie, chariot | einkaufswagen | carrinho de compras
+trolley | carrito/carro de compra, carrito del súper, empujar carro/carrito | caddie, chariot | einkaufswagen | carrinho de compras, empurrar carrinho no mercado, carrinho do mercado/supermercado
 corner-shop | quiosco, kiosco | supérette, dépanneur | kiosk | mercearia, quiosque
 mall | centro comercial | centre commercial | einkaufszentrum | shopping, centro comercial
 shopping-bags | bolsas de compra, guardar compra | ranger courses, sacs de courses | einkaufstasche, einkäufe | sacolas, guardar compras
@@ -20,7 +20,7 @@ zoo | zoo, zoológico, jirafa | zoo, girafe | zoo, tierpark, giraffe, streichelz
 aquarium | acuario, pecera | aquarium | aquarium | aquário, oceanário
 museum | museo | musée | museum | museu
 cinema | cine | cinéma, ciné | kino | cinema
-funfair | ~feria, noria | fête foraine, grande roue | kirmes, jahrmarkt, rummel, riesenrad | roda-gigante
+funfair | ~feria, noria, coches de choque | fête foraine, grande roue, auto-tamponneuses | kirmes, jahrmarkt, rummel, riesenrad, autoscooter | roda-gigante, carrinho de bate-bate, carrinhos de choque
 theme-park | parque de atracciones/diversiones, montaña rusa | parc d'attractions, montagnes russes | freizeitpark, achterbahn | parque de diversões, montanha-russa
 carousel | tiovivo, carrusel, caballitos | manège, carrousel | karussell | carrossel
 circus | circo | cirque | zirkus | circo

@@ -8,7 +8,7 @@ float | flotador, manguitos | bouée, brassards | schwimmring, schwimmflügel | 
 ride-bike | bici, montar/andar en bici/bicicleta, triciclo, paseo en bici/bicicleta, vuelta en bici/bicicleta, ir en bici/bicicleta | vélo, draisienne, tricycle, balade à/en vélo | radfahren, fahrradfahren, fahrrad/rad fahren, laufrad, dreirad, radtour, fahrradtour, radeln | andar de bicicleta, pedalar, triciclo, passeio de bicicleta, bike, andar de bike, volta de bicicleta, ir de bicicleta
 bicycle | bicicleta | bicyclette | fahrrad, =rad | bicicleta
 bike-helmet | =casco | casque de vélo, mettre casque de vélo | helm, fahrradhelm | capacete
-run | correr, carrera | courir, =course, course à pied, footing, faire du jogging, faire course | rennen, =laufen, joggen, wettrennen | correr, corrida, apostar corrida
+run | =correr, carrera | courir, =course, course à pied, footing, faire du jogging, faire course | rennen, =laufen, joggen, wettrennen | correr, corrida, apostar corrida
 football | fútbol, jugar a fútbol, fut, futsal, partido de fútbol | foot, football, soccer | fußball, kicken, bolzplatz | futebol, futsal, jogo de futebol
 goal | portería | | torwart | baliza
 basketball | baloncesto, básquet | basket, basketball | basketball | basquete, basquetebol
@@ -28,7 +28,7 @@ snooker | billar | billard | billard | sinuca, bilhar
 target | dardos, =diana | fléchettes, =cible | darts, zielscheibe | dardos, =alvo
 martial-arts | kárate, judo, taekwondo, artes marciales | judo, karaté, taekwondo, aïkido | judo, karate, taekwondo, kampfsport | judô, caratê, capoeira, jiu-jitsu, karatê, taekwondo
 boxing | boxeo | boxe | boxen | boxe
-ballet | ballet | ballet, danse classique | ballett | balé, ballet
+ballet | ballet, zapatillas de ballet | ballet, danse classique, chaussons de danse | ballett, ballettschuhe | balé, ballet
 ice-skating | patinaje/patinar sobre hielo, pista de hielo | patinoire, patin à glace, patinage | schlittschuh, eislaufen, schlittschuhlaufen | patinação/patinagem no gelo
 skiing | esquí, esquiar | ski, skier | ski, skifahren | esqui, esquiar
 sledge | trineo | luge | schlitten, rodeln | trenó

@@ -6,7 +6,7 @@ typing | mecanografía, teclear | clavier | tastatur, =tippen | digitar, digita�
 computer-mouse | ratón del ordenador | souris d'ordinateur | computermaus | mouse
 printer | impresora, imprimir | imprimante, imprimer | drucker, ausdrucken | impressora, imprimir
 email | correo electrónico, email | mail, e-mail, courriel | e-mail, mail | e-mail, email
-letter | =carta, =correo | courrier, =lettre, enveloppe | brief, =post | =carta, envelope
+letter | =carta, =correo, =sello, a por correo, recoger correo | courrier, =lettre, enveloppe, =timbre | brief, =post, briefmarke | =carta, envelope, =selo
 postbox | buzón | boîte aux lettres | briefkasten | caixa de/do correio
 post-office | correos | =poste, bureau de poste | postamt, zur post | correios
 parcel | !paquete, recoger/enviar paquete | colis | paket, päckchen | encomenda
