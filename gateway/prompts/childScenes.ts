@@ -59,7 +59,7 @@ const SCENES: Record<string, string | ChildScene> = {
     inChair: "pulled up to a table, hands resting on top",
   },
   cook: "stirring a mixing bowl with a wooden spoon",
-  "take-medicine": "taking a spoonful of medicine that a parent's hand holds out",
+  "take-medicine": "taking a spoonful of medicine from a parent beside them",
 
   // Chores
   "tidy-toys": "putting toys into a toy box",

@@ -8,6 +8,7 @@ import { HOME } from "./home";
 import { KITCHEN } from "./kitchen";
 import { LAUNDRY } from "./laundry";
 import { PLACES } from "./places";
+import { ROUTINES } from "./routines";
 import { SCHOOL } from "./school";
 import { TOILETING } from "./toileting";
 import { TRAVEL } from "./travel";
@@ -27,4 +28,5 @@ export const OBJECTS: Drawings = {
   ...SCHOOL,
   ...PLACES,
   ...TRAVEL,
+  ...ROUTINES,
 };

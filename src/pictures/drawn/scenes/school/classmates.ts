@@ -44,9 +44,9 @@ export const fromBehind = (top: string, hair: string, skin: string): Art => [
   rich(line(darker(hair, 0.4), 0.7, "M0-74Q-10-60-8-43M1-74Q3-58 1-42M3-74Q14-62 11-45")),
 ];
 
-export const CLASSMATES = [
+export const CLASSMATES: Parameters<typeof fromBehind>[] = [
   [COLOURS.yellow, "#6A4029", "#DFA675"],
   [COLOURS.blue, "#E6B040", "#F5C7A3"],
   [COLOURS.green, "#2A2228", "#9A603A"],
   [COLOURS.pink, "#CF5A26", "#FCDFCB"],
-] as const;
+];
