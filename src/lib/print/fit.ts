@@ -1,4 +1,4 @@
-import { splitGraphemes } from "unicode-segmenter/grapheme";
+import { countLines, measureRuns } from "../wrapping";
 
 /** Lengths are in millimetres. */
 export type Box = { width: number; height: number };
@@ -31,17 +31,19 @@ export function arrangeCards(count: number, area: Box, extra: number): CardLayou
  * unknown here, so widths are generous guesses. Words stay whole unless that makes them tiny.
  */
 export function fitFontSize(text: string, box: Box, largest: number): number {
-  const words = text.split(/\s+/).map((word) => [...splitGraphemes(word)].map(emsWide));
+  const runs = measureRuns(text, emsWide);
   let size = largest;
   for (; size > 1; size *= 0.95) {
-    const { lines, brokeWord } = wrap(words, box.width / size);
-    const fits = lines * size * LINE_HEIGHT <= box.height;
+    const room = box.width / size;
+    const brokeWord = runs.some(({ length }) => length > room);
+    const fits = countLines(runs, room) * size * LINE_HEIGHT <= box.height;
     if (fits && (!brokeWord || size < largest * 0.6)) break;
   }
   return size;
 }
 
 function emsWide(character: string): number {
+  if (character === " ") return 0.35;
   if (/^[ijl.,:;'!]$/.test(character)) return 0.4;
   if (/^[mwMW@%]/.test(character)) return 1.1;
   if (/^[سشصضЖШЩЮжшщюÆŒ]/.test(character)) return 1.45;
@@ -52,19 +54,4 @@ function emsWide(character: string): number {
   // An emoji is one wide glyph, while each sign of an Indic cluster may add width.
   if (/^[\p{Extended_Pictographic}\p{Regional_Indicator}]/u.test(character)) return 1.4;
   return Math.min(1.05 + 0.35 * ([...character].length - 1), 2.4);
-}
-
-function wrap(words: number[][], lineEms: number): { lines: number; brokeWord: boolean } {
-  const SPACE = 0.35;
-  let [lines, used, brokeWord] = [1, 0, false];
-  for (const word of words) {
-    const length = word.reduce((sum, ems) => sum + ems, 0);
-    if (used > 0 && used + length > lineEms) [lines, used] = [lines + 1, 0];
-    for (const ems of word) {
-      if (used + ems > lineEms) [lines, used, brokeWord] = [lines + 1, 0, true];
-      used += ems;
-    }
-    used += SPACE;
-  }
-  return { lines, brokeWord };
 }

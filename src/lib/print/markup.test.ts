@@ -41,6 +41,8 @@ test("markup in a title or label stays text", () => {
 test.each([
   ["ar-EG", "rtl"],
   ["he", "rtl"],
+  ["pa-Arab", "rtl"],
+  ["ug-Latn", "ltr"],
   ["arn", "ltr"],
 ])("a board in %s runs %s", (language, direction) => {
   expect(markup({ language })).toContain(`<html lang="${language}" dir="${direction}">`);

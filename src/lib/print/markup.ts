@@ -3,6 +3,7 @@ import { fromByteArray } from "base64-js";
 import type { BoardType } from "@/constants/boards";
 import { IMAGE_MEDIA_TYPES, imageKind } from "@/lib/imageKind";
 
+import { readsRightToLeft } from "../direction";
 import { arrangeCards, type Box, CARD_GAP, type CardLayout, fitFontSize, LINE_HEIGHT } from "./fit";
 import type { Paper } from "./paper";
 
@@ -27,7 +28,6 @@ type PrintOptions = { layout: PageLayout; paper: Paper; headings: { first: strin
 const PAGE = { width: 180, top: 14, spare: 40 };
 const TITLE = { height: 14, gap: 4, size: 9 };
 const HEADING_HEIGHT = 13;
-const RIGHT_TO_LEFT = /^(ar|ckb|dv|fa|he|iw|ps|sd|ug|ur|yi)(-|$)/i;
 
 /** A whole HTML document that needs no other file. */
 export function boardMarkup(board: PrintBoard, { layout, paper, headings }: PrintOptions): string {
@@ -48,7 +48,7 @@ export function boardMarkup(board: PrintBoard, { layout, paper, headings }: Prin
     (contents) => `<section>${title}<div class="cards">${contents}</div></section>`,
   );
 
-  const direction = RIGHT_TO_LEFT.test(board.language) ? "rtl" : "ltr";
+  const direction = readsRightToLeft(board.language) ? "rtl" : "ltr";
   return `<!DOCTYPE html>
 <html lang="${escapeText(board.language)}" dir="${direction}">
 <head>

@@ -20,6 +20,9 @@ export type FacePlan = {
 /** Shares of a row that its picture may take. */
 const PICTURE_SHARES = [0.55, 0.45, 0.36, 0.28, 0.2];
 
+/** Someone who has enlarged their text gives up a little more of the picture for it. */
+export const textWeight = (fontScale: number): number => Math.max(1, fontScale) ** 0.25;
+
 /** One plan for cards of this size, so that their pictures and labels line up. */
 export function planFace(labels: MeasuredLabel[], card: Size, fontScale: number): FacePlan {
   const shortSide = Math.min(card.width, card.height);
@@ -32,8 +35,7 @@ export function planFace(labels: MeasuredLabel[], card: Size, fontScale: number)
   const shared = { padding, mark, largestWords };
 
   const merit = (picture: number, fontSize: number, splitsWord: boolean): number =>
-    // Someone who has enlarged their text gives up more of the picture for it.
-    Math.max(0, picture) * (fontSize / wanted) ** Math.max(1, fontScale) * (splitsWord ? 0.55 : 1);
+    Math.max(0, picture) * (fontSize / wanted) ** textWeight(fontScale) * (splitsWord ? 0.55 : 1);
 
   const stacked = (fontSize: number): FacePlan => {
     const text = wrapLabels(labels, width, fontSize);

@@ -1,22 +1,18 @@
-import { splitGraphemes } from "unicode-segmenter/grapheme";
-
+import { BREAKS_ANYWHERE, countLines, measureRuns, type Run } from "../wrapping";
 import type { Size } from "./geometry";
 
 export const LINE_HEIGHT = 1.25;
 export const SMALLEST_FONT = 11;
 export const READABLE_FONT = 17;
 
-/** The runs of a label that stay on one line, as the width of each character in ems. */
-export type MeasuredLabel = { ems: number[]; length: number; spaceAfter: number }[];
+export type MeasuredLabel = Run[];
 
-const SPACE = 0.3;
 /** In ems. Keeping a longer word on one line would make it too small to read. */
 const LONGEST_WHOLE_WORD = 13;
-const BREAKS_ANYWHERE =
-  /^[\u3000-\u9fff\uff00-\uffef\p{Extended_Pictographic}\p{Regional_Indicator}]/u;
 
 /** Measuring on screen would cost a second layout, so these are upper bounds for bold system type. */
 function emsWide(character: string): number {
+  if (character === " ") return 0.3;
   if (character.length === 1 && character <= "~") {
     if ("ijlI.,:;'!".includes(character)) return 0.34;
     if ("frt-()".includes(character)) return 0.44;
@@ -32,26 +28,7 @@ function emsWide(character: string): number {
   return Math.min(0.6 + 0.4 * character.length, 2.4);
 }
 
-export function measureLabel(text: string): MeasuredLabel {
-  const runs: MeasuredLabel = [];
-  let open = false;
-  for (const character of splitGraphemes(text)) {
-    const last = runs[runs.length - 1];
-    if (character === " ") {
-      if (last) last.spaceAfter += SPACE;
-      open = false;
-      continue;
-    }
-    const alone = character > "~" && BREAKS_ANYWHERE.test(character);
-    const width = emsWide(character);
-    if (last && open && !alone) {
-      last.ems.push(width);
-      last.length += width;
-    } else runs.push({ ems: [width], length: width, spaceAfter: 0 });
-    open = !alone;
-  }
-  return runs;
-}
+export const measureLabel = (text: string): MeasuredLabel => measureRuns(text, emsWide);
 
 /** The height that the tallest of `labels` needs, and whether an ordinary word is split. */
 export function wrapLabels(
@@ -60,24 +37,11 @@ export function wrapLabels(
   fontSize: number,
 ): { height: number; splitsWord: boolean } {
   const room = width / fontSize;
-  let [most, splitsWord] = [1, false];
-  for (const runs of labels) {
-    let [lines, used] = [1, 0];
-    for (const { ems, length, spaceAfter } of runs) {
-      if (used > 0 && used + length > room) [lines, used] = [lines + 1, 0];
-      if (length <= room) used += length;
-      else {
-        splitsWord ||= length <= LONGEST_WHOLE_WORD;
-        for (const em of ems) {
-          if (used + em > room) [lines, used] = [lines + 1, 0];
-          used += em;
-        }
-      }
-      used += spaceAfter;
-    }
-    most = Math.max(most, lines);
-  }
-  return { height: most * lineHeightOf(fontSize), splitsWord };
+  const lines = Math.max(1, ...labels.map((runs) => countLines(runs, room)));
+  const splitsWord = labels.some((runs) =>
+    runs.some(({ length }) => length > room && length <= LONGEST_WHOLE_WORD),
+  );
+  return { height: lines * lineHeightOf(fontSize), splitsWord };
 }
 
 export function lineHeightOf(fontSize: number): number {

@@ -1,4 +1,4 @@
-import { type FacePlan, planFace } from "./face";
+import { type FacePlan, planFace, textWeight } from "./face";
 import { best, centred, clamp, GAP, isWide, type Rect, type Size, split, whole } from "./geometry";
 import { lineHeightOf, type MeasuredLabel } from "./labelFit";
 
@@ -41,7 +41,7 @@ export function planChoices(
     return { columns, rows, width, height, face: planFace(labels, { width, height }, fontScale) };
   });
   const { columns, rows, width, height, face } = best(grids, (grid) =>
-    grid.face.merit > 0 ? grid.face.picture * grid.face.fontSize ** Math.max(1, fontScale) : 0,
+    grid.face.merit > 0 ? grid.face.picture * grid.face.fontSize ** textWeight(fontScale) : 0,
   );
   const cards = labels.map((_, index) => {
     const row = Math.floor(index / columns);

@@ -3,10 +3,11 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { ShownBoard } from "@/lib/boards/lookup";
-import { readsRightToLeft } from "@/lib/useMode/direction";
+import { readsRightToLeft } from "@/lib/direction";
 import { planFrame } from "@/lib/useMode/frame";
 import { measureLabel } from "@/lib/useMode/labelFit";
 import { canGoNext, formatOf, isPaged, wordsToSpeak } from "@/lib/useMode/session";
+import { useTextScale } from "@/platform/textScale";
 import { size } from "@/styles/theme";
 
 import { Choices } from "./Choices";
@@ -33,7 +34,8 @@ export function BoardInUse({
   const rightToLeft = readsRightToLeft(board.language);
   const [session, onMove] = useSession(format, steps);
 
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const fontScale = useTextScale();
   const insets = useSafeAreaInsets();
   const frame = useMemo(
     () => planFrame({ width, height }, insets, size.quietTarget, paged),
