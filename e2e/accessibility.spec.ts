@@ -3,20 +3,19 @@ import axe from "axe-core";
 
 import { openWith } from "./support/data";
 import { boardCard, button, checkbox, expect, test, textbox } from "./support/fixtures";
+import { fromBoardMenu } from "./support/flows";
 import { atRest, family, tour } from "./support/tour";
 
 test.use({ viewport: { width: 320, height: 568 } });
 
 for (const [name, reach] of Object.entries(tour)) {
-  test(`${name} at 320 wide: axe finds nothing but label-in-name, and every target is large enough`, async ({
+  test(`${name} at 320 wide: axe finds nothing, and every target is large enough`, async ({
     page,
   }) => {
     await reach(page);
     await atRest(page);
     await page.evaluate(axe.source);
-    // A known gap: controls such as "Board options" show text that is not in their name.
-    const options = { rules: { "label-content-name-mismatch": { enabled: false } } };
-    const { violations } = await page.evaluate((given) => (window as any).axe.run(given), options);
+    const { violations } = await page.evaluate(() => (window as any).axe.run());
     expect(
       violations.map(({ id, nodes }) => [id, nodes.map(({ html }) => html.slice(0, 300))]),
     ).toEqual([]);
@@ -78,4 +77,13 @@ test("a sheet holds focus and gives it back", async ({ page }) => {
   }
   await page.keyboard.press("Escape");
   await expect(button(page, "More for Morning")).toBeFocused();
+});
+
+test("a control's detail reaches a screen reader as its description", async ({ page }) => {
+  await openWith(page, family);
+  await expect(button(page, "Switch profile")).toHaveAccessibleDescription("Sam");
+  await fromBoardMenu(page, "Morning", "Edit");
+  await expect(button(page, "Board options")).toHaveAccessibleDescription(
+    /^Routine · Illustration/,
+  );
 });

@@ -8,12 +8,13 @@ import sharp from "sharp";
 
 import { launchOptions } from "./support/browser";
 import { startServer } from "./support/server";
-import { atRest, tour } from "./support/tour";
+import { atRest, doubleTextSize, tour } from "./support/tour";
 
 const SIZES = {
   phone: { width: 390, height: 844 },
   tablet: { width: 820, height: 1180 },
   small: { width: 320, height: 568 },
+  "large-text": { width: 360, height: 740 },
   sideways: { width: 844, height: 390 },
 };
 const GAP = 16;
@@ -68,6 +69,7 @@ async function main() {
           locale: "en-GB",
           serviceWorkers: "block",
         });
+        if (size === "large-text") await doubleTextSize(page);
         await reach(page);
         await atRest(page);
         const path = join(values.out, size, `${name}.png`);

@@ -28,6 +28,9 @@
       #root {
         display: flex;
       }
+      [data-picture-text]::after {
+        content: attr(data-picture-text);
+      }
       /* Light inside dark, so that the ring shows on the ground and on a picture card. */
       :focus-visible {
         outline: 3px solid #f5f5f7;
@@ -35,7 +38,7 @@
         box-shadow: 0 0 0 7px #14162d;
       }
       /* A text field counts as keyboard-focused after a tap too, so its ring is quieter. */
-      :is(input:not([type="checkbox"]), textarea):focus-visible {
+      :where(input:not([type="checkbox"]), textarea):focus-visible {
         outline: 2px solid #a99bff;
         outline-offset: -2px;
         box-shadow: none;

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { type StyleProp, StyleSheet, Text, type ViewStyle } from "react-native";
 
-import { palette, radius, size, space, type } from "@/styles/theme";
+import { palette, radius, size, space, textSize, type } from "@/styles/theme";
 
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
   danger: bordered,
   plain: {},
   label: { ...type.strong, flexShrink: 1, textAlign: "center" },
-  compactLabel: { fontSize: 15 },
+  compactLabel: { fontSize: textSize(15) },
   round: {
     width: size.target,
     height: size.target,

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
 import { type StyleProp, StyleSheet, Text, View, type ViewStyle } from "react-native";
 
-import { palette, radius, size, space, type } from "@/styles/theme";
+import { palette, radius, size, space, textSize, type } from "@/styles/theme";
 
+import { DetailedTouchable } from "./DetailedTouchable";
 import { Icon } from "./Icon";
-import { Touchable } from "./Touchable";
 
 /** A radio with a picture above its name. The chosen one has a frame and a check. */
 export function ChoiceTile({
@@ -23,11 +23,11 @@ export function ChoiceTile({
   children: ReactNode;
 }): ReactElement {
   return (
-    <Touchable
+    <DetailedTouchable
       role="radio"
       aria-label={label}
       aria-checked={checked}
-      accessibilityHint={detail}
+      detail={detail}
       onPress={onPress}
       style={[styles.tile, checked && styles.checked, style]}
     >
@@ -39,7 +39,7 @@ export function ChoiceTile({
           <Icon name="checkmark" size={14} colour={palette.onPrimary} />
         </View>
       )}
-    </Touchable>
+    </DetailedTouchable>
   );
 }
 
@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.surface,
   },
   checked: { borderColor: palette.primary },
-  label: { ...type.strong, fontSize: 13, textAlign: "center" },
+  label: { ...type.strong, fontSize: textSize(13), textAlign: "center" },
   detail: { ...type.quiet, textAlign: "center", paddingHorizontal: space.xs },
   check: {
     position: "absolute",

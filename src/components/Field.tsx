@@ -23,7 +23,7 @@ export function Field({
   const [focused, setFocused] = useState(false);
   return (
     <Section heading={bare ? undefined : label}>
-      <View style={[styles.box, focused && styles.focused, Boolean(error) && styles.invalid]}>
+      <View style={[styles.box, Boolean(error) && styles.invalid, focused && styles.focused]}>
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.card,
   },
-  focused: { borderColor: palette.primary },
+  focused: { outlineColor: palette.heading, outlineStyle: "solid", outlineWidth: 2 },
   invalid: { borderColor: palette.danger },
   input: {
     ...type.body,
@@ -60,6 +60,8 @@ const styles = StyleSheet.create({
     minHeight: size.button,
     paddingHorizontal: space.lg,
     paddingVertical: space.lg,
-    borderRadius: radius.card,
+    // The box shows the focus, for its button too.
+    outlineStyle: "solid",
+    outlineWidth: 0,
   },
 });

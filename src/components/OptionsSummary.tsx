@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
-import { StyleSheet, Text } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 
-import { palette, radius, size, space, type } from "@/styles/theme";
+import { palette, radius, size, space, textSize, type } from "@/styles/theme";
 
+import { DetailedTouchable } from "./DetailedTouchable";
 import { Icon } from "./Icon";
-import { Touchable } from "./Touchable";
 
-/** The options in force, as one line that opens their sheet. */
+/** The options in force, on the button that opens their sheet. */
 export function OptionsSummary({
   label,
   summary,
@@ -17,17 +17,15 @@ export function OptionsSummary({
   onPress: () => void;
 }): ReactElement {
   return (
-    <Touchable
-      aria-label={label}
-      accessibilityHint={summary}
-      onPress={onPress}
-      style={styles.summary}
-    >
-      <Text numberOfLines={1} style={styles.text}>
-        {summary}
-      </Text>
+    <DetailedTouchable aria-label={label} detail={summary} onPress={onPress} style={styles.summary}>
+      <View style={styles.words}>
+        <Text style={styles.label}>{label}</Text>
+        <Text numberOfLines={1} style={styles.values}>
+          {summary}
+        </Text>
+      </View>
       <Icon name="options-outline" size={20} />
-    </Touchable>
+    </DetailedTouchable>
   );
 }
 
@@ -43,5 +41,7 @@ const styles = StyleSheet.create({
     borderColor: palette.line,
     backgroundColor: palette.field,
   },
-  text: { ...type.strong, flex: 1, fontSize: 14 },
+  words: { flex: 1, paddingVertical: space.xs },
+  label: { ...type.strong, fontSize: textSize(14) },
+  values: { ...type.quiet, fontSize: textSize(13) },
 });

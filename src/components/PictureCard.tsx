@@ -1,6 +1,6 @@
 import { Image } from "expo-image";
 import { memo, type ReactElement } from "react";
-import { StyleSheet, Text, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import type { Likeness } from "@/constants/likeness";
 import { type PictureContent, usePictureContent } from "@/hooks/usePictureContent";
@@ -8,6 +8,7 @@ import type { PictureSource } from "@/lib/schema";
 import { palette, radius } from "@/styles/theme";
 
 import { Drawing } from "./Drawing";
+import { PictureText } from "./PictureText";
 
 /** Fills its square parent with a drawing or a photo. */
 export function PictureArt({ content }: { content: PictureContent }): ReactElement | null {
@@ -41,17 +42,17 @@ export const PictureCard = memo(function PictureCard({
   return (
     <View
       aria-hidden
-      style={[styles.card, round && styles.round, { width: size, height: size, padding }]}
+      style={[
+        styles.card,
+        round && styles.round,
+        // Rounded clipping is costly, and a drawing keeps clear of a square card's corners.
+        (round || content.kind !== "drawing") && styles.clipped,
+        { width: size, height: size, padding },
+      ]}
     >
       <PictureArt content={content} />
       {content.kind === "words" && (
-        <Text
-          allowFontScaling={false}
-          numberOfLines={3}
-          style={[styles.words, { fontSize: wordsSize(label, size) }]}
-        >
-          {label}
-        </Text>
+        <PictureText text={label} style={[styles.words, { fontSize: wordsSize(label, size) }]} />
       )}
     </View>
   );
@@ -62,8 +63,8 @@ const styles = StyleSheet.create({
     backgroundColor: palette.pictureCard,
     borderRadius: radius.tile,
     justifyContent: "center",
-    overflow: "hidden",
   },
+  clipped: { overflow: "hidden" },
   round: { borderRadius: radius.round },
   photo: { width: "100%", height: "100%" },
   words: { color: palette.onPictureCard, fontWeight: "700", textAlign: "center" },

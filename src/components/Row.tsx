@@ -3,8 +3,8 @@ import { StyleSheet, Text, View } from "react-native";
 
 import { palette, radius, size, space, type } from "@/styles/theme";
 
+import { DetailedTouchable } from "./DetailedTouchable";
 import { Icon, type IconName } from "./Icon";
-import { Touchable } from "./Touchable";
 
 type RowProps = {
   label: string;
@@ -32,14 +32,14 @@ function BaseRow({
   onPress: () => void;
 }): ReactElement {
   return (
-    <Touchable aria-label={label} accessibilityHint={detail} style={styles.row} {...control}>
+    <DetailedTouchable aria-label={label} detail={detail} style={styles.row} {...control}>
       {icon ? <Icon name={icon} colour={danger ? palette.danger : palette.heading} /> : leading}
       <View style={styles.words}>
         <Text style={[type.body, danger && styles.danger]}>{label}</Text>
         {detail !== undefined && <Text style={type.quiet}>{detail}</Text>}
       </View>
       {children}
-    </Touchable>
+    </DetailedTouchable>
   );
 }
 

@@ -12,7 +12,7 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { palette, radius, size, space, type } from "@/styles/theme";
+import { HEADER_TEXT_SCALE, palette, radius, size, space, textSize, type } from "@/styles/theme";
 
 import { IconButton } from "./Button";
 
@@ -79,14 +79,14 @@ export function ScreenFrame({
         {leading ?? (
           <IconButton filled label={t("common.back")} icon="chevron-back" onPress={onBack} />
         )}
-        <View style={leading ? styles.unseen : styles.pill}>
+        <View style={leading ? styles.unseen : [styles.pill, scrolled && styles.veiled]}>
           {scrolled && !leading && <BlurView tint="dark" intensity={40} style={styles.blur} />}
           <Text
             role="heading"
             aria-level={1}
             numberOfLines={1}
-            maxFontSizeMultiplier={1.6}
-            style={type.title}
+            maxFontSizeMultiplier={HEADER_TEXT_SCALE}
+            style={styles.title}
           >
             {title}
           </Text>
@@ -138,8 +138,10 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     pointerEvents: "none",
   },
+  title: { ...type.title, fontSize: textSize(20, HEADER_TEXT_SCALE) },
   unseen: { position: "absolute", width: 1, height: 1, overflow: "hidden" },
-  blur: { position: "absolute", inset: 0, backgroundColor: palette.veil },
+  veiled: { backgroundColor: palette.veil },
+  blur: { position: "absolute", inset: 0 },
   spacer: { flex: 1, pointerEvents: "none" },
   body: { flex: 1 },
   footer: { gap: space.sm, paddingTop: space.sm },

@@ -54,7 +54,7 @@ export function StyleChooser({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: space.sm },
-  tile: { flex: 1 },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  tile: { flexGrow: 1, minWidth: "30%" },
   note: { ...type.quiet, paddingHorizontal: space.xs },
 });

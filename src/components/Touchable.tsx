@@ -1,14 +1,21 @@
-import type { KeyboardEvent, ReactElement, Ref } from "react";
+import { type KeyboardEvent, type ReactElement, type ReactNode, useId } from "react";
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
   StyleSheet,
-  type View,
+  View,
   type ViewStyle,
 } from "react-native";
 
 import { tick } from "@/platform/haptics";
+
+export type TouchableProps = Omit<PressableProps, "style" | "onPress" | "children"> & {
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+  onPress?: () => void;
+};
 
 /** The base of the builder's controls: it shrinks slightly when pressed, and ticks. */
 export function Touchable({
@@ -16,18 +23,19 @@ export function Touchable({
   disabled,
   style,
   onPress,
+  children,
   ...rest
-}: Omit<PressableProps, "style" | "onPress"> & {
-  ref?: Ref<View>;
-  style?: StyleProp<ViewStyle>;
-  onPress?: () => void;
-}): ReactElement {
+}: TouchableProps): ReactElement {
+  const hintId = useId();
+  // react-native-web drops the hint, so a hidden element holds it.
+  const hint = Platform.OS === "web" ? rest.accessibilityHint : undefined;
   const press = (): void => {
     tick();
     onPress?.();
   };
-  // react-native-web answers Space only on buttons, but it is the key for radios and switches.
-  const keyboard = {
+  const web = {
+    "aria-describedby": hint && hintId,
+    // react-native-web answers Space only on buttons, but it is the key for radios and switches.
     onKeyDown(event: KeyboardEvent): void {
       if (event.key !== " " || role === "button" || disabled) return;
       event.preventDefault();
@@ -39,14 +47,23 @@ export function Touchable({
       role={role}
       disabled={disabled}
       onPress={press}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
-      {...keyboard}
+      style={({ pressed }) => [
+        style,
+        pressed && touchStyles.pressed,
+        disabled && touchStyles.disabled,
+      ]}
+      {...web}
       {...rest}
-    />
+    >
+      {children}
+      {hint ? <View id={hintId} aria-label={hint} style={styles.hint} /> : null}
+    </Pressable>
   );
 }
 
-const styles = StyleSheet.create({
+const styles = StyleSheet.create({ hint: { display: "none" } });
+
+export const touchStyles = StyleSheet.create({
   pressed: { opacity: 0.85, transform: [{ scale: 0.98 }] },
   disabled: { opacity: 0.45 },
 });

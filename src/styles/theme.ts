@@ -35,11 +35,20 @@ export const radius = { tile: 12, card: 16, button: 18, sheet: 36, round: 999 } 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const size = { target: 48, quietTarget: 64, button: 54, column: 720 } as const;
 
+/** The floating header has a fixed height, so its text grows only this many times. */
+export const HEADER_TEXT_SCALE = 1.6;
+
+/** A phone scales every font by itself. A browser applies its reader's text size only to rem. */
+export function textSize(points: number, mostScale = 4): number {
+  const inBrowser = `min(${points / 16}rem, ${points * mostScale}px)`;
+  return process.env.EXPO_OS === "web" ? (inBrowser as unknown as number) : points;
+}
+
 export const type = {
-  title: { fontSize: 20, fontWeight: "700", color: palette.text },
-  strong: { fontSize: 16, fontWeight: "700", color: palette.text },
-  body: { fontSize: 16, color: palette.text },
-  quiet: { fontSize: 14, color: palette.quietText },
-  heading: { fontSize: 13, fontWeight: "700", color: palette.heading },
-  error: { fontSize: 14, color: palette.danger },
+  title: { fontSize: textSize(20), fontWeight: "700", color: palette.text },
+  strong: { fontSize: textSize(16), fontWeight: "700", color: palette.text },
+  body: { fontSize: textSize(16), color: palette.text },
+  quiet: { fontSize: textSize(14), color: palette.quietText },
+  heading: { fontSize: textSize(13), fontWeight: "700", color: palette.heading },
+  error: { fontSize: textSize(14), color: palette.danger },
 } as const satisfies Record<string, TextStyle>;

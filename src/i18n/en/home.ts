@@ -12,7 +12,7 @@ export const home = {
   editedToday: "Edited today",
   editedYesterday: "Edited yesterday",
   editedOn: "Edited {{date}}",
-  boardName: "{{title}}, {{type}}, {{edited}}",
+  boardName: "{{title}}, {{edited}}, {{type}}",
   more: "More for {{title}}",
   edit: "Edit",
   duplicate: "Duplicate",

@@ -74,6 +74,10 @@ export function newestFirst(boards: Board[]): Board[] {
     .map(({ board }) => board);
 }
 
+export function boardsOf(boards: Board[], profileId: string): Board[] {
+  return newestFirst(boards.filter((board) => board.profileId === profileId));
+}
+
 export function filesOf(pictures: Picture[]): Set<string> {
   return new Set(pictures.map(({ localPath }) => localPath).filter(Boolean));
 }

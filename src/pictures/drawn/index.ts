@@ -11,7 +11,8 @@ export const DRAWN_KEYS: string[] = [...DRAWINGS.keys()];
 /** The drawings that show the child. */
 export const SCENE_KEYS: string[] = DRAWN_KEYS.filter((key) => !(key in GROUPS.objects));
 
-const pictures = remembered<string>(200);
+/** Room for the whole library on one child, and what other screens show. */
+const pictures = remembered<string>(DRAWINGS.size + 50);
 
 /** A whole square SVG on a transparent ground, or null for a key that we do not draw. */
 export function drawOwnPicture(

@@ -1,13 +1,15 @@
 import { type ReactElement, useCallback, useRef } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import DraggableFlatList, { type RenderItemParams } from "react-native-draggable-flatlist";
 import { type FlatList, GestureHandlerRootView } from "react-native-gesture-handler";
 import { useShallow } from "zustand/react/shallow";
 
 import type { Scrolling } from "@/components/ScreenFrame";
 import { ENTRY_LIMITS } from "@/lib/boards/draft";
+import { focusedField } from "@/platform/focusedField";
 import { useDraft } from "@/store/draft";
 import { moveStep } from "@/store/draftSteps";
+import { space } from "@/styles/theme";
 
 import { AddStepsField } from "./AddStepsField";
 import { StepRow } from "./StepRow";
@@ -29,6 +31,19 @@ export function StepList({
   const ids = useDraft(useShallow(({ draft }) => draft?.steps.map(({ id }) => id) ?? []));
   const list = useRef<FlatList<string>>(null);
   const followEnd = useRef(false);
+  const frame = useRef<View>(null);
+  const offset = useRef(0);
+
+  // The list shrinks when the keyboard opens, which can leave the field below its edge.
+  function revealField(): void {
+    focusedField()?.measureInWindow((_x, fieldTop, _width, fieldHeight) =>
+      frame.current?.measureInWindow((_left, top, _across, height) => {
+        const hidden = fieldTop + fieldHeight + space.sm - (top + height);
+        if (hidden > 0)
+          list.current?.scrollToOffset({ offset: offset.current + hidden, animated: false });
+      }),
+    );
+  }
 
   const renderStep = useCallback(
     ({ item, drag, isActive }: RenderItemParams<string>) => (
@@ -45,28 +60,34 @@ export function StepList({
 
   return (
     <GestureHandlerRootView style={styles.fill}>
-      <DraggableFlatList
-        ref={list}
-        data={ids}
-        keyExtractor={itself}
-        renderItem={renderStep}
-        onDragEnd={({ from, to }) => moveStep(from, to)}
-        activationDistance={8}
-        animationConfig={SETTLE}
-        // Every row stays mounted, so that the keyboard and a screen reader can reach it.
-        initialNumToRender={ENTRY_LIMITS.steps}
-        ListHeaderComponent={TitleField}
-        ListFooterComponent={<AddStepsField onAdded={() => (followEnd.current = true)} />}
-        onContentSizeChange={(_width, height) => {
-          if (followEnd.current) list.current?.scrollToOffset({ offset: height, animated: false });
-          followEnd.current = false;
-        }}
-        onScrollOffsetChange={scrolling.onOffset}
-        keyboardShouldPersistTaps="handled"
-        containerStyle={styles.fill}
-        style={styles.fill}
-        contentContainerStyle={scrolling.contentStyle}
-      />
+      <View ref={frame} onLayout={revealField} style={styles.fill}>
+        <DraggableFlatList
+          ref={list}
+          data={ids}
+          keyExtractor={itself}
+          renderItem={renderStep}
+          onDragEnd={({ from, to }) => moveStep(from, to)}
+          activationDistance={8}
+          animationConfig={SETTLE}
+          // Every row stays mounted, so that the keyboard and a screen reader can reach it.
+          initialNumToRender={ENTRY_LIMITS.steps}
+          ListHeaderComponent={TitleField}
+          ListFooterComponent={<AddStepsField onAdded={() => (followEnd.current = true)} />}
+          onContentSizeChange={(_width, height) => {
+            if (followEnd.current)
+              list.current?.scrollToOffset({ offset: height, animated: false });
+            followEnd.current = false;
+          }}
+          onScrollOffsetChange={(scrolled) => {
+            offset.current = scrolled;
+            scrolling.onOffset(scrolled);
+          }}
+          keyboardShouldPersistTaps="handled"
+          containerStyle={styles.fill}
+          style={styles.fill}
+          contentContainerStyle={scrolling.contentStyle}
+        />
+      </View>
     </GestureHandlerRootView>
   );
 }

@@ -6,6 +6,7 @@ import { StyleSheet, Text, View } from "react-native";
 import { IconButton } from "@/components/Button";
 import { BOARD_TYPE_ICONS, Icon } from "@/components/Icon";
 import { PictureCard } from "@/components/PictureCard";
+import { PictureText } from "@/components/PictureText";
 import { Touchable } from "@/components/Touchable";
 import type { Likeness } from "@/constants/likeness";
 import { stepsOf } from "@/lib/boards/lookup";
@@ -65,10 +66,7 @@ export const BoardCard = memo(function BoardCard({
           ))}
           {shown.length < steps.length && (
             <View aria-hidden style={[styles.rest, { width: side }]}>
-              <Text
-                allowFontScaling={false}
-                style={type.strong}
-              >{`+${steps.length - shown.length}`}</Text>
+              <PictureText text={`+${steps.length - shown.length}`} style={styles.count} />
             </View>
           )}
         </View>
@@ -103,5 +101,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.tile,
     backgroundColor: palette.line,
   },
+  count: { ...type.strong, fontSize: 16 },
   more: { position: "absolute", top: space.sm, right: space.xs },
 });

@@ -5,12 +5,12 @@ import { FlatList, StyleSheet, Text } from "react-native";
 
 import { Avatar } from "@/components/Avatar";
 import { Button, IconButton } from "@/components/Button";
+import { DetailedTouchable } from "@/components/DetailedTouchable";
 import { Icon } from "@/components/Icon";
 import { ScreenFrame } from "@/components/ScreenFrame";
-import { Touchable } from "@/components/Touchable";
-import { currentProfile, newestFirst } from "@/lib/boards/lookup";
+import { boardsOf, currentProfile } from "@/lib/boards/lookup";
 import { useSaved } from "@/store/saved";
-import { palette, radius, size, space, type } from "@/styles/theme";
+import { HEADER_TEXT_SCALE, palette, radius, size, space, textSize, type } from "@/styles/theme";
 
 import { BoardCard } from "./BoardCard";
 import type { HomeSheetsProps, OpenSheet } from "./HomeSheets";
@@ -22,10 +22,7 @@ export function HomeScreen({ Sheets }: { Sheets: ComponentType<HomeSheetsProps> 
   const { t } = useTranslation();
   const profile = useSaved(({ data }) => currentProfile(data));
   const allBoards = useSaved(({ data }) => data.boards);
-  const boards = useMemo(
-    () => newestFirst(allBoards.filter(({ profileId }) => profileId === profile.id)),
-    [allBoards, profile.id],
-  );
+  const boards = useMemo(() => boardsOf(allBoards, profile.id), [allBoards, profile.id]);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const openMenu = useCallback((boardId: string) => setSheet({ kind: "board", boardId }), []);
 
@@ -34,18 +31,18 @@ export function HomeScreen({ Sheets }: { Sheets: ComponentType<HomeSheetsProps> 
       <ScreenFrame
         title={t("home.title")}
         leading={
-          <Touchable
+          <DetailedTouchable
             aria-label={t("home.switchProfile")}
-            accessibilityHint={profile.name}
+            detail={profile.name}
             onPress={() => setSheet({ kind: "profiles" })}
             style={styles.profile}
           >
             <Avatar likeness={profile.likeness} />
-            <Text numberOfLines={1} maxFontSizeMultiplier={1.6} style={styles.name}>
+            <Text numberOfLines={1} maxFontSizeMultiplier={HEADER_TEXT_SCALE} style={styles.name}>
               {profile.name}
             </Text>
             <Icon name="chevron-down" size={18} />
-          </Touchable>
+          </DetailedTouchable>
         }
         trailing={
           <IconButton
@@ -96,6 +93,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: palette.surface,
   },
-  name: { ...type.strong, flexShrink: 1 },
+  name: { ...type.strong, fontSize: textSize(16, HEADER_TEXT_SCALE), flexShrink: 1 },
   list: { flexGrow: 1 },
 });

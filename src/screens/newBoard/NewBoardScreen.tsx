@@ -9,14 +9,19 @@ import { Section } from "@/components/Group";
 import { Screen } from "@/components/Screen";
 import { BOARD_TYPES, type BoardType } from "@/constants/boards";
 import { useLikeness } from "@/hooks/useLikeness";
+import { useTextScale } from "@/platform/textScale";
 import { blankDraft, lastUsedStyle, openDraft } from "@/store/draft";
 import { space } from "@/styles/theme";
 
 import { TypePreview } from "./TypePreview";
 
+/** The width that keeps a type's name on one line, at the usual text size. */
+const LONGEST_NAME = 88;
+
 export function NewBoardScreen(): ReactElement {
   const { t } = useTranslation();
   const likeness = useLikeness();
+  const textScale = useTextScale();
   const [style] = useState(lastUsedStyle);
   const [boardType, setBoardType] = useState<BoardType>("routine");
 
@@ -53,7 +58,7 @@ export function NewBoardScreen(): ReactElement {
               detail={t(`boardTypes.${each}.about`)}
               checked={each === boardType}
               onPress={() => setBoardType(each)}
-              style={styles.tile}
+              style={[styles.tile, { minWidth: LONGEST_NAME * textScale }]}
             >
               <TypePreview boardType={each} style={style} likeness={likeness} />
             </ChoiceTile>

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, Text, View } from "react-native";
 import { Icon } from "@/components/Icon";
 import { Touchable } from "@/components/Touchable";
 import { CATEGORIES, type Category } from "@/pictures/catalogue";
-import { palette, radius, size, space, type } from "@/styles/theme";
+import { palette, radius, size, space, textSize, type } from "@/styles/theme";
 
 export const CategoryChips = memo(function CategoryChips({
   value,
@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
     backgroundColor: palette.surface,
   },
   checked: { borderColor: palette.primary },
-  label: { ...type.strong, fontSize: 14 },
+  label: { ...type.strong, fontSize: textSize(14) },
 });

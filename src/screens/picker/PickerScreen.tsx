@@ -1,13 +1,5 @@
 import { Redirect, useLocalSearchParams } from "expo-router";
-import {
-  type ReactElement,
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-} from "react";
+import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -17,10 +9,12 @@ import { Notice } from "@/components/Notice";
 import { goBack, ScreenFrame } from "@/components/ScreenFrame";
 import { useKeyboardOpen } from "@/hooks/useKeyboardOpen";
 import { useLikeness } from "@/hooks/useLikeness";
+import { useSoonAfter } from "@/hooks/useSoonAfter";
 import type { Draft, DraftStep } from "@/lib/boards/draft";
 import { builtinPicture } from "@/lib/boards/lookup";
-import type { Category } from "@/pictures/catalogue";
+import { type Category, CONCEPTS } from "@/pictures/catalogue";
 import { type Finder, loadFinder } from "@/pictures/search";
+import { warmPictures } from "@/pictures/warm";
 import { clearStash, stashDraft, useDraft } from "@/store/draft";
 import { choosePhoto, choosePicture, setStepStyle } from "@/store/draftSteps";
 import { savedData } from "@/store/saved";
@@ -46,7 +40,8 @@ function Picker({ draft, step }: { draft: Draft; step: DraftStep }): ReactElemen
   const [style, setStyle] = useState(step.picture?.style ?? draft.style);
   const [optionsOpen, setOptionsOpen] = useState(false);
   const [typed, setTyped] = useState("");
-  const query = useDeferredValue(typed.trim());
+  const query = typed.trim();
+  const typing = (useSoonAfter(query) ?? "") !== query;
   const [category, setCategory] = useState<Category | null>(null);
   const [finder, setFinder] = useState<Finder | null>();
   const [recent] = useState(() => recentKeys(draft, savedData()));
@@ -55,6 +50,12 @@ function Picker({ draft, step }: { draft: Draft; step: DraftStep }): ReactElemen
     loadFinder(draft.language).then(setFinder, () => setFinder(null));
     return clearStash;
   }, [draft.language]);
+
+  // Any picture may be the next match.
+  useEffect(
+    () => warmPictures(CONCEPTS.map(({ key }) => ({ key, style, likeness }))),
+    [style, likeness],
+  );
 
   const shelves = useMemo(
     () =>
@@ -97,6 +98,7 @@ function Picker({ draft, step }: { draft: Draft; step: DraftStep }): ReactElemen
           <PictureGrid
             scrolling={scrolling}
             shelves={shelves}
+            typing={typing}
             label={step.label}
             currentKey={step.picture?.builtinKey ?? null}
             style={style}

@@ -10,11 +10,14 @@ import type { Likeness } from "@/constants/likeness";
 import type { PictureStyle } from "@/constants/pictures";
 import { builtinPicture } from "@/lib/boards/lookup";
 import { conceptFor } from "@/pictures/catalogue";
-import { palette, radius, space, type } from "@/styles/theme";
+import { useTextScale } from "@/platform/textScale";
+import { palette, radius, space, textSize, type } from "@/styles/theme";
 
 import type { Shelf } from "./shelves";
 
 const SMALLEST_TILE = 88;
+/** What shows above a keyboard. */
+const ROWS_WHILE_TYPING = 2;
 
 type TileProps = {
   label: string;
@@ -71,24 +74,31 @@ function rowsOf(shelves: Shelf[], columns: number): GridRow[] {
 export function PictureGrid({
   scrolling: { contentStyle, contentWidth, onOffset },
   shelves,
+  typing,
   currentKey,
   header,
   ...tile
 }: TileProps & {
   scrolling: Scrolling;
   shelves: Shelf[];
+  /** The rows further down wait until typing pauses. */
+  typing: boolean;
   currentKey: string | null;
   header: ReactElement;
 }): ReactElement {
   const { t } = useTranslation();
+  const textScale = useTextScale();
   const room = contentWidth + space.sm;
-  const columns = Math.max(2, Math.min(6, Math.floor(room / (SMALLEST_TILE + space.sm))));
+  const columns = Math.max(
+    2,
+    Math.min(6, Math.floor(room / (SMALLEST_TILE * textScale + space.sm))),
+  );
   const side = Math.floor(room / columns) - space.sm;
   const rows = useMemo(() => rowsOf(shelves, columns), [shelves, columns]);
 
   return (
     <FlatList
-      data={rows}
+      data={typing ? rows.slice(0, ROWS_WHILE_TYPING) : rows}
       ListHeaderComponent={header}
       renderItem={({ item: { heading, keys } }) => (
         <>
@@ -98,8 +108,15 @@ export function PictureGrid({
             </Text>
           )}
           <View style={styles.row}>
-            {keys.map((key) => (
-              <Tile key={key} pictureKey={key} side={side} current={key === currentKey} {...tile} />
+            {/* A tile keeps its place and changes its picture, which is quicker than a new tile. */}
+            {keys.map((key, column) => (
+              <Tile
+                key={column}
+                pictureKey={key}
+                side={side}
+                current={key === currentKey}
+                {...tile}
+              />
             ))}
           </View>
         </>
@@ -124,7 +141,7 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: "row", gap: space.sm, paddingBottom: space.md },
   tile: { gap: space.xs, borderRadius: radius.tile },
-  name: { ...type.quiet, fontSize: 13, textAlign: "center" },
+  name: { ...type.quiet, fontSize: textSize(13), textAlign: "center" },
   current: {
     position: "absolute",
     top: space.xs,

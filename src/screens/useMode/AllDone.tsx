@@ -2,6 +2,7 @@ import { memo, type ReactElement, useEffect, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
 
+import { useSoonAfter } from "@/hooks/useSoonAfter";
 import { builtinPicture } from "@/lib/boards/lookup";
 import { planFace } from "@/lib/useMode/face";
 import type { Rect } from "@/lib/useMode/geometry";
@@ -11,7 +12,6 @@ import { quietPalette } from "@/styles/theme";
 import { Face } from "./Face";
 import type { Stage } from "./stage";
 import { CARD_RADIUS } from "./StepCard";
-import { useSoonAfter } from "./useSoonAfter";
 
 const BORDER = 5;
 

@@ -10,7 +10,7 @@ import Animated, {
 } from "react-native-reanimated";
 
 import type { Rect } from "@/lib/useMode/geometry";
-import { quietPalette, radius, space } from "@/styles/theme";
+import { quietPalette, radius, space, textSize } from "@/styles/theme";
 
 export const HOLD_MS = 1500;
 
@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: quietPalette.control,
   },
-  text: { fontSize: 17, fontWeight: "600", color: quietPalette.text, userSelect: "none" },
+  text: { fontSize: textSize(17), fontWeight: "600", color: quietPalette.text, userSelect: "none" },
   track: { height: 6, borderRadius: 3, overflow: "hidden", backgroundColor: quietPalette.ground },
   bar: { height: "100%", backgroundColor: quietPalette.text },
 });

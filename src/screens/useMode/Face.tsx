@@ -33,8 +33,8 @@ export const Face = memo(function Face({
   const fontSize = wordsOnly ? wordsFontSize(measureLabel(step.label), plan) : plan.fontSize;
   const done = state === "done";
   const row = rightToLeft ? styles.rowFromRight : styles.row;
-  const corner = { top: padding, [rightToLeft ? "left" : "right"]: padding };
-  const edge = { [rightToLeft ? "marginLeft" : "marginRight"]: padding };
+  const corner = rightToLeft ? { top: padding, left: padding } : { top: padding, right: padding };
+  const edge = rightToLeft ? { marginLeft: padding } : { marginRight: padding };
   const language = { lang: board.language, dir: rightToLeft ? "rtl" : "ltr" };
 
   return (

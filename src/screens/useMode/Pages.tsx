@@ -1,5 +1,6 @@
 import { type ReactElement, useMemo } from "react";
 
+import { useSoonAfter } from "@/hooks/useSoonAfter";
 import { planFace } from "@/lib/useMode/face";
 import { planPage } from "@/lib/useMode/layouts";
 import type { Session } from "@/lib/useMode/session";
@@ -8,7 +9,6 @@ import { AllDone } from "./AllDone";
 import { Dots } from "./Dots";
 import type { Stage } from "./stage";
 import { StepCard } from "./StepCard";
-import { useSoonAfter } from "./useSoonAfter";
 
 /** One card at a time. The card itself stays mounted, so keyboard focus stays on it. */
 export function Pages({ stage, session }: { stage: Stage; session: Session }): ReactElement {

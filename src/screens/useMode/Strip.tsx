@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
+import { useSoonAfter } from "@/hooks/useSoonAfter";
 import { inReadingOrder } from "@/lib/useMode/geometry";
 import { currentIndex, type Session } from "@/lib/useMode/session";
 import { planStrip } from "@/lib/useMode/strip";
@@ -27,6 +28,9 @@ export function Strip({ stage, session }: { stage: Stage; session: Session }): R
   }, [finished, fontScale, labels, rightToLeft, size]);
   const { reached, scrolling } = useStripScroll(plan, session, current, rightToLeft);
 
+  // Opening waits only for the cards in sight.
+  const opened = useSoonAfter(true);
+
   const stateOf = (id: string, index: number): CardState => {
     if (session.doneStepIds.includes(id)) return "done";
     return index === current ? "current" : "coming";
@@ -45,7 +49,7 @@ export function Strip({ stage, session }: { stage: Stage; session: Session }): R
           showsVerticalScrollIndicator={false}
           showsHorizontalScrollIndicator={false}
         >
-          {steps.map(({ id }, index) => (
+          {steps.slice(0, opened ? steps.length : reached).map(({ id }, index) => (
             <StepCard
               key={id}
               stage={stage}

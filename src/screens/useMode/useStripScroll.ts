@@ -28,7 +28,7 @@ export function useStripScroll(
   const reveal = (animated: boolean): void => {
     revealed.current = current;
     const position = flip(offsetShowing(plan, current, offset.current));
-    view.current?.scrollTo({ [plan.horizontal ? "x" : "y"]: position, animated });
+    view.current?.scrollTo(plan.horizontal ? { x: position, animated } : { y: position, animated });
   };
   const wait = (): void => clearTimeout(timer.current);
   const revealSoon = (): void => {
