@@ -139,7 +139,7 @@ test("a random walk with storage faults and restarts keeps every rule", async ()
       { weight: 1, arbitrary: fc.nat(8) },
     ),
   });
-  let savedFiles = 0;
+  const savedFiles = new Set();
   await fc.assert(
     fc.asyncProperty(fc.array(move, { minLength: 60, maxLength: 80 }), async (moves) => {
       install({ data: sampleData([]), files: new Map() });
@@ -149,17 +149,17 @@ test("a random walk with storage faults and restarts keeps every rule", async ()
         await actions[name](n);
         await drain();
         expectEveryRule();
+        for (const path of filesOf(stored().pictures)) savedFiles.add(path);
         if (!MAY_DELETE.includes(name))
           expect(stored().boards.map(({ id }) => id)).toEqual(expect.arrayContaining(boards));
       }
       await restart();
       expect(new Set(disk.documents())).toEqual(filesOf(stored().pictures));
-      savedFiles += disk.documents().length;
     }),
     { seed: 6, numRuns: 30, endOnFailure: true },
   );
   // The walk must reach saved picture files, or the file rules above held for nothing.
-  expect(savedFiles).toBeGreaterThan(0);
+  expect(savedFiles.size).toBeGreaterThan(10);
 });
 
 test("photos are never swept once their records are lost, until all data is deleted", async () => {
