@@ -42,6 +42,7 @@ const SCENES: Record<string, string | ChildScene> = {
     outOfChair: true,
     clothes: "night",
   },
+  nap: { doing: "napping in bed under a light blanket, by a sunny window", outOfChair: true },
   "make-bed": "smoothing the duvet flat on a bed",
   "open-curtains": "pulling curtains open to let the sun in",
   "bedtime-story": {
@@ -135,6 +136,12 @@ const SCENES: Record<string, string | ChildScene> = {
   haircut:
     "wearing a hairdresser's cape over their clothes, beside a hairdresser in an apron who holds a comb and scissors",
   "take-temperature": "having a digital thermometer held to their forehead",
+  dentist:
+    "wearing a paper bib and opening their mouth for a dentist in uniform who holds a small mirror",
+  doctor: "smiling beside a doctor in a white coat who holds up a stethoscope",
+  "eye-test": "covering one eye with a paddle and looking at an eye chart of shrinking shapes",
+  counselling:
+    "talking to a counsellor in a cardigan and jeans who listens from an armchair, holding a notebook",
 
   // Outings
   walk: { doing: "walking along a path", inChair: "rolling along a path" },
@@ -175,6 +182,7 @@ const SCENES: Record<string, string | ChildScene> = {
   "play-together":
     "building one tower of blocks at a table with a friend in a yellow jumper and jeans",
   "sand-play": "filling a bucket with a spade at a raised sand tray",
+  "water-play": "pouring a cup of water into a raised water tray that holds a toy boat",
 
   // Calm
   "deep-breaths": "breathing out slowly with eyes closed, curls of air drifting away",
@@ -195,6 +203,13 @@ const SCENES: Record<string, string | ChildScene> = {
   "cuddle-toy": "hugging a teddy bear",
   "quiet-voice": "holding one finger to their lips, beside a small empty speech bubble",
   "close-eyes": "keeping still with eyes gently closed",
+
+  // Manners
+  stop: "holding up one flat hand, beside a plain red eight-sided sign",
+  "high-five": "giving a high five to a friend in a yellow jumper and jeans",
+  choose: "pointing to one of two picture cards, which show a ball and a teddy bear",
+  "thank-you": "holding a wrapped present and signing thank you, with a flat hand at their chin",
+  "gentle-hands": "gently stroking a contented cat with one flat hand",
 
   // Feelings
   happy: "looking happy, with a wide smile",

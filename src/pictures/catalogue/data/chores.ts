@@ -15,7 +15,7 @@ recycling | Recycling | recycling-symbol | recycle, recycling bin, compost
 sweep | Sweep with a broom | scene | sweep, sweep/brush/clean floor, dustpan, rake, rake leaves, sweeping
 broom | Broom | | ~chores, housework, ~jobs, =cleaning, =clean, clean house
 vacuum | Vacuum or hoover | scene | vacuum cleaner, vac, vacuum/hoover carpet/floor/room/rug, vacuuming, hoovering, roomba, dyson
-mop | Mop bucket | bucket | mop, bucket, mop/wash floor, pail
+mop | Mop bucket | object | mop, bucket, mop/wash floor, pail, 🪣
 sponge | Cleaning sponge | | clean/scrub bathroom/toilet/sink/bath/shower/windows, wash windows, ~sponge, clean/scrub tub/bathtub/mirror/oven/fridge/microwave, squeegee
 plunger | Plunger | | plumber, unblock, unclog
 feed-pet | Feed the pet cat | scene | feed cat/pet/kitten/kitty/animals, cat/pet food, pet care, =feed, cat/pet bowl/breakfast/dinner/water

@@ -4,7 +4,7 @@ get-undressed | Get undressed | scene | undress, undressed, clothes/pyjamas/paja
 underwear | Underwear | object | underpants, undies, knickers, briefs, boxers, boxer shorts, panties, clean/fresh pants, bra, vest and pants
 t-shirt | T-shirt | | shirt, tshirt, tee shirt, =top, top on, polo shirt, =tee, =tops, button shirt, long sleeve
 blouse | Blouse or shirt | womans-clothes | blouse, tunic
-vest | Vest or tank top | running-shirt | vest, undershirt, singlet, pe/gym/sports/football kit, gym clothes
+vest | Vest or tank top | object | vest, undershirt, singlet, pe/gym/sports/football kit, gym clothes, 🎽
 trousers | Trousers, pants or jeans | jeans | trousers, pants, jeans, leggings, joggers, sweatpants, tracksuit, slacks, =bottoms, dungarees, overalls, zip/zipper fly/flies, do up fly/flies
 shorts | Shorts | |
 skirt | Skirt | object |
@@ -28,7 +28,7 @@ scarf | Scarf | | snood
 gloves | Gloves or mittens | | mitts
 pyjamas-on | Put pyjamas on | scene | pyjamas/pajamas/pjs/pj/jammies/jamas/nightie on, into pyjamas/pajamas/pjs/jammies, ready for bed, dressed/change/changed for bed
 pyjamas | Pyjamas or pajamas | object | pjs, pj, p j, jammies, jamas, jim jams, jimjams, nightie, nightgown, nightdress, nightwear, night clothes, onesie, sleepsuit, sleep sack/suit, pyjama/pajama/pj pants/top/bottoms/shirt
-robe | Dressing gown or robe | kimono | bathrobe, housecoat, kimono
+robe | Dressing gown or robe | object | bathrobe, housecoat, kimono, 👘
 swimsuit | Swimsuit | one-piece-swimsuit | swimming/swim/bathing costume/suit/trunks/shorts/kit/things/stuff/bag, =trunks, swimmers, cossie, swimwear, togs
 glasses | Glasses | | spectacles, specs, eyeglasses, reading glasses, clean glasses, ~glasses, glasses on/off, wear glasses, new glasses, glasses fitted/fitting
 sunglasses | Sunglasses | | sun glasses, =shades

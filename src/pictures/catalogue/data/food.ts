@@ -1,7 +1,7 @@
 export const food = `
-apple | Apple | red-apple | ~fruit, apple slices, applesauce, apple sauce
+apple | Apple | object | ~fruit, apple slices, applesauce, apple sauce, 🍎
 green-apple | Green apple | |
-banana | Banana | |
+banana | Banana | object | 🍌
 orange | Orange | tangerine | =orange, satsuma, clementine, tangerine, mandarin, orange slices
 grapes | Grapes | | raisins
 strawberry | Strawberry | | ~berries, raspberries

@@ -6,12 +6,12 @@ make-bed | Make the bed | scene | make/tidy/straighten/strip/fix/change bed, bed
 morning | Morning sunrise | sunrise | ~morning, sunrise, dawn
 bedtime-story | Bedtime story book | scene | bedtime/bed/night/goodnight story/book/reading, read/story/book in bed, read/story/book before bed, sleep story
 sleep | Sleep in bed | scene | sleep, asleep, bedtime, go/get/climb/hop to/in/into bed, time for bed, in/into bed, night night, goodnight, good night, nite nite, tuck in, tucked in, beddy byes, sleepy time, sleepover, 😴, 🛌, sweet dreams, sleeping, close eyes and sleep, stay in bed, sleep tight, bye byes, go night night, bedtime routine, bed time, put teddy/doll/dolly to bed
-nap | Nap or rest | zzz | nap, naptime, napping, snooze time, siesta, rest time, =rest, doze, =have rest, resting, ~lie/lay down, rest on mat/cot/bed/sofa/couch, rest mat
+nap | Nap or rest | scene | nap, naptime, napping, snooze time, siesta, rest time, =rest, doze, =have rest, resting, ~lie/lay down, rest on mat/cot/bed/sofa/couch, rest mat, 💤
 bed | Bed | | ~bedroom, cot, crib, bunk, mattress, =my/your room
 pillow | Pillow | object | cushion, pillowcase
 lights-off | Lights off | object | light/lights/lamp off/out, turn/switch off/out light/lamp, dim lights, lights down/low, =dark, dark room, lights go dark/off/down/out, in dark
 lights-on | Lights on | object | light/lights/lamp on, =light, =lights, light switch, too bright
-lamp | Lamp or night light | light-bulb | lamp, night light, nightlight, light bulb, lightbulb, night light on, star/galaxy projector, fairy lights, gro clock
+lamp | Lamp or night light | object | lamp, night light, nightlight, light bulb, lightbulb, night light on, star/galaxy projector, fairy lights, gro clock, 💡
 night | Night moon | crescent-moon | ~night, =moon, nighttime, =tonight
 evening | Evening sunset | sunset | ~evening, sunset, dusk
 home | Home or house | house | ~home, ~house, go/going/back/come/head/get home, home time, hometime, dismissal, end of day, end of school, school ends/finishes, =flat, =apartment, =inside, =indoors, come in/inside, leave school, =go in, home again, arrive home, stay home/in, walk in house, picked up from school, school pickup, =pick up time, take/takes me home
@@ -30,7 +30,7 @@ charger | Charger | object | ^charge, charging, recharge, charge phone/tablet/ip
 plug | Electric plug | electric-plug | =plug, unplug, =socket
 battery | Battery | |
 phone | Mobile phone | mobile-phone | =mobile, cellphone, cell phone, smartphone, iphone, ^text, texting, =messages, text message, whatsapp, social media, instagram, tiktok, =apps, check phone, snapchat, facebook, =discord, =scroll, scrolling, reply to messages/texts, check messages, =text, ^message, slack, group chat, answer messages
-phone-off | Phone off | mobile-phone-off | phone away/down, no phone/phones, phone on silent
+phone-off | Phone off | object | phone away/down, no phone/phones, phone on silent, 📴
 phone-call | Phone call | telephone-receiver | telephone, ~call, call/phone/ring mum/mom/dad/mummy/mommy/daddy/grandma/grandpa/nan/nana/granny/friend, make call, ^facetime, video call/chat, call doctor/dentist/bank/gp, phone doctor/dentist/bank/gp, voicemail, ring doctor/dentist/gp, call/phone/ring someone, ^call, ^ring, ^phone, facetime, call/phone/ring back, call to/about/for, call to book/reschedule/cancel/confirm
 radio | Radio | | podcast, audiobook, audio book, yoto, tonies, toniebox
 lift | Lift or elevator | elevator | =lift, take lift

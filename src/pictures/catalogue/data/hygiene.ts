@@ -1,8 +1,8 @@
 export const hygiene = `
-toilet | Toilet | object | loo, ~bathroom, restroom, washroom, lavatory, wc, wee, pee, wee wee, pee pee, peepee, weewee, tinkle, poo, poop, poo poo, toileting, toilet/bathroom/loo break, sit on toilet/loo, =bog, little boys/girls room, =number 2/two, urinal, bowel movement, =bm, =weewees, wees, poos, =pp, lid up/down, seat up/down, =toilette, for wee/pee/poo, go to bathroom, use bathroom, to pee/wee/poo/poop
+toilet | Toilet | object | loo, ~bathroom, restroom, washroom, lavatory, wc, wee, pee, wee wee, pee pee, peepee, weewee, tinkle, poo, poop, poo poo, toileting, toilet/bathroom/loo break, sit on toilet/loo, =bog, little boys/girls room, =number 2/two, urinal, bowel movement, =bm, =weewees, wees, poos, =pp, lid up/down, seat up/down, =toilette, for wee/pee/poo, go to bathroom, use bathroom, to pee/wee/poo/poop, 🚽
 potty | Potty or toilet | object | potty, potty chair/break/training, sit on potty, wee/pee/poo/poop in/on potty
 pants-down | Pull pants down | object | pants/trousers/underwear/knickers/undies/shorts/leggings/underpants/bottoms down, pull down, lower pants/trousers
-wipe | Wipe with toilet paper | object | =wipe, =wiping, toilet/loo paper/roll/tissue, wipe bottom/bum/butt/yourself/myself/front/bits, clean bottom/bum/butt, =tp, clean/wipe with paper, wipe until clean, bog roll, squares/sheets of paper, tear paper
+wipe | Wipe with toilet paper | object | =wipe, =wiping, toilet/loo paper/roll/tissue, wipe bottom/bum/butt/yourself/myself/front/bits, clean bottom/bum/butt, =tp, clean/wipe with paper, wipe until clean, bog roll, squares/sheets of paper, tear paper, 🧻
 flush | Flush the toilet | object | flush, flush toilet/loo/potty, pull chain, pull/push/press handle, flushing
 pants-up | Pull pants up | object | pants/trousers/underwear/knickers/undies/shorts/leggings/underpants/bottoms up, pull up, raise pants/trousers
 nappy | Nappy or diaper change | object | nappy, diaper, pull ups, new/clean pull up, pullup, pull up on, pampers, change pull up, changing table/mat, bum change, change bum, night/overnight/dry/wet pull up, night time pull up, swim/swimming nappy/diaper
@@ -17,8 +17,8 @@ toothbrush | Toothbrush | | tooth brush, wet/rinse toothbrush, =wet/rinse brush,
 toothpaste | Toothpaste | object | tooth paste, =paste, toothpaste/paste on brush/toothbrush, squeeze toothpaste
 rinse-spit | Rinse and spit | scene | spit, =rinse, rinse mouth, spit out, mouthwash, gargle, swish, spit in sink, spit toothpaste, =rinsing, spit water/foam/mouthwash
 floss | Floss teeth | scene | floss, dental floss, flosser
-bath | Bath | object | bathtub, =tub, bathe, bathtime, bubble bath, run bath, tubby, =soak, bath toys, fill/drain tub, out of tub, get/hop/climb/play/sit in/into tub, let water out, pull plug, bath mat, bathwater, bath water
-shower | Shower | object | showering, rinse off/body, rinse bubbles/suds
+bath | Bath | object | bathtub, =tub, bathe, bathtime, bubble bath, run bath, tubby, =soak, bath toys, fill/drain tub, out of tub, get/hop/climb/play/sit in/into tub, let water out, pull plug, bath mat, bathwater, bath water, 🛁
+shower | Shower | object | showering, rinse off/body, rinse bubbles/suds, 🚿
 wash-hair | Wash hair with shampoo | scene | wash/rinse/shampoo/wet/condition hair, hairwash, hair wash, out of hair
 shampoo | Shampoo | object | conditioner
 towel | Dry with a towel | object | towel, =dry, dry off/body/yourself/myself/face/feet, get dry, bath towel, pat dry, hang towel, dried, towel off, =drying, dry between toes, dry toes/legs/arms/back
@@ -35,6 +35,6 @@ lotion | Lotion or cream | lotion-bottle | lotion, =cream, moisturiser, moisturi
 shave | Shave with a razor | razor | shave, razor, shaver, shave legs/face, shaving cream/foam, trim beard
 make-up | Make-up or lipstick | lipstick | make up, makeup, lipstick, lip balm/gloss, chapstick, mascara
 nail-polish | Nail polish | | nail varnish, paint nails, manicure
-period | Period | object | period pad/pants/products, sanitary pad/towel, change pad, tampon, menstrual, !period, =period care, period cup, new/used/clean/fresh/night pad, pad in pants/underwear/knickers
+period | Period | object | period pad/pants/products, sanitary pad/towel, change pad, tampon, menstrual, !period, =period care, period cup, new/used/clean/fresh/night pad, pad in pants/underwear/knickers, 🩸
 toilets-sign | Public toilets | restroom | public toilet/restroom/bathroom, changing room/places, locker room
 `;

@@ -9,11 +9,11 @@ cook | Cook or bake | scene | cook, bake, cookery, make/cook/prepare/prep/start 
 lunchbox | Lunchbox | object | lunch box/bag, packed lunch, pack lunch, snack box, make/prep packed lunch, lunchables
 water-bottle | Water bottle | object | drink/drinks bottle, =bottle, fill/refill bottle, fill water bottle, flask, thermos, stanley cup
 plate | Plate and cutlery | fork-and-knife-with-plate | ~plate, =serve, cutlery, fork, knife and fork, silverware, utensils, cut up food/dinner, !leftovers, eat leftovers
-restaurant | Restaurant or cafe | fork-and-knife | eat out, eating out, out for dinner/lunch/meal/tea, meal/dinner/lunch out, =go to diner, coffee shop, starbucks, costa, food court, nandos, =menu, out to eat, lunch/dinner/eat/breakfast at/in cafe/restaurant, wetherspoons, chick fil a, order at counter, chuck e cheese, taco bell, olive garden, pizza express, kfc, subway sandwich, greggs, wendys, applebees, ihop, panera, chipotle, dunkin, cracker barrel, red lobster, panda express, ~waiter, ~waitress
-spoon | Spoon | | teaspoon
+restaurant | Restaurant or cafe | object | eat out, eating out, out for dinner/lunch/meal/tea, meal/dinner/lunch out, =go to diner, coffee shop, starbucks, costa, food court, nandos, =menu, out to eat, lunch/dinner/eat/breakfast at/in cafe/restaurant, wetherspoons, chick fil a, order at counter, chuck e cheese, taco bell, olive garden, pizza express, kfc, subway sandwich, greggs, wendys, applebees, ihop, panera, chipotle, dunkin, cracker barrel, red lobster, panda express, ~waiter, ~waitress, 🍴
+spoon | Spoon | object | teaspoon, 🥄
 chopsticks | Chopsticks | |
 cup | Drink cup with straw | cup-with-straw | ~cup, =glass, =straw, sippy cup, beaker, soda, fizzy drink/pop, =pop, cola, coke, lemonade, milkshake, smoothie, soft drink, slushie, protein shake, =fizzy, ribena, gatorade, sprite, pepsi, !shake, water/drinking glasses
-milk | Glass of milk | object | milk, warm/chocolate/oat milk, pour milk
+milk | Glass of milk | object | milk, warm/chocolate/oat milk, pour milk, 🥛
 juice | Juice | beverage-box | juice box/carton, orange/apple juice, =squash, oj, cordial, fruit shoot, capri sun
 hot-drink | Tea, coffee or cocoa | hot-beverage | coffee, =tea, cup of tea, cuppa, drink/make/herbal tea, hot chocolate/cocoa, cocoa, latte, =mug, coffee/tea break, cappuccino, espresso, =brew, ovaltine, horlicks, chai, tea bag, teabag
 teapot | Teapot | | kettle, boil kettle/water, tea party
@@ -22,7 +22,7 @@ bubble-tea | Bubble tea | | boba
 baby-bottle | Baby bottle | | =formula, bottle feed, milk bottle, bedtime bottle
 pour | Pour a drink | pouring-liquid | =pour, =spill
 ice-cube | Ice cube | ice | =ice, ice pack
-cereal | Bowl of cereal | object | cereal, ~bowl, cornflakes, corn flakes, cheerios, weetabix, granola, muesli, rice krispies, coco pops, shreddies, frosties, froot/fruit loops, lucky charms, frosted flakes, shredded wheat, special k, honey hoops, cinnamon toast crunch
+cereal | Bowl of cereal | object | cereal, ~bowl, cornflakes, corn flakes, cheerios, weetabix, granola, muesli, rice krispies, coco pops, shreddies, frosties, froot/fruit loops, lucky charms, frosted flakes, shredded wheat, special k, honey hoops, cinnamon toast crunch, 🥣
 porridge | Porridge or oatmeal | object | oats, ready brek
 toast | Toast | object | toaster, french toast, crumpet, bread in toaster
 yogurt | Yogurt | object | yoghurt, yoghourt, fromage frais, yoplait, gogurt, go gurt, frube, petits filous

@@ -1,5 +1,5 @@
 export const nature = `
-sun | Sunny | sun | ~sun, ~sunshine, =summer, =daytime, =sunny day, hot weather, heatwave
+sun | Sunny | object | ~sun, ~sunshine, =summer, =daytime, =sunny day, hot weather, heatwave, ☀️
 weather | Weather | sun-behind-cloud | forecast, weather chart
 cloud | Cloudy | cloud | cloud, overcast
 rain | Rain | cloud-with-rain | rainy, raining, wet play, drizzle, ~rain

@@ -1,6 +1,6 @@
 export const places = `
 park | Park | object | local park
-garden | House and garden | house-with-garden | ~garden, backyard, back yard, ~yard, play in garden/yard/backyard, mow, mow lawn/grass, cut grass, =lawn, yard work, yardwork, allotment
+garden | House and garden | object | ~garden, backyard, back yard, ~yard, play in garden/yard/backyard, mow, mow lawn/grass, cut grass, =lawn, yard work, yardwork, allotment, 🏡
 neighbourhood | Neighbours' houses | houses | neighbour, neighbor, neighborhood, someone house, friend house, next door
 go-shopping | Shopping at the store | scene | shopping, supermarket, grocery, groceries, grocery store/shop/shopping, food/big/weekly shop, shops, =shop, ~store, tesco, asda, aldi, lidl, sainsburys, morrisons, walmart, costco, kroger, go to target, =market, ~buy, errands, !target, waitrose, =coop, co op, trader joes, whole foods, woolworths, coles, buy food/milk/bread, click and collect, home depot, home bargains, dollar tree/store/general, five below, poundland, argos, primark, b q, pets at home, petsmart, garden centre/center, best buy, sams club, safeway, publix, cvs, walgreens, pet shop/store, toy shop/store, food order, online shop/order, instacart, ocado, shoe/sweet/charity/thrift/hardware shop/store, goodwill, farmers market, marks and spencer, m and s, iceland, smyths, hobby lobby, old navy, tk/tj maxx, superdrug
 trolley | Shopping trolley or cart | shopping-cart | trolley, =cart, shopping cart, in/push cart, get/grab/return cart

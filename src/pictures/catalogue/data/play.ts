@@ -7,7 +7,7 @@ puzzle | Jigsaw puzzle | puzzle-piece | jigsaw, shape sorter, crossword, sudoku,
 play-dough | Play dough | scene | playdough, playdoh, play doh/doo, =dough, clay, plasticine, slime, putty, theraputty, dough disco, pottery, roll/squash/squeeze dough
 blow-bubbles | Blow bubbles | scene | bubbles, bubble wand/machine, pop bubbles, bubble play/time
 sand-play | Sand play | scene | sand, sandpit, sandbox, sand pit/box/tray/castle, sandcastle, kinetic sand, messy play, =dig, sensory bin/tray, tuff tray, digging, mud kitchen
-water-play | Water play | sweat-droplets | water table/tray, =splash, splash pad/park, sprinkler, play with/in water, water balloons, =paddling, water fight, =pouring
+water-play | Water play | scene | water table/tray, =splash, splash pad/park, sprinkler, play with/in water, water balloons, =paddling, water fight, =pouring, 💦
 play-ball | Play ball | scene | ~ball, play/throw/kick/roll/bounce/catch ball, play catch, =catch, ball games, ball pit/pool, =throw, =kick, ball skills, pass ball, beanbag toss, bean bag toss, =throwing, =catching, =kicking, play with ball, four square, wall ball, tetherball, gaga ball, kickball, swingball
 swing | Swing | scene | swings, swingset, swing set, hammock, sensory/therapy/platform swing, swinging
 trampoline | Jump on trampoline | scene | trampoline, trampolining, =bounce, trampette, =rebound, bouncy castle, bounce house, trampoline park, jump/bounce on trampoline, =bouncing, rebound therapy
@@ -20,7 +20,7 @@ film | Film or movie | clapper-board | movie/film night, watch movie/film, dvd
 video-game | Video game | | gaming, xbox, playstation, ps4, ps5, nintendo, =switch, play switch, minecraft, roblox, fortnite, mario, mario kart, computer game, =console, controller, wii, videogame, =steam, zelda, animal crossing, fifa, =sonic, pokemon go, lego game, vr, =ds, =twitch, stardew valley, guitar hero, sims, among us, rocket league, toca boca, subway surfers, angry birds, candy crush, fall guys, splatoon, call of duty, on twitch, save game, save your game
 arcade | Arcade joystick | joystick | arcade, joystick
 board-game | Board game dice | game-die | board game, ~game, dice, boardgame, game night, monopoly, snakes and ladders, ludo, bingo, dominoes, scrabble, connect four/4, family game, hungry hippos, d and d, dnd, dungeons and dragons, candy land, candyland, guess who, chutes and ladders, mouse trap, dobble, yahtzee, pop up pirate, ticket to ride, warhammer
-cards | Card game | joker | playing cards, uno, =snap, pokemon, pokemon cards, go fish, top trumps, =cards, play cards, deck of cards
+cards | Card game | object | playing cards, uno, =snap, pokemon, pokemon cards, go fish, top trumps, =cards, play cards, deck of cards, 🃏
 chess | Chess | chess-pawn | checkers, draughts
 toy-cars | Racing car | racing-car | toy car/cars, play cars, hot wheels, race car, go kart, karting, line up cars, matchbox cars
 toy-train | Steam train | locomotive | toy train, train set/track, play trains, brio, thomas tank

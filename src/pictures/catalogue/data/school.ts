@@ -42,7 +42,7 @@ laptop | Laptop computer | | chromebook, macbook, =zoom, zoom call/meeting, onli
 pencil | Pencil | | pencil case, sharpen pencil
 pen | Pen | | biro, ~pen
 ruler | Ruler | straight-ruler | =measure, =measuring
-shapes | Geometry set square | triangular-ruler | geometry, shapes
+shapes | Shapes or geometry | object | geometry, shapes, 📐
 notebook | Notebook or journal | | diary, exercise book, journaling, journalling, reading log/record, =notes, write in journal/diary, gratitude journal, bullet journal, sketchbook
 paper | Sheet of paper | page-facing-up | =paper, =document, permission slip, rip/scrunch/shred/crumple paper, scrap paper, shred documents, fold paper
 folder | Folder | file-folder | =binder, =file, =filing, homework folder, reading/school/take-home folder

@@ -1,9 +1,9 @@
 export const sport = `
 swim | Swimming | scene | swim, swim/swimming lesson/class/club, hydrotherapy, hydro, aqua, =paddle, 🏊
 swimming-pool | Swimming pool | object | pool, paddling pool, leisure centre, water park, waterpark, swimming baths, lido
-goggles | Goggles | | swimming/swim goggles
+goggles | Goggles | object | swimming/swim goggles, 🥽
 snorkel | Snorkel and mask | diving-mask | snorkelling, snorkeling, diving
-float | Swim ring | ring-buoy | rubber ring, armbands, floaties, life jacket, lifeguard, =float
+float | Swim ring | object | rubber ring, armbands, floaties, life jacket, lifeguard, =float, 🛟
 ride-bike | Ride a bike | scene | bike/bicycle ride, ride bicycle/trike, cycling, =cycle, biking, bike, trike, tricycle, 🚴, balance bike, exercise bike, peloton, spin class, bmx
 bicycle | Bicycle | |
 bike-helmet | Bike helmet | object | helmet

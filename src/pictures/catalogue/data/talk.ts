@@ -8,7 +8,7 @@ wave-hello | Wave hello | scene | 👋, hello, =hi, greet, greeting, say hi/hell
 yes | Yes, thumbs up | thumbs-up | !yes, thumbs up, !ok, !okay, good job, well done, !good, !like, !yes please
 no | No | cross-mark | !no, no thanks, no thank you, !wrong, =cancelled, =canceled
 dislike | Thumbs down | thumbs-down | dislike, =dont like, yuck
-stop | Stop sign | stop-sign | =stop, =halt
+stop | Stop sign | scene | =stop, =halt, 🛑
 not-allowed | Not allowed | prohibited | forbidden, =not available
 tick | Tick or check mark | check-mark-button | checkmark, =correct, tick/check off, !tick, tick box
 more | More | plus | !more, =want more, !plus, =adding, !more please
@@ -23,11 +23,11 @@ pause | Pause | pause-button | =pause
 question | Question mark | red-question-mark | !what, !why, =mystery, !question
 important | Exclamation mark | red-exclamation-mark | !important, !oops
 warning | Warning | | danger, =careful, caution, =warning
-choose | Point to choose | index-pointing-up | =choose, =choice, =point, make choice, =pick one, =decide, =choosing, choice board
-thank-you | Please and thank you | palms-up-together | !please, thank you, =thanks, =manners
+choose | Point to choose | scene | =choose, =choice, =point, make choice, =pick one, =decide, =choosing, choice board, ☝️
+thank-you | Please and thank you | scene | !please, thank you, =thanks, =manners, 🤲
 clap | Clap hands | clapping-hands | applause
-high-five | High five | raised-hand | hi five, high 5, fist bump, !hand
-gentle-hands | Gentle hands | open-hands | kind/safe/nice/soft hands, be gentle, hands to self/yourself/myself, hands not for hitting, hands are not for hitting
+high-five | High five | scene | hi five, high 5, fist bump, !hand, ✋
+gentle-hands | Gentle hands | scene | kind/safe/nice/soft hands, be gentle, hands to self/yourself/myself, hands not for hitting, hands are not for hitting, 👐
 handshake | Shake hands | | say sorry, =sorry, apologise, apologize
 sign-language | Sign language | love-you-gesture | makaton, bsl, asl, =signing
 look | Look | eyes | =look, =eyes, good looking, eyes on teacher/me, eye contact, =looking, eyes on speaker/board

@@ -6,7 +6,7 @@ bus | Bus | | school bus, =coach, ride/catch/take bus, schoolbus, =transport, wa
 bus-stop | Bus stop | | bus station, next/first/second/third/last/my/our stop, get off at stop
 minibus | Minibus or van | | minivan, =shuttle
 taxi | Taxi | | cab, uber, lyft
-train | Train | | railway, ride/catch/take train, =rail
+train | Train | object | railway, ride/catch/take train, =rail, 🚆
 station | Train station | | =station, railway station, =platform
 underground | Underground or subway train | metro | underground, subway, metro, =tube
 tram | Tram | | streetcar, light rail

@@ -3,14 +3,18 @@ import { AIDS } from "./aids";
 import { BREAKFAST } from "./breakfast";
 import { CLOTHES } from "./clothes";
 import { FOOD } from "./food";
+import { FRUIT } from "./fruit";
 import { GROOMING } from "./grooming";
 import { HOME } from "./home";
+import { HOUSEHOLD } from "./household";
 import { KITCHEN } from "./kitchen";
 import { LAUNDRY } from "./laundry";
+import { PASTIMES } from "./pastimes";
 import { PLACES } from "./places";
 import { ROUTINES } from "./routines";
 import { SCHOOL } from "./school";
 import { TOILETING } from "./toileting";
+import { TOWN } from "./town";
 import { TRAVEL } from "./travel";
 import { WASHING } from "./washing";
 
@@ -29,4 +33,8 @@ export const OBJECTS: Drawings = {
   ...PLACES,
   ...TRAVEL,
   ...ROUTINES,
+  ...FRUIT,
+  ...HOUSEHOLD,
+  ...PASTIMES,
+  ...TOWN,
 };

@@ -1,6 +1,12 @@
 import type { Drawings } from "../../kit";
+import { CHECK_UP_SCENES } from "./checkUpScenes";
 import { CLINIC_SCENES } from "./clinicScenes";
 import { SESSION_SCENES } from "./sessionScenes";
 import { TALKING_SCENES } from "./talkingScenes";
 
-export const THERAPY: Drawings = { ...TALKING_SCENES, ...SESSION_SCENES, ...CLINIC_SCENES };
+export const THERAPY: Drawings = {
+  ...TALKING_SCENES,
+  ...SESSION_SCENES,
+  ...CLINIC_SCENES,
+  ...CHECK_UP_SCENES,
+};
