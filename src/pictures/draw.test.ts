@@ -13,11 +13,11 @@ beforeEach(async () => {
 });
 
 test("a picture can be peeked at once it has loaded", async () => {
-  expect(draw.peekPicture(request("bath"))).toBeUndefined();
-  const svg = await draw.loadPicture(request("bath"));
+  expect(draw.peekPicture(request("bus"))).toBeUndefined();
+  const svg = await draw.loadPicture(request("bus"));
   expect(svg).toMatch(/^<svg xmlns="http:\/\/www.w3.org\/2000\/svg" viewBox="[^"]+">.+<\/svg>$/);
-  expect(draw.peekPicture(request("bath"))).toBe(svg);
-  expect(draw.peekPicture(request("bath", "realistic"))).toBeUndefined();
+  expect(draw.peekPicture(request("bus"))).toBe(svg);
+  expect(draw.peekPicture(request("bus", "realistic"))).toBeUndefined();
 });
 
 test("the three styles differ", async () => {
@@ -48,11 +48,11 @@ test.each(["brush-teeth", "portrait", "portrait-full"])(
 
 test("a failed download rejects, and the next call tries again", async () => {
   const loaders = directory.LOADERS.illustration;
-  const shard = directory.SHARD_OF.get("bath");
+  const shard = directory.SHARD_OF.get("bus");
   loaders[shard] = jest.fn(loaders[shard]).mockRejectedValueOnce(new Error("offline"));
-  await expect(draw.loadPicture(request("bath"))).rejects.toThrow("offline");
-  expect(draw.peekPicture(request("bath"))).toBeUndefined();
-  expect(await draw.loadPicture(request("bath"))).toContain("<svg");
+  await expect(draw.loadPicture(request("bus"))).rejects.toThrow("offline");
+  expect(draw.peekPicture(request("bus"))).toBeUndefined();
+  expect(await draw.loadPicture(request("bus"))).toContain("<svg");
 });
 
 test("two copies of a picture share no id, and each keeps its references", async () => {
