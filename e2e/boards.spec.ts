@@ -204,3 +204,27 @@ test("a likeness redraws the profile's boards at once", async ({ page }) => {
     mobilityAid: "wheelchair",
   });
 });
+
+test("a long label shows whole, and Enter ends its editing", async ({ page }) => {
+  await page.goto("/");
+  await buildByHand(page, "shoes");
+  const label = textbox(page, "Step 1 label");
+  await label.fill("Wait in the waiting room with a big book");
+  await label.press("Enter");
+  await expect(label).not.toBeFocused();
+  await expect(label).not.toHaveValue(/\n/);
+  const hidden = await label.evaluate((field) => [
+    field.scrollWidth - field.clientWidth,
+    field.scrollHeight - field.clientHeight,
+  ]);
+  expect(hidden).toEqual([0, 0]);
+});
+
+test("an empty profile says when other profiles have boards", async ({ page }) => {
+  await openWith(page, sampleData([{ title: "Morning", steps: ["Bus"] }]));
+  await button(page, "Switch profile").click();
+  await button(page, "Add profile").click();
+  await textbox(page, "Name").fill("Second");
+  await saveToHome(page);
+  await expect(page.getByText("Other profiles have boards.")).toBeVisible();
+});

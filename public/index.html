@@ -32,16 +32,18 @@
         content: attr(data-picture-text);
       }
       /* Light inside dark, so that the ring shows on the ground and on a picture card. */
-      :focus-visible {
+      :focus-visible:not(input, textarea) {
         outline: 3px solid #f5f5f7;
         outline-offset: 2px;
         box-shadow: 0 0 0 7px #14162d;
       }
       /* A text field counts as keyboard-focused after a tap too, so its ring is quieter. */
-      :where(input:not([type="checkbox"]), textarea):focus-visible {
+      :where(input:focus-visible, textarea:focus-visible) {
         outline: 2px solid #a99bff;
         outline-offset: -2px;
-        box-shadow: none;
+      }
+      textarea {
+        field-sizing: content;
       }
     </style>
   </head>

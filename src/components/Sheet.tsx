@@ -18,6 +18,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { palette, radius, size, space, type } from "@/styles/theme";
 
 import { IconButton } from "./Button";
+import { isStrayTap } from "./press";
 
 const SLIDE = { duration: 180 };
 
@@ -62,7 +63,7 @@ export function Sheet({
         <View
           aria-hidden
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={(event) => isStrayTap("backdrop", event) || onClose()}
           style={styles.scrim}
         />
         <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>

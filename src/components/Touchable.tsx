@@ -1,5 +1,6 @@
 import { type KeyboardEvent, type ReactElement, type ReactNode, useId } from "react";
 import {
+  type GestureResponderEvent,
   Platform,
   Pressable,
   type PressableProps,
@@ -10,6 +11,8 @@ import {
 } from "react-native";
 
 import { tick } from "@/platform/haptics";
+
+import { isStrayTap } from "./press";
 
 export type TouchableProps = Omit<PressableProps, "style" | "onPress" | "children"> & {
   style?: StyleProp<ViewStyle>;
@@ -26,15 +29,16 @@ export function Touchable({
   children,
   ...rest
 }: TouchableProps): ReactElement {
-  const hintId = useId();
+  const id = useId();
   // react-native-web drops the hint, so a hidden element holds it.
   const hint = Platform.OS === "web" ? rest.accessibilityHint : undefined;
-  const press = (): void => {
+  const press = (event?: GestureResponderEvent): void => {
+    if (isStrayTap(id, event)) return;
     tick();
     onPress?.();
   };
   const web = {
-    "aria-describedby": hint && hintId,
+    "aria-describedby": hint && id,
     // react-native-web answers Space only on buttons, but it is the key for radios and switches.
     onKeyDown(event: KeyboardEvent): void {
       if (event.key !== " " || role === "button" || disabled) return;
@@ -56,7 +60,7 @@ export function Touchable({
       {...rest}
     >
       {children}
-      {hint ? <View id={hintId} aria-label={hint} style={styles.hint} /> : null}
+      {hint ? <View id={id} aria-label={hint} style={styles.hint} /> : null}
     </Pressable>
   );
 }

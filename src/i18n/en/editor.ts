@@ -47,7 +47,7 @@ export const picker = {
   nothingFound: "No picture matches. Try another word, a category or a photo.",
   loadFailed: "The picture search didn't load. Browse a category instead.",
   options: "Picture options",
-  optionsSummary: "{{style}} · AI picture",
+  optionsSummary: "{{style}} style",
   styleHeading: "Style for this step",
   generate: "Generate with AI",
   generating: "Drawing “{{label}}”",

@@ -75,6 +75,11 @@ export const StepRow = memo(function StepRow({
               aria-invalid={Boolean(error)}
               autoComplete="off"
               keyboardAppearance="dark"
+              // A long label wraps, and Enter still ends the editing.
+              multiline
+              submitBehavior="blurAndSubmit"
+              {...Platform.select({ web: { rows: 1, blurOnSubmit: true } })}
+              onSubmitEditing={() => void matchPictures()}
               returnKeyType="done"
               value={step.label}
               onChangeText={(text) => setStepLabel(stepId, text)}
@@ -136,6 +141,8 @@ const styles = StyleSheet.create({
     ...type.strong,
     minHeight: size.target,
     paddingHorizontal: space.sm,
+    paddingTop: 14,
+    paddingBottom: 14,
     borderRadius: radius.tile,
   },
   spoken: {

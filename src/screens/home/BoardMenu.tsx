@@ -14,9 +14,11 @@ import { useSaved } from "@/store/saved";
 
 export function BoardMenu({
   boardId,
+  onCopiedFor,
   onClose,
 }: {
   boardId: string;
+  onCopiedFor: (name: string) => void;
   onClose: () => void;
 }): ReactElement | null {
   const { t } = useTranslation();
@@ -75,7 +77,11 @@ export function BoardMenu({
               key={id}
               label={name}
               leading={<Avatar likeness={likeness} />}
-              onPress={() => finish(duplicateBoard(boardId, id))}
+              onPress={() => {
+                const saved = duplicateBoard(boardId, id);
+                if (saved && id !== board.profileId) onCopiedFor(name);
+                finish(saved);
+              }}
             />
           ))}
         </Group>

@@ -1,5 +1,12 @@
 import { router } from "expo-router";
-import { type ComponentType, type ReactElement, useCallback, useMemo, useState } from "react";
+import {
+  type ComponentType,
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, Text } from "react-native";
 
@@ -7,6 +14,7 @@ import { Avatar } from "@/components/Avatar";
 import { Button, IconButton } from "@/components/Button";
 import { DetailedTouchable } from "@/components/DetailedTouchable";
 import { Icon } from "@/components/Icon";
+import { Notice } from "@/components/Notice";
 import { ScreenFrame } from "@/components/ScreenFrame";
 import { boardsOf, currentProfile } from "@/lib/boards/lookup";
 import { useSaved } from "@/store/saved";
@@ -15,6 +23,8 @@ import { HEADER_TEXT_SCALE, palette, radius, size, space, textSize, type } from 
 import { BoardCard } from "./BoardCard";
 import type { HomeSheetsProps, OpenSheet } from "./HomeSheets";
 import { NoBoards } from "./NoBoards";
+
+const NOTICE_MS = 8000;
 
 const newBoard = (): void => router.navigate("/new");
 
@@ -25,6 +35,13 @@ export function HomeScreen({ Sheets }: { Sheets: ComponentType<HomeSheetsProps> 
   const boards = useMemo(() => boardsOf(allBoards, profile.id), [allBoards, profile.id]);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const openMenu = useCallback((boardId: string) => setSheet({ kind: "board", boardId }), []);
+  // A copy for another profile changes nothing on this screen, so it is announced.
+  const [copiedFor, setCopiedFor] = useState<string | null>(null);
+  useEffect(() => {
+    if (copiedFor === null) return;
+    const timer = setTimeout(() => setCopiedFor(null), NOTICE_MS);
+    return () => clearTimeout(timer);
+  }, [copiedFor]);
 
   return (
     <>
@@ -52,6 +69,7 @@ export function HomeScreen({ Sheets }: { Sheets: ComponentType<HomeSheetsProps> 
             onPress={() => router.navigate("/settings")}
           />
         }
+        notice={<Notice tone="info" text={copiedFor && t("home.copiedFor", { name: copiedFor })} />}
         footer={[<Button key="new" icon="add" label={t("home.newBoard")} onPress={newBoard} />]}
       >
         {({ contentStyle, contentWidth, onOffset }) => (
@@ -66,7 +84,13 @@ export function HomeScreen({ Sheets }: { Sheets: ComponentType<HomeSheetsProps> 
                 onMenu={openMenu}
               />
             )}
-            ListEmptyComponent={<NoBoards likeness={profile.likeness} onCreate={newBoard} />}
+            ListEmptyComponent={
+              <NoBoards
+                likeness={profile.likeness}
+                othersHaveBoards={allBoards.length > 0}
+                onCreate={newBoard}
+              />
+            }
             initialNumToRender={6}
             maxToRenderPerBatch={2}
             windowSize={3}
@@ -76,7 +100,7 @@ export function HomeScreen({ Sheets }: { Sheets: ComponentType<HomeSheetsProps> 
           />
         )}
       </ScreenFrame>
-      {sheet && <Sheets open={sheet} onClose={() => setSheet(null)} />}
+      {sheet && <Sheets open={sheet} onCopiedFor={setCopiedFor} onClose={() => setSheet(null)} />}
     </>
   );
 }

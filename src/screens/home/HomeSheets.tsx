@@ -4,9 +4,13 @@ import { BoardMenu } from "./BoardMenu";
 import { ProfileSwitcher } from "./ProfileSwitcher";
 
 export type OpenSheet = { kind: "profiles" } | { kind: "board"; boardId: string };
-export type HomeSheetsProps = { open: OpenSheet; onClose: () => void };
+export type HomeSheetsProps = {
+  open: OpenSheet;
+  onCopiedFor: (name: string) => void;
+  onClose: () => void;
+};
 
-export function HomeSheets({ open, onClose }: HomeSheetsProps): ReactElement {
+export function HomeSheets({ open, onCopiedFor, onClose }: HomeSheetsProps): ReactElement {
   if (open.kind === "profiles") return <ProfileSwitcher onClose={onClose} />;
-  return <BoardMenu boardId={open.boardId} onClose={onClose} />;
+  return <BoardMenu boardId={open.boardId} onCopiedFor={onCopiedFor} onClose={onClose} />;
 }

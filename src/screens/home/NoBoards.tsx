@@ -14,9 +14,11 @@ const EXAMPLE = ["eat-breakfast", "brush-teeth", "wave-goodbye"].map((key) =>
 
 export function NoBoards({
   likeness,
+  othersHaveBoards,
   onCreate,
 }: {
   likeness: Likeness | null;
+  othersHaveBoards: boolean;
   onCreate: () => void;
 }): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +38,9 @@ export function NoBoards({
       <Text role="heading" aria-level={2} style={type.title}>
         {t("home.empty")}
       </Text>
-      <Text style={styles.hint}>{t("home.emptyHint")}</Text>
+      <Text style={styles.hint}>
+        {t(othersHaveBoards ? "home.othersHaveBoards" : "home.emptyHint")}
+      </Text>
       <Button kind="secondary" label={t("home.create")} onPress={onCreate} style={styles.create} />
     </View>
   );

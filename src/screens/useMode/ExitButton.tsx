@@ -2,13 +2,13 @@ import { memo, type ReactElement, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { GestureResponderEvent } from "react-native";
 
+import { readPress } from "@/components/press";
 import type { Rect } from "@/lib/useMode/geometry";
-import { distance } from "@/lib/useMode/repeatTaps";
+import { distance } from "@/lib/repeatTaps";
 import { ignoreRestOfPress } from "@/platform/heldPress";
 
 import { Control } from "./Control";
 import { ExitHint, HOLD_MS } from "./ExitHint";
-import { readPress } from "./press";
 
 const HINT_MS = 2500;
 

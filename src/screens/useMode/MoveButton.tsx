@@ -2,10 +2,10 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { IconName } from "@/components/Icon";
+import { readPress } from "@/components/press";
 import type { Rect } from "@/lib/useMode/geometry";
 
 import { Control } from "./Control";
-import { readPress } from "./press";
 import type { Stage } from "./stage";
 
 export const MoveButton = memo(function MoveButton({

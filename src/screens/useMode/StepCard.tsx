@@ -1,13 +1,13 @@
 import { type KeyboardEvent, memo, type ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
+import { readPress } from "@/components/press";
 import type { FacePlan } from "@/lib/useMode/face";
 import type { Rect } from "@/lib/useMode/geometry";
 import { quietPalette } from "@/styles/theme";
 
 import { Face } from "./Face";
 import type { CardState } from "./Mark";
-import { readPress } from "./press";
 import type { Stage } from "./stage";
 
 export const CARD_RADIUS = 22;

@@ -1,9 +1,8 @@
+import type { Press } from "@/components/press";
 import type { ShownBoard } from "@/lib/boards/lookup";
 import type { Size } from "@/lib/useMode/geometry";
 import type { MeasuredLabel } from "@/lib/useMode/labelFit";
 import type { Move } from "@/lib/useMode/session";
-
-import type { Press } from "./press";
 
 /** What every layout works from. No tap changes it, so it never re-renders a card. */
 export type Stage = ShownBoard & {

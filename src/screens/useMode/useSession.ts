@@ -1,7 +1,8 @@
 import { useCallback, useState } from "react";
 
+import type { Press } from "@/components/press";
 import type { ShownStep } from "@/lib/boards/lookup";
-import { REPEAT_TAP_MS, repeatTapFilter } from "@/lib/useMode/repeatTaps";
+import { REPEAT_TAP_MS, repeatTapFilter } from "@/lib/repeatTaps";
 import {
   type Format,
   FRESH_SESSION,
@@ -10,8 +11,6 @@ import {
   play,
   type Session,
 } from "@/lib/useMode/session";
-
-import type { Press } from "./press";
 
 export function useSession(
   format: Format,

@@ -1,7 +1,7 @@
 import { type Ref, useEffect, useLayoutEffect, useRef, useState } from "react";
 import { AccessibilityInfo, type ScrollView, type ScrollViewProps } from "react-native";
 
-import { REPEAT_TAP_MS } from "@/lib/useMode/repeatTaps";
+import { REPEAT_TAP_MS } from "@/lib/repeatTaps";
 import type { Session } from "@/lib/useMode/session";
 import { offsetShowing, type StripPlan, stepsReached } from "@/lib/useMode/strip";
 

@@ -33,3 +33,23 @@ export function repeatTapFilter(): (tap: Tap) => boolean {
     return !repeats;
   };
 }
+
+/**
+ * Makes a function that says whether a tap is the second half of a double tap whose first half
+ * put another control under the finger. Tapping one control twice is left alone, and so is a tap
+ * that is known to be the first of a run.
+ */
+export function fallThroughFilter(): (tap: Tap, isFirst?: boolean) => boolean {
+  let last: Tap | undefined;
+  return (tap, isFirst = false) => {
+    const fallsThrough =
+      !isFirst &&
+      !!last?.point &&
+      !!tap.point &&
+      tap.place !== last.place &&
+      tap.time - last.time < REPEAT_TAP_MS &&
+      distance(last.point, tap.point) <= FINGER_WIDTH;
+    if (!fallsThrough) last = tap;
+    return fallsThrough;
+  };
+}

@@ -1,4 +1,4 @@
-import { repeatTapFilter } from "./repeatTaps";
+import { fallThroughFilter, repeatTapFilter } from "./repeatTaps";
 
 const counted = (...taps: [place: string, time: number, y?: number][]) => {
   const counts = repeatTapFilter();
@@ -21,4 +21,17 @@ test("whatever has moved under the finger is not hit", () => {
 
 test("keys have no point, so only their control matters", () => {
   expect(counted(["a", 0], ["b", 50], ["b", 100])).toEqual([true, true, false]);
+});
+
+test.each([
+  ["another control in the same place", { place: "delete", time: 300 }, true],
+  ["the same control", { time: 300 }, false],
+  ["another control a moment later", { place: "delete", time: 500 }, false],
+  ["a neighbour", { place: "delete", time: 300, point: { x: 100, y: 150 } }, false],
+  ["a key press", { place: "delete", time: 300, point: null }, false],
+])("a second tap on %s falls through: %j is %s", (_, second, expected) => {
+  const fallsThrough = fallThroughFilter();
+  const first = { place: "ask", time: 0, point: { x: 100, y: 100 } };
+  expect(fallsThrough(first)).toBe(false);
+  expect(fallsThrough({ ...first, ...second })).toBe(expected);
 });
