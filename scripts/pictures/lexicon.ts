@@ -85,9 +85,11 @@ function buildLexicon(language: SearchLanguage): Lexicon {
   const phrases = withoutRepeats([...own, ...named, ...emoji]);
 
   const byFirstWord = new Map<string, Phrase[]>();
-  for (const { words, concept, strength } of phrases) {
+  for (const { words, concept, strength, isStandIn } of phrases) {
     const [first = "", ...rest] = words;
-    byFirstWord.set(first, [...(byFirstWord.get(first) ?? []), [rest, concept, strength]]);
+    // A stand-in leads to its picture only through the search index below.
+    const phrase: Phrase = [rest, isStandIn ? NO_PICTURE : concept, strength];
+    byFirstWord.set(first, [...(byFirstWord.get(first) ?? []), phrase]);
   }
 
   const index = new MiniSearch(INDEX_OPTIONS);

@@ -2,7 +2,7 @@ import type { Grammar, Strength } from "@/pictures/search/lexicon";
 import { BREAK, splitWords } from "@/pictures/search/words";
 import { ENGLISH } from "@/pictures/vocabulary/english";
 
-export type Listed = { words: string[]; concept: number; strength: Strength };
+export type Listed = { words: string[]; concept: number; strength: Strength; isStandIn: boolean };
 
 const MARKS: Record<string, Strength> = {
   "^": "command",
@@ -10,6 +10,8 @@ const MARKS: Record<string, Strength> = {
   "=": "alone",
   "!": "whole",
 };
+/** Marks a phrase that its picture only stands in for. One of the other marks may follow it. */
+const STAND_IN = "?";
 /** Left out of English phrases, since a label may have them or not. */
 const OPTIONAL = ["a", "an", "the", "and"];
 
@@ -28,7 +30,9 @@ export function readPhrases(cell: string, concept: number, grammar: Grammar): Li
     .split(",")
     .map((phrase) => phrase.trim())
     .filter(Boolean)
-    .flatMap((phrase) => {
+    .flatMap((written) => {
+      const isStandIn = written.startsWith(STAND_IN);
+      const phrase = written.slice(isStandIn ? 1 : 0);
       const marked = MARKS[phrase.charAt(0)];
       return phrase
         .slice(marked ? 1 : 0)
@@ -37,7 +41,12 @@ export function readPhrases(cell: string, concept: number, grammar: Grammar): Li
           (starts, slot) => starts.flatMap((s) => slot.split("/").map((word) => `${s} ${word}`)),
           [""],
         )
-        .map((text) => ({ words: plainWords(text, grammar), concept, strength: marked ?? "sure" }));
+        .map((text) => ({
+          words: plainWords(text, grammar),
+          concept,
+          strength: marked ?? "sure",
+          isStandIn,
+        }));
     })
     .filter(({ words }) => words.length > 0);
 }

@@ -57,6 +57,16 @@ describe("match", () => {
     ...["flush the feeding tube", "pour water on the coals", "stretch the cover over it"],
   ])("%p gets no picture", async (label) => expect(await matched(label)).toBeNull());
 
+  test.each([
+    ["hide and seek", null],
+    ["tooth fairy", null],
+    ["do 10 wall pushes", null],
+    ["field trip to the museum", "museum"],
+    ["trip to the zoo", "zoo"],
+  ])("a stand-in hides its own words and no others: %s is %s", async (label, key) => {
+    expect(await matched(label)).toBe(key);
+  });
+
   test("text as people type it matches as clean text does", async () => {
     const { match } = await loadFinder("en");
     const untidy = fc.constantFrom(

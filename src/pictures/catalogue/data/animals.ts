@@ -4,7 +4,7 @@ cat | Pet cat | | kitten, kitty, litter box/tray, cat litter, pet/stroke/brush c
 pets | Pet paw prints | paw-prints | =pet, ~animals, vet, veterinarian, ~pets
 guide-dog | Guide dog | |
 service-dog | Assistance dog | | therapy dog
-rabbit | Rabbit or bunny | | feed rabbit/bunny, easter, easter bunny, hutch, 🐰, ~rabbit
+rabbit | Rabbit or bunny | | feed rabbit/bunny, ?easter, easter bunny, hutch, 🐰, ~rabbit
 hamster | Hamster | | guinea pig, gerbil, feed hamster, feed guinea pig
 mouse | Mouse | | mice, =mouse
 rat | Rat | | =rat
@@ -18,7 +18,7 @@ cow | Cow | | =calf
 pig | Pig | | piglet
 sheep | Sheep | ewe | =lamb
 goat | Goat | |
-hen | Hen | chicken | chickens, feed chickens/hens, collect eggs
+hen | Hen | chicken | chickens, feed chickens/hens, ?collect eggs
 rooster | Rooster | | cockerel
 chick | Chick | front-facing-baby-chick |
 duck | Duck | | feed ducks, duckling, duck pond, rubber duck

@@ -1,13 +1,13 @@
 export const celebrations = `
 birthday | Birthday party cake | birthday-cake | birthday, bday, birthday party/cake, happy birthday, blow out candles, sing happy birthday, birthday candles
-party | Party | party-popper | celebration, celebrate, pass parcel, musical chairs/statues/bumps, party games, pin tail on donkey, pinata, goody/goodie/party bag
+party | Party | party-popper | celebration, celebrate, ?pass parcel, ?musical chairs/statues/bumps, party games, ?pin tail on donkey, pinata, goody/goodie/party bag
 present | Present or gift | wrapped-gift | open/wrap/unwrap presents, =presents, secret santa
 disco | Disco | mirror-ball | prom, school disco/dance
 fireworks | Fireworks | | new year, bonfire night, fourth/4th of july
 sparkler | Sparkler | |
-flowers | Bunch of flowers | bouquet | bouquet, mother day
+flowers | Bunch of flowers | bouquet | bouquet, ?mother day
 wedding | Wedding | |
-christmas | Christmas tree | christmas-tree | xmas, decorate tree, advent, nativity, stocking
+christmas | Christmas tree | christmas-tree | xmas, decorate tree, advent, nativity, ?stocking
 santa | Santa Claus | santa-claus | father christmas, santa grotto
 halloween | Halloween pumpkin | jack-o-lantern | pumpkin, trick or treat/treating
 ghost | Ghost | |
@@ -17,7 +17,7 @@ eid | Eid or Ramadan | star-and-crescent | iftar, suhoor, islam, quran
 lantern | Red lantern | red-paper-lantern | lantern, chinese/lunar new year
 red-envelope | Red envelope | |
 mooncake | Mooncake | moon-cake | mid autumn festival
-pray | Pray | folded-hands | prayer, say prayers/grace, bedtime prayers, salah, salat, namaz, dua, fajr, maghrib, isha, blessing, worship, =grace, wudu, morning/evening prayer, =devotions
+pray | Pray | folded-hands | prayer, say prayers/grace, bedtime prayers, salah, salat, namaz, dua, fajr, maghrib, isha, blessing, worship, =grace, ?wudu, morning/evening prayer, =devotions
 prayer-beads | Prayer beads | | rosary, tasbih
 church | Church | | =mass, sunday school, chapel, cathedral
 mosque | Mosque | | masjid, madrasa, jummah

@@ -5,24 +5,24 @@ clear-table | Clear plate from table | scene | clear table/plate/dishes/place/bo
 wipe-table | Wipe the table | scene | wipe/clean/wash table/counter/surfaces/worktop/desk/sides, wipe down, clean kitchen, =dust, dusting, =polish, wipe counters/hob/stove/bench, clean spill/counters, wipe spill, spray and wipe, polishing, ^dust, ^polish, wipe shelves/shelf/fridge/microwave/tray/board, clear/clean surface
 wash-dishes | Wash the dishes | scene | dishes, do washing up, wash/rinse/dry/do dishes/pots/plates/plate/bowl/cup, drying up, dishs, scrub pots/pans, =pots, clear sink, wash/dry glasses/cups/cutlery/pans, dry up, washing up, ~wash up, tea/dish towel, soak pans/pots/dishes, draining board, dish rack
 dishwasher | Dishwasher | object | load/unload/empty dishwasher, plate/dishes/bowl in dishwasher, dish washer
-laundry | Laundry basket | scene | laundry, hamper, dirty clothes/washing, wash/washing basket, clothes in basket/hamper/wash/laundry, do/sort washing, wash clothes, hang washing/clothes, pick up clothes, =wash basket, towel/towels in hamper/basket/wash, peg out, clothesline, washing line, bring in washing, sort clothes, pyjamas/pajamas/pjs/socks in hamper/basket/wash/laundry, ~washing, clothes off floor, clothes up off floor, pick clothes up, sort whites/darks, hang out washing, airer, drying rack
+laundry | Laundry basket | scene | laundry, hamper, dirty clothes/washing, wash/washing basket, clothes in basket/hamper/wash/laundry, do/sort washing, wash clothes, hang washing/clothes, pick up clothes, =wash basket, towel/towels in hamper/basket/wash, peg out, clothesline, washing line, bring in washing, sort clothes, pyjamas/pajamas/pjs/socks in hamper/basket/wash/laundry, ~washing, clothes off floor, clothes up off floor, pick clothes up, sort whites/darks, hang out washing, ?airer, ?drying rack
 washing-machine | Laundry washing machine | object | washing machine, washer, =dryer, tumble dryer/drier, wash/washing/load on, launderette, laundromat, detergent, washing/clothes in machine, clothes/washing/laundry in/into/to/from washer/dryer, in/into/from dryer
 fold-clothes | Fold laundry clothes | scene | =fold, =folding, fold clothes/laundry/washing/towels, clothes/laundry/washing away, clothes in drawer, pair/match/sort socks, hang up clothes, clothes in wardrobe/closet, put away laundry, fold tea towels, ^fold
 iron | Iron | object | ironing, iron clothes/shirt/uniform, ^iron
 take-out-rubbish | Take out trash bin | scene | rubbish, trash, garbage, bins, bin/bins out, empty bin, bin day/bag/night, wheelie bin, take out rubbish/trash/garbage/bins, =wheelie, change bin bag, trash/rubbish bag, dumpster, =bins in, food/garden waste, food/garden bin, trash/garbage can out, trash/garbage can to curb/street/road
 bin | Rubbish bin | wastebasket | =bin, in bin/trash/garbage/rubbish, trash/garbage can, throw away/out, wastebasket, dustbin, litter picking
-recycling | Recycling | recycling-symbol | recycle, recycling bin, compost
-sweep | Sweep with a broom | scene | sweep, sweep/brush/clean floor, dustpan, rake, rake leaves, sweeping
+recycling | Recycling | recycling-symbol | recycle, recycling bin, ?compost
+sweep | Sweep with a broom | scene | sweep, sweep/brush/clean floor, dustpan, ?rake, ?rake leaves, sweeping
 broom | Broom | | ~chores, housework, ~jobs, =cleaning, =clean, clean house
 vacuum | Vacuum or hoover | scene | vacuum cleaner, vac, vacuum/hoover carpet/floor/room/rug, vacuuming, hoovering, roomba, dyson
 mop | Mop bucket | object | mop, bucket, mop/wash floor, pail, 🪣
 sponge | Cleaning sponge | | clean/scrub bathroom/toilet/sink/bath/shower/windows, wash windows, ~sponge, clean/scrub tub/bathtub/mirror/oven/fridge/microwave, squeegee
-plunger | Plunger | | plumber, unblock, unclog
+plunger | Plunger | | ?plumber, unblock, unclog
 feed-pet | Feed the pet cat | scene | feed cat/pet/kitten/kitty/animals, cat/pet food, pet care, =feed, cat/pet bowl/breakfast/dinner/water
 walk-dog | Walk the dog | scene | walk dog/puppy, dog walk, walkies, take dog out, dog for walk, dog park, dog lead/leash/harness, lead/leash on, dog round/around block
-water-plants | Water the plants | scene | water plants/flowers/garden/seeds, watering, watering can, gardening, weeding, water tomatoes/vegetables/veggies/lawn/grass/herbs/tree/houseplants, =hose, weed, water orchids/roses/succulents/cactus/pots/beds/seedlings, water sunflowers/beans/strawberries/cress/bulbs
+water-plants | Water the plants | scene | water plants/flowers/garden/seeds, watering, watering can, gardening, ?weeding, water tomatoes/vegetables/veggies/lawn/grass/herbs/tree/houseplants, =hose, ?weed, water orchids/roses/succulents/cactus/pots/beds/seedlings, water sunflowers/beans/strawberries/cress/bulbs
 plant | Pot plant | potted-plant | =plant, houseplant
-basket | Basket | | ~basket, ~picnic
+basket | Basket | | ~basket, ?~picnic
 tools | Tools | hammer-and-wrench | diy, =repair, woodwork, design technology, =dt, =workshop, =fix, shop class, =assemble, =maintenance
 hammer | Hammer | |
 screwdriver | Screwdriver | |

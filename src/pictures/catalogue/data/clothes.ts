@@ -1,10 +1,10 @@
 export const clothes = `
 get-dressed | Get dressed in clothes | scene | dressed, =dressing, clothes, clothes on, get changed, =change, change clothes, outfit, dress myself/yourself/self, =get ready, choose/pick/lay clothes, get ready for school/work, ~wardrobe, ~closet, out of pyjamas/pajamas/pjs, something/what to wear
 get-undressed | Get undressed | scene | undress, undressed, clothes/pyjamas/pajamas/pjs/jammies/uniform off, take off clothes, remove clothes, =strip, strip off, pyjama/pajama pants/top/bottoms off
-underwear | Underwear | object | underpants, undies, knickers, briefs, boxers, boxer shorts, panties, clean/fresh pants, bra, vest and pants
+underwear | Underwear | object | underpants, undies, knickers, briefs, boxers, boxer shorts, panties, clean/fresh pants, ?bra, vest and pants
 t-shirt | T-shirt | | shirt, tshirt, tee shirt, =top, top on, polo shirt, =tee, =tops, button shirt, long sleeve
 blouse | Blouse or shirt | womans-clothes | blouse, tunic
-vest | Vest or tank top | object | vest, undershirt, singlet, pe/gym/sports/football kit, gym clothes, 🎽
+vest | Vest or tank top | object | vest, undershirt, singlet, ?pe/gym/sports/football kit, ?gym clothes, 🎽
 trousers | Trousers, pants or jeans | jeans | trousers, pants, jeans, leggings, joggers, sweatpants, tracksuit, slacks, =bottoms, dungarees, overalls, zip/zipper fly/flies, do up fly/flies
 shorts | Shorts | |
 skirt | Skirt | object |
@@ -17,7 +17,7 @@ shoes | Shoes or trainers | running-shoe | shoes, sneakers, trainers, shoes/trai
 smart-shoes | Smart shoes | mans-shoe | school/work/dress shoes, polish shoes
 sandals | Sandals or flip-flops | thong-sandal | flip flops, flipflops, crocs, sliders
 boots | Boots | hiking-boot | walking/hiking/snow/winter boots
-rain-boots | Rain boots or wellies | object | wellingtons, wellington/welly boots, gumboots, galoshes, rainboots, puddles, puddle jumping
+rain-boots | Rain boots or wellies | object | wellingtons, wellington/welly boots, gumboots, galoshes, rainboots, ?puddles, puddle jumping
 slippers | Slippers | object | indoor/house shoes
 coat-on | Put coat on | scene | coat/jacket/raincoat on, zip coat/jacket, =zip, zipper, =buttons, wear coat/jacket, dress/wrap up warm, ~zip up
 hang-coat | Hang up coat | scene | hang coat/jacket, coat/jacket on peg/hook, coat/jacket off/away, =peg, =hook, =hang up, cloakroom, cubby

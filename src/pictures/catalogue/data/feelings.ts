@@ -1,11 +1,11 @@
 export const feelings = `
 happy | Happy | scene | glad, smile, cheerful, joy, joyful, proud, feel good/great/fine, laugh, pleased, =silly, 😀, 😊, 🙂, 😃, 😄, 😁, =good mood, cheer up, =funny
-sad | Sad | scene | cry, unhappy, upset, tears, lonely, feel down/blue/bad, disappointed, 😢, 😭, ☹, 🙁, 😞, miss mum/mom/dad/you, =sadness, =bored
+sad | Sad | scene | cry, unhappy, upset, tears, lonely, feel down/blue/bad, disappointed, 😢, 😭, ☹, 🙁, 😞, miss mum/mom/dad/you, =sadness, ?=bored
 angry | Angry or mad | scene | feel cross, furious, frustrated, annoyed, grumpy, anger, irritated, rage, 😠, 😡, meltdown, =mad, =furious, =tantrum, !cross, am/get/getting cross, im cross
 scared | Scared or afraid | scene | frightened, fear, scary, terrified, panic, 😨, 😱
 worried | Worried or anxious | scene | worry, nervous, anxiety, stressed, uneasy, overwhelmed, 😟, 😰, butterflies in tummy
 tired | Tired or sleepy | scene | yawn, exhausted, worn out, low energy, drained, 🥱
-calm | Calm | scene | ~calm, calm down/body, relaxed, peaceful, =content, 😌, =ready to learn, =i am safe, feel safe, feel ok/okay/better, =settled, settle down
+calm | Calm | scene | ~calm, calm down/body, relaxed, peaceful, =content, 😌, =ready to learn, =i am safe, feel safe, feel ok/okay/better, =settled, settle down, meditate, meditation, mindfulness, mindful minute/moment, guided meditation/relaxation, headspace, calm app, grounding
 excited | Excited | scene | exciting, thrilled, 🤩
 surprised | Surprised | scene | surprise, shocked, amazed, 😮, 😲
 confused | Confused | scene | puzzled, unsure, not sure, dont understand/know, do not understand/know, 😕
@@ -15,6 +15,6 @@ hurt | Hurt or in pain | scene | pain, ouch, ow, sore, owie, boo boo, ouchie, in
 hungry | Hungry | scene | starving, hunger, peckish
 feel-hot | Feel hot | scene | =hot, too hot, sweaty, too warm, 🥵, body hot
 feel-cold | Feel cold | scene | =cold, too cold, chilly, freezing, shiver, 🥶
-love | Love heart | red-heart | =love, love you, =heart, kindness, be kind, valentine, valentines day, gratitude, kind words
+love | Love heart | red-heart | =love, love you, =heart, kindness, be kind, valentine, valentines day, ?gratitude, ?kind words
 broken-heart | Broken heart | | heartbroken, grief
 `;

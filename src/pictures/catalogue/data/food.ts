@@ -3,8 +3,8 @@ apple | Apple | object | ~fruit, apple slices, applesauce, apple sauce, 🍎
 green-apple | Green apple | |
 banana | Banana | object | 🍌
 orange | Orange | tangerine | =orange, satsuma, clementine, tangerine, mandarin, orange slices
-grapes | Grapes | | raisins
-strawberry | Strawberry | | ~berries, raspberries
+grapes | Grapes | | ?raisins
+strawberry | Strawberry | | ~berries, ?raspberries
 blueberries | Blueberries | |
 cherries | Cherries | |
 pear | Pear | |
@@ -36,25 +36,25 @@ garlic | Garlic | |
 mushroom | Mushroom | brown-mushroom |
 aubergine | Aubergine or eggplant | eggplant |
 olives | Olives | olive |
-nuts | Nuts or peanuts | peanuts | peanut butter
-bread | Bread | | loaf, garlic bread, =bun, yorkshire pudding, english muffin, hot cross bun, scone
-baguette | Baguette | baguette-bread | bread roll, bakery
+nuts | Nuts or peanuts | peanuts | ?peanut butter
+bread | Bread | | loaf, garlic bread, =bun, ?yorkshire pudding, english muffin, hot cross bun, ?scone
+baguette | Baguette | baguette-bread | bread roll, ?bakery
 bagel | Bagel | |
-croissant | Croissant | | pastry, sausage/cinnamon roll, pain au chocolat, brioche
+croissant | Croissant | | pastry, ?sausage/cinnamon roll, pain au chocolat, brioche
 flatbread | Flatbread | | naan, pitta, pita, roti, chapati, tortilla
 pancakes | Pancakes | | crepe
 waffle | Waffle | |
 pretzel | Pretzel | |
 sandwich | Sandwich | | sarnie, butty, toastie, grilled cheese, pbj, pb j, peanut butter and jelly, panini, cheese/ham/tuna/egg/jam/chicken ham/cheese/mayo/salad sandwich/toastie, uncrustable
 wrap | Wrap or burrito | burrito | =wrap, fajitas, chicken wrap
-taco | Taco | | quesadilla, nachos
+taco | Taco | | quesadilla, ?nachos
 kebab | Kebab or stuffed pitta | stuffed-flatbread | gyro, shawarma
-falafel | Falafel | | meatballs
+falafel | Falafel | | ?meatballs
 pizza | Pizza | |
 burger | Burger | hamburger | hamburger, cheeseburger, mcdonalds, happy meal, fast food, maccies, burger king, maccy/maccie/mickey d/ds, mcds
-hot-dog | Hot dog | | hotdog, sausage, frankfurter
+hot-dog | Hot dog | | hotdog, ?~sausage, frankfurter
 fries | Chips or fries | french-fries | french fries, =wedges
-fish-fingers | Fish fingers | object | fish sticks, fish and chips, eat fish, fishcakes, fish for dinner/lunch/tea, salmon, tuna, cod, fish pie
+fish-fingers | Fish fingers | object | fish sticks, fish and chips, eat fish, fishcakes, fish for dinner/lunch/tea, ?salmon, ?tuna, cod, ?fish pie
 chicken | Chicken | poultry-leg | nuggets, chicken nuggets, drumstick, =roast, roast dinner
 meat | Meat or steak | cut-of-meat | beef, pork, =ham, lamb chop, barbecue, bbq, =pork chop, mince, meatloaf, =ribs, turkey dinner
 bacon | Bacon | |
@@ -73,17 +73,17 @@ prawn | Prawn or shrimp | fried-shrimp | scampi
 bento | Bento box | bento-box |
 tinned-food | Tinned food | canned-food | canned food, =tin, =cans
 jar | Jar | | =jam, ~jar
-honey | Honey | honey-pot | =syrup
+honey | Honey | honey-pot | ?=syrup
 salt | Salt | | ~salt
 popcorn | Popcorn | |
-cookie | Cookie or biscuit | | bickie, oreo, digestives, graham crackers, flapjack, jaffa cake, custard cream, jammie dodger, animal crackers, rich tea, gingerbread, gingerbread man
+cookie | Cookie or biscuit | | bickie, oreo, digestives, graham crackers, ?flapjack, jaffa cake, custard cream, jammie dodger, animal crackers, rich tea, gingerbread, gingerbread man
 cake | Cake | shortcake | ~dessert, cheesecake, brownie
 cupcake | Cupcake or muffin | | fairy cake
 doughnut | Doughnut or donut | |
 pie | Pie | | tart, crumble, quiche, shepherds/shepherd/cottage/pot pie
 pudding | Pudding or custard | custard | flan, jello, =jelly, mousse, rice pudding, trifle
-chocolate | Chocolate | chocolate-bar | chocolate/candy bar, choc, kit kat, kitkat, freddo, chocolate buttons, kinder egg, smarties, dairy milk, ~nutella
-sweets | Sweets or candy | candy | ~treat, sweetie, gummies, haribo, gummy bears, jelly beans, marshmallows, m and ms, gum, chewing gum, fruit gums
+chocolate | Chocolate | chocolate-bar | chocolate/candy bar, choc, kit kat, kitkat, freddo, chocolate buttons, kinder egg, smarties, dairy milk, ?~nutella
+sweets | Sweets or candy | candy | ~treat, sweetie, gummies, haribo, gummy bears, jelly beans, marshmallows, m and ms, ?~gum, ?chewing gum, fruit gums
 lollipop | Lollipop | | lolly
 ice-cream | Ice cream | soft-ice-cream | icecream, gelato, ice cream cone/van/truck, ice lolly, popsicle, ice pop, dairy queen
 sundae | Ice cream sundae | ice-cream | frozen yogurt

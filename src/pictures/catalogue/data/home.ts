@@ -1,6 +1,6 @@
 export const home = `
 wake-up | Wake up | scene | wake, awake, waking, wakey, wakeup, =get up, =getting up, out of bed, rise and shine, good morning, =rise, !up, open eyes, eyes open, =up at, outta bed, get yourself/myself up
-alarm-clock | Alarm clock | | alarm, set alarm, alarm off, =snooze, stop alarm
+alarm-clock | Alarm clock | | alarm, set alarm, alarm off, =snooze, stop alarm, gro clock
 open-curtains | Open the curtains | scene | curtains, blinds, drapes, open curtains/blinds, draw curtains, shades up, open shades
 make-bed | Make the bed | scene | make/tidy/straighten/strip/fix/change bed, bedding, =sheets, change sheets, bed sheets, duvet, comforter, pull up covers, bedmaking, duvet cover, bed linen, fitted sheet, pillows on bed, =covers, pull back covers
 morning | Morning sunrise | sunrise | ~morning, sunrise, dawn
@@ -10,8 +10,8 @@ nap | Nap or rest | scene | nap, naptime, napping, snooze time, siesta, rest tim
 bed | Bed | | ~bedroom, cot, crib, bunk, mattress, =my/your room
 pillow | Pillow | object | cushion, pillowcase
 lights-off | Lights off | object | light/lights/lamp off/out, turn/switch off/out light/lamp, dim lights, lights down/low, =dark, dark room, lights go dark/off/down/out, in dark
-lights-on | Lights on | object | light/lights/lamp on, =light, =lights, light switch, too bright
-lamp | Lamp or night light | object | lamp, night light, nightlight, light bulb, lightbulb, night light on, star/galaxy projector, fairy lights, gro clock, 💡
+lights-on | Lights on | object | light/lights/lamp on, =light, =lights, light switch, ?too bright
+lamp | Lamp or night light | object | lamp, night light, nightlight, light bulb, lightbulb, night light on, star/galaxy projector, fairy lights, 💡
 night | Night moon | crescent-moon | ~night, =moon, nighttime, =tonight
 evening | Evening sunset | sunset | ~evening, sunset, dusk
 home | Home or house | house | ~home, ~house, go/going/back/come/head/get home, home time, hometime, dismissal, end of day, end of school, school ends/finishes, =flat, =apartment, =inside, =indoors, come in/inside, leave school, =go in, home again, arrive home, stay home/in, walk in house, picked up from school, school pickup, =pick up time, take/takes me home
@@ -21,7 +21,7 @@ sofa | Sofa or couch | couch-and-lamp | settee, living/sitting/family/front room
 chair | Chair | | ~chair, =seat, stool, high chair, highchair, push/tuck in chair, stack chairs, rocking chair, wobble chair/cushion
 table | Table | object | ~table, dining room
 key | Keys | | keys, door/house/car key/keys, keyring, ~key
-lock | Lock | locked | lock door/up, padlock, ~locker, unlock
+lock | Lock | locked | lock door/up, padlock, ?~locker, unlock
 clock | Clock | three-oclock | !time, tell/telling time, ~clock
 mirror | Mirror | | look in mirror
 torch | Torch or flashlight | flashlight |
@@ -32,7 +32,7 @@ battery | Battery | |
 phone | Mobile phone | mobile-phone | =mobile, cellphone, cell phone, smartphone, iphone, ^text, texting, =messages, text message, whatsapp, social media, instagram, tiktok, =apps, check phone, snapchat, facebook, =discord, =scroll, scrolling, reply to messages/texts, check messages, =text, ^message, slack, group chat, answer messages
 phone-off | Phone off | object | phone away/down, no phone/phones, phone on silent, 📴
 phone-call | Phone call | telephone-receiver | telephone, ~call, call/phone/ring mum/mom/dad/mummy/mommy/daddy/grandma/grandpa/nan/nana/granny/friend, make call, ^facetime, video call/chat, call doctor/dentist/bank/gp, phone doctor/dentist/bank/gp, voicemail, ring doctor/dentist/gp, call/phone/ring someone, ^call, ^ring, ^phone, facetime, call/phone/ring back, call to/about/for, call to book/reschedule/cancel/confirm
-radio | Radio | | podcast, audiobook, audio book, yoto, tonies, toniebox
+radio | Radio | | yoto, tonies, toniebox
 lift | Lift or elevator | elevator | =lift, take lift
-picture-frame | Picture in a frame | framed-picture | =picture, art gallery, =gallery, =poster, photo album
+picture-frame | Picture in a frame | framed-picture | =picture, art gallery, =gallery, =poster, ?photo album
 `;

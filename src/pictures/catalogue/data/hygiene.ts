@@ -26,15 +26,15 @@ dry-hair | Dry hair | scene | hair dryer/drier, hairdryer, blow dry, blowdry, bl
 brush-hair | Brush hair | scene | brush/comb/do/fix/style/tie/plait/braid/detangle hair, ~hair, hair up, ponytail, plaits, braids, pigtails, detangle, detangler, brush hare, hair gel/tie, straighten/curl hair, hair in bun/bonnet/bunches, dry shampoo, dye/oil hair
 hairbrush | Hairbrush | object | hair brush
 comb | Hair comb | hair-pick | comb, afro pick/comb
-deodorant | Deodorant | object | deo, antiperspirant, roll on, body spray, perfume, cologne, aftershave, anti perspirant
+deodorant | Deodorant | object | deo, antiperspirant, roll on, body spray, ?perfume, ?cologne, ?aftershave, anti perspirant
 nail-clippers | Nail clippers | object | =nails, cut/trim/clip/file nails/toenails/fingernails, toenails, fingernails, =clippers, do/clean nails
 blow-nose | Blow nose with tissue | scene | blow/wipe/clean/runny nose, ~tissue, kleenex, hanky, handkerchief, 🤧
 cover-cough | Cover a cough | scene | cough, sneeze, cover mouth, cough/sneeze in/into elbow
 sunscreen | Put on sunscreen | scene | sunscreen, suncream, sun cream/screen/block/lotion, sunblock, spf, suntan lotion
-lotion | Lotion or cream | lotion-bottle | lotion, =cream, moisturiser, moisturizer, moisturise, moisturize, skincare, skin care, face/hand/body/eczema/skin cream, ointment, emollient, vaseline, e45, aveeno, barrier/nappy/diaper/steroid cream, moisturise face, serum, acne cream, bug spray, insect repellent, cream on, ^cream, rub/put/apply cream, magic/numbing/emla cream
+lotion | Lotion or cream | lotion-bottle | lotion, =cream, moisturiser, moisturizer, moisturise, moisturize, skincare, skin care, face/hand/body/eczema/skin cream, ointment, emollient, vaseline, e45, aveeno, barrier/nappy/diaper/steroid cream, moisturise face, serum, acne cream, ?bug spray, ?insect repellent, cream on, ^cream, rub/put/apply cream, magic/numbing/emla cream
 shave | Shave with a razor | razor | shave, razor, shaver, shave legs/face, shaving cream/foam, trim beard
-make-up | Make-up or lipstick | lipstick | make up, makeup, lipstick, lip balm/gloss, chapstick, mascara
+make-up | Make-up or lipstick | lipstick | make up, makeup, lipstick, lip gloss, ?lip balm, ?chapstick, ?mascara
 nail-polish | Nail polish | | nail varnish, paint nails, manicure
 period | Period | object | period pad/pants/products, sanitary pad/towel, change pad, tampon, menstrual, !period, =period care, period cup, new/used/clean/fresh/night pad, pad in pants/underwear/knickers, 🩸
-toilets-sign | Public toilets | restroom | public toilet/restroom/bathroom, changing room/places, locker room
+toilets-sign | Public toilets | restroom | public toilet/restroom/bathroom, changing places, ?changing room, ?locker room
 `;

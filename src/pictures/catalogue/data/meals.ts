@@ -16,12 +16,12 @@ cup | Drink cup with straw | cup-with-straw | ~cup, =glass, =straw, sippy cup, b
 milk | Glass of milk | object | milk, warm/chocolate/oat milk, pour milk, 🥛
 juice | Juice | beverage-box | juice box/carton, orange/apple juice, =squash, oj, cordial, fruit shoot, capri sun
 hot-drink | Tea, coffee or cocoa | hot-beverage | coffee, =tea, cup of tea, cuppa, drink/make/herbal tea, hot chocolate/cocoa, cocoa, latte, =mug, coffee/tea break, cappuccino, espresso, =brew, ovaltine, horlicks, chai, tea bag, teabag
-teapot | Teapot | | kettle, boil kettle/water, tea party
+teapot | Teapot | | kettle, boil kettle/water, ?tea party
 green-tea | Green tea | teacup-without-handle | matcha
 bubble-tea | Bubble tea | | boba
 baby-bottle | Baby bottle | | =formula, bottle feed, milk bottle, bedtime bottle
-pour | Pour a drink | pouring-liquid | =pour, =spill
-ice-cube | Ice cube | ice | =ice, ice pack
+pour | Pour a drink | pouring-liquid | =pour, ?=spill
+ice-cube | Ice cube | ice | =ice, ?ice pack
 cereal | Bowl of cereal | object | cereal, ~bowl, cornflakes, corn flakes, cheerios, weetabix, granola, muesli, rice krispies, coco pops, shreddies, frosties, froot/fruit loops, lucky charms, frosted flakes, shredded wheat, special k, honey hoops, cinnamon toast crunch, 🥣
 porridge | Porridge or oatmeal | object | oats, ready brek
 toast | Toast | object | toaster, french toast, crumpet, bread in toaster
@@ -29,7 +29,7 @@ yogurt | Yogurt | object | yoghurt, yoghourt, fromage frais, yoplait, gogurt, go
 crackers | Crackers | object | goldfish crackers, breadsticks, oatcakes, rice cake, cheez its, ritz, cheddars, cheez it, triscuits
 fridge | Fridge | object | refrigerator, ~freezer, ~fridge
 microwave | Microwave | object | reheat, heat up, ^microwave
-oven | Oven | object | stove, cooker, hob, preheat, air fryer
+oven | Oven | object | stove, cooker, hob, preheat, ?air fryer
 frying-pan | Fried egg in pan | cooking | =pan, =fry, fried egg, omelette, omelet, scrambled eggs
 takeaway | Takeaway or takeout | takeout-box | take away/out food, chinese food/takeaway, order food, deliveroo, doordash, uber eats, just eat, grubhub, order pizza/takeaway
 `;

@@ -2,17 +2,17 @@ export const nature = `
 sun | Sunny | object | ~sun, ~sunshine, =summer, =daytime, =sunny day, hot weather, heatwave, ☀️
 weather | Weather | sun-behind-cloud | forecast, weather chart
 cloud | Cloudy | cloud | cloud, overcast
-rain | Rain | cloud-with-rain | rainy, raining, wet play, drizzle, ~rain
+rain | Rain | cloud-with-rain | rainy, raining, ?~wet play, drizzle, ~rain
 storm | Thunderstorm | cloud-with-lightning-and-rain | thunder, lightning, stormy
 snow | Snow | cloud-with-snow | snowy, snowing, snow day, ~snow, snow angel, snowball, snowball fight
 snowflake | Snowflake | | =winter, =frost, =icy
 snowman | Snowman | snowman-without-snow | build snowman
 wind | Windy | leaf-fluttering-in-wind | =wind, breeze
 fog | Fog | | foggy, mist
-tornado | Tornado | | tornado drill, hurricane
+tornado | Tornado | | tornado drill, ?hurricane
 rainbow | Rainbow | | ~rainbow
 starry-night | Starry night | night-with-stars | night sky
-planet | Planet | ringed-planet | saturn, solar system, =planet
+planet | Planet | ringed-planet | saturn, solar system, =planet, planetarium
 shooting-star | Shooting star | | make wish
 fire | Fire | | =fire, campfire, bonfire, fireplace
 raindrop | Drop of water | droplet | !wet
@@ -21,7 +21,7 @@ palm-tree | Palm tree | |
 seedling | Seedling | | seeds, plant/sow seeds, planting, =grow, sprout, plant bean/beans/bulbs/flowers/sunflower/tree
 leaves | Autumn leaves | fallen-leaf | =leaves, =leaf, autumn, =fall, collect leaves
 flower | Flower | blossom | =daisy
-tulip | Tulip | | =spring
+tulip | Tulip | | ?=spring
 sunflower | Sunflower | |
 rose | Rose | | =rose
 cactus | Cactus | |

@@ -12,9 +12,9 @@ cousin | Cousin | child | ~cousin, cousin house
 woman-in-headscarf | Woman in a headscarf | woman-with-headscarf | hijab, headscarf
 man-in-turban | Man in a turban | man-wearing-turban | turban
 adult | Grown-up | person | ~adult, ~grown up, ~grownup, ~carer, ~caregiver, ~babysitter, ~sitter, support/key/social worker, ~parent, ~respite, ~pa, ~mentor, ~au pair, foster carer
-people | People or family | busts-in-silhouette | ~people, ~family, visitors, guests, =team, ~meeting, team meeting, =standup, family time, =visitor, =socialise, =socialize, support group, stand up meeting
+people | People or family | busts-in-silhouette | ~people, ~family, visitors, guests, =team, ~meeting, team meeting, ?=standup, family time, =visitor, =socialise, =socialize, support group, stand up meeting
 teacher | Teacher | woman-teacher | ~teacher, teaching assistant, =ta, =aide, ~tutor, headteacher, principal, =substitute, supply teacher, parents evening, parent teacher conference
-chef | Chef | cook | dinner/lunch lady
+chef | Chef | cook | ?dinner/lunch lady
 police-officer | Police officer | | police, policeman, policewoman
 firefighter | Firefighter | | fireman
 farmer | Farmer | |
@@ -25,8 +25,8 @@ scientist | Scientist | |
 artist | Artist | |
 singer | Singer | |
 astronaut | Astronaut | |
-office-worker | Office worker | | ~boss, ~manager, ~colleague, job coach
-factory-worker | Factory worker | | welder
+office-worker | Office worker | | ~boss, ~manager, ~colleague, ?job coach
+factory-worker | Factory worker | | ?welder
 judge | Judge | | =judge
 detective | Detective | |
 `;

@@ -1,6 +1,6 @@
 export const places = `
 park | Park | object | local park
-garden | House and garden | object | ~garden, backyard, back yard, ~yard, play in garden/yard/backyard, mow, mow lawn/grass, cut grass, =lawn, yard work, yardwork, allotment, 🏡
+garden | House and garden | object | ~garden, backyard, back yard, ~yard, play in garden/yard/backyard, ?mow, ?mow lawn/grass, ?cut grass, =lawn, ?yard work, ?yardwork, ?allotment, 🏡
 neighbourhood | Neighbours' houses | houses | neighbour, neighbor, neighborhood, someone house, friend house, next door
 go-shopping | Shopping at the store | scene | shopping, supermarket, grocery, groceries, grocery store/shop/shopping, food/big/weekly shop, shops, =shop, ~store, tesco, asda, aldi, lidl, sainsburys, morrisons, walmart, costco, kroger, go to target, =market, ~buy, errands, !target, waitrose, =coop, co op, trader joes, whole foods, woolworths, coles, buy food/milk/bread, click and collect, home depot, home bargains, dollar tree/store/general, five below, poundland, argos, primark, b q, pets at home, petsmart, garden centre/center, best buy, sams club, safeway, publix, cvs, walgreens, pet shop/store, toy shop/store, food order, online shop/order, instacart, ocado, shoe/sweet/charity/thrift/hardware shop/store, goodwill, farmers market, marks and spencer, m and s, iceland, smyths, hobby lobby, old navy, tk/tj maxx, superdrug
 trolley | Shopping trolley or cart | shopping-cart | trolley, =cart, shopping cart, in/push cart, get/grab/return cart
@@ -10,9 +10,9 @@ shopping-bags | Shopping bags | | clothes/shoe shopping, unpack shopping/groceri
 beach | Beach | beach-with-umbrella | seaside, =holiday, vacation, =coast, rock pool/pools/pooling
 sea | Sea wave | water-wave | =sea, ocean, =waves, surfing
 forest | Forest or woods | evergreen-tree | forest school, woodland, pine tree
-countryside | Countryside | national-park | national park, =lake, =river, =nature
-mountain | Mountain | | =hill, =climbing, rock climbing
-camping | Camping | | =camp, campsite, summer camp, scouts, cubs, =brownies, =guides, rainbows, beavers, girl/boy scouts
+countryside | Countryside | national-park | national park, ?=lake, ?=river, =nature
+mountain | Mountain | | =hill, ?=climbing, ?rock climbing
+camping | Camping | | =camp, campsite, summer camp, ?scouts, ?cubs, ?=brownies, ?=guides, ?rainbows, ?beavers, ?girl/boy scouts
 tent | Tent | |
 farm | Farm tractor | tractor | farm, tractor, petting zoo
 zoo | Zoo giraffe | giraffe | zoo, giraffe, safari, safari/wildlife park
@@ -33,5 +33,5 @@ desert | Desert | | =desert
 volcano | Volcano | |
 building-site | Building site | building-construction | construction site, =crane
 factory | Factory | | warehouse
-map | Map | world-map | =trip, field/school/day trip, outing, day out, excursion, =directions
+map | Map | world-map | ?~trip, ?~field/school/day trip, ?~outing, ?~day out, ?~excursion, =directions
 `;

@@ -1,16 +1,16 @@
 export const play = `
-play-toys | Play with toys | scene | =play, ~toys, play toys, free play/time/choice, choice/choosing/golden time, playroom, play inside, indoor play, toy time, independent/quiet play, dolls, dollhouse, barbie, action figures, pretend play, play time with toys, role play area, home corner, play kitchen, toy kitchen, small world, continuous provision, =figures, marble run, =dolly, play dolls, puppets, play centers, =playing, play shops/doctors/schools/house/families/vets/cafe/pretend, switch toys, dramatic/imaginative/imaginary/pretend play, nerf, sylvanians, playmobil, potato head, mr potato head, doll house, baby doll/dolls, loose parts, child initiated, busy board, toy box time
-play-together | Play with a friend | scene | play together, playdate, play date, play with friend/mum/mom/dad/mummy/mommy/daddy/brother/sister, ~friend, social skills/group, hang out, hide and seek, see friends, meet friend/friends, youth club/group, partner work, group game, peekaboo, play with someone, play with baby/cousin/sibling/grandma/grandpa, play buddy
-teddy | Teddy bear toy | teddy-bear | teddy bear, teddy, stuffed animal/toy, soft/cuddly toy, stuffie, =stuffy, plushie, plush, lovey, build a bear
+play-toys | Play with toys | scene | =play, ~toys, play toys, free play/time/choice, choice/choosing/golden time, playroom, play inside, indoor play, toy time, independent/quiet play, dolls, dollhouse, barbie, action figures, pretend play, play time with toys, role play area, home corner, play kitchen, toy kitchen, small world, continuous provision, =figures, marble run, =dolly, play dolls, puppets, play centers, =playing, play shops/doctors/schools/house/families/vets/cafe/pretend, ?switch toys, dramatic/imaginative/imaginary/pretend play, nerf, sylvanians, playmobil, potato head, mr potato head, doll house, baby doll/dolls, loose parts, child initiated, busy board, toy box time
+play-together | Play with a friend | scene | play together, playdate, play date, play with friend/mum/mom/dad/mummy/mommy/daddy/brother/sister, ~friend, social skills/group, hang out, ?hide and seek, see friends, meet friend/friends, youth club/group, ?partner work, group game, ?peekaboo, play with someone, play with baby/cousin/sibling/grandma/grandpa, play buddy
+teddy | Teddy bear toy | teddy-bear | teddy bear, teddy, stuffed animal/toy, soft/cuddly toy, stuffie, =stuffy, plushie, plush, lovey, build a bear, squishmallow
 build-blocks | Build with blocks | scene | blocks, lego, duplo, bricks, =build, building blocks, build tower, magnatiles, magna/magnet/magnetic tiles, =construction, jenga, =stacking, block play/center/centre/area/corner
-puzzle | Jigsaw puzzle | puzzle-piece | jigsaw, shape sorter, crossword, sudoku, word search, wordsearch, wordle, rubiks cube
+puzzle | Jigsaw puzzle | puzzle-piece | jigsaw, ?crossword, ?sudoku, ?word search, ?wordsearch, ?wordle, ?rubiks cube
 play-dough | Play dough | scene | playdough, playdoh, play doh/doo, =dough, clay, plasticine, slime, putty, theraputty, dough disco, pottery, roll/squash/squeeze dough
 blow-bubbles | Blow bubbles | scene | bubbles, bubble wand/machine, pop bubbles, bubble play/time
-sand-play | Sand play | scene | sand, sandpit, sandbox, sand pit/box/tray/castle, sandcastle, kinetic sand, messy play, =dig, sensory bin/tray, tuff tray, digging, mud kitchen
+sand-play | Sand play | scene | sand, sandpit, sandbox, sand pit/box/tray/castle, sandcastle, kinetic sand, ?messy play, =dig, sensory bin/tray, ?tuff tray, digging, ?mud kitchen
 water-play | Water play | scene | water table/tray, =splash, splash pad/park, sprinkler, play with/in water, water balloons, =paddling, water fight, =pouring, 💦
-play-ball | Play ball | scene | ~ball, play/throw/kick/roll/bounce/catch ball, play catch, =catch, ball games, ball pit/pool, =throw, =kick, ball skills, pass ball, beanbag toss, bean bag toss, =throwing, =catching, =kicking, play with ball, four square, wall ball, tetherball, gaga ball, kickball, swingball
-swing | Swing | scene | swings, swingset, swing set, hammock, sensory/therapy/platform swing, swinging
-trampoline | Jump on trampoline | scene | trampoline, trampolining, =bounce, trampette, =rebound, bouncy castle, bounce house, trampoline park, jump/bounce on trampoline, =bouncing, rebound therapy
+play-ball | Play ball | scene | ~ball, play/throw/kick/roll/bounce/catch ball, play catch, =catch, ball games, ball pit/pool, =throw, =kick, ball skills, pass ball, ?beanbag toss, ?bean bag toss, =throwing, =catching, =kicking, play with ball, four square, wall ball, tetherball, gaga ball, kickball, swingball, dodgeball
+swing | Swing | scene | swings, swingset, swing set, ?hammock, sensory/therapy/platform swing, swinging
+trampoline | Jump on trampoline | scene | trampoline, trampolining, =bounce, trampette, =rebound, ?bouncy castle, ?bounce house, trampoline park, jump/bounce on trampoline, =bouncing, rebound therapy
 dance | Dance | scene | dancing, dance party, zumba, boogie, just dance, 💃, 🕺
 use-tablet | Tablet or iPad time | scene | tablet/ipad/screen time, screentime, play/watch tablet/ipad, =screens, youtube, you tube, electronics, =device, games on tablet/ipad, tablet/ipad games, =screen, on youtube
 tablet | Tablet or iPad | object | i pad, kindle fire, fire tablet
@@ -19,9 +19,9 @@ television | Television | | tv/telly/television off, =remote
 film | Film or movie | clapper-board | movie/film night, watch movie/film, dvd
 video-game | Video game | | gaming, xbox, playstation, ps4, ps5, nintendo, =switch, play switch, minecraft, roblox, fortnite, mario, mario kart, computer game, =console, controller, wii, videogame, =steam, zelda, animal crossing, fifa, =sonic, pokemon go, lego game, vr, =ds, =twitch, stardew valley, guitar hero, sims, among us, rocket league, toca boca, subway surfers, angry birds, candy crush, fall guys, splatoon, call of duty, on twitch, save game, save your game
 arcade | Arcade joystick | joystick | arcade, joystick
-board-game | Board game dice | game-die | board game, ~game, dice, boardgame, game night, monopoly, snakes and ladders, ludo, bingo, dominoes, scrabble, connect four/4, family game, hungry hippos, d and d, dnd, dungeons and dragons, candy land, candyland, guess who, chutes and ladders, mouse trap, dobble, yahtzee, pop up pirate, ticket to ride, warhammer
+board-game | Board game dice | game-die | board game, ~game, dice, boardgame, game night, monopoly, snakes and ladders, ludo, bingo, dominoes, scrabble, connect four/4, family game, hungry hippos, d and d, dnd, dungeons and dragons, candy land, candyland, guess who, chutes and ladders, mouse trap, dobble, yahtzee, pop up pirate, ticket to ride, warhammer, checkers, draughts
 cards | Card game | object | playing cards, uno, =snap, pokemon, pokemon cards, go fish, top trumps, =cards, play cards, deck of cards, 🃏
-chess | Chess | chess-pawn | checkers, draughts
+chess | Chess | chess-pawn |
 toy-cars | Racing car | racing-car | toy car/cars, play cars, hot wheels, race car, go kart, karting, line up cars, matchbox cars
 toy-train | Steam train | locomotive | toy train, train set/track, play trains, brio, thomas tank
 robot | Robot | | robotics
@@ -60,7 +60,7 @@ video-camera | Video camera | | filming, make/record video
 knitting | Knitting wool | yarn | knit, knitting, crochet, yarn, wool
 sewing | Sewing | sewing-needle | sew, embroidery, textiles, cross stitch
 thread | Thread | | =thread
-telescope | Telescope | | stargazing, astronomy, planetarium
+telescope | Telescope | | stargazing, astronomy
 fishing | Fishing | fishing-pole | fishing rod
 ticket | Ticket | | bus/train ticket/pass, show pass, ~ticket, boarding pass, show driver pass
 `;

@@ -3,7 +3,7 @@ swim | Swimming | scene | swim, swim/swimming lesson/class/club, hydrotherapy, h
 swimming-pool | Swimming pool | object | pool, paddling pool, leisure centre, water park, waterpark, swimming baths, lido
 goggles | Goggles | object | swimming/swim goggles, 🥽
 snorkel | Snorkel and mask | diving-mask | snorkelling, snorkeling, diving
-float | Swim ring | object | rubber ring, armbands, floaties, life jacket, lifeguard, =float, 🛟
+float | Swim ring | object | rubber ring, ?armbands, floaties, ?life jacket, ?lifeguard, =float, 🛟
 ride-bike | Ride a bike | scene | bike/bicycle ride, ride bicycle/trike, cycling, =cycle, biking, bike, trike, tricycle, 🚴, balance bike, exercise bike, peloton, spin class, bmx
 bicycle | Bicycle | |
 bike-helmet | Bike helmet | object | helmet
@@ -18,13 +18,13 @@ rugby | Rugby | rugby-football |
 tennis | Tennis | | pickleball, padel
 table-tennis | Table tennis | ping-pong | ping pong
 badminton | Badminton | |
-volleyball | Volleyball | | dodgeball
+volleyball | Volleyball | |
 cricket | Cricket | cricket-game |
 hockey | Hockey | field-hockey | field hockey
 ice-hockey | Ice hockey | |
 lacrosse | Lacrosse | |
 golf | Golf | flag-in-hole | mini/crazy golf
-bowling | Bowling | | bowling alley, skittles, boccia
+bowling | Bowling | | bowling alley, skittles, ?boccia
 snooker | Snooker or pool ball | pool-8-ball | snooker, billiards, play pool, pool table
 target | Target | bullseye | darts, =hit target
 martial-arts | Karate or martial arts | martial-arts-uniform | judo, taekwondo, tae kwon do, jiu jitsu, kung fu
@@ -34,8 +34,8 @@ ice-skating | Ice skating | ice-skate | skating, =skate, ice skates/rink
 skiing | Skiing | skis | ski, snowboarding
 sledge | Sledge or sled | sled | sledging, sledding, toboggan
 canoe | Canoe or kayak | | canoeing, kayaking, rowing
-strength | Strong arm | flexed-biceps | weights, lift weights, weightlifting, weight/strength training, push ups, pushups, press ups, heavy work, =strong, wall pushes, =muscles, push wall, wall push, wall push ups, chair push ups, =plank, resistance band, carry heavy, push hands/palms together
-medal | Medal | sports-medal | sports/field day
+strength | Strong arm | flexed-biceps | weights, lift weights, weightlifting, weight/strength training, ?heavy work, =strong, ?wall pushes, =muscles, ?push wall, ?wall push, ?wall push ups, ?chair push ups, ?resistance band, ?carry heavy, ?push hands/palms together
+medal | Medal | sports-medal | ?sports/field day
 trophy | Trophy | | =win, winner, award, =competition, =tournament
 first-place | First place medal | 1st-place-medal | gold medal, first place
 finish-flag | Finish flag | chequered-flag | finish line

@@ -13,7 +13,7 @@ not-allowed | Not allowed | prohibited | forbidden, =not available
 tick | Tick or check mark | check-mark-button | checkmark, =correct, tick/check off, !tick, tick box
 more | More | plus | !more, =want more, !plus, =adding, !more please
 less | Less | minus | !less, !minus
-again | Again | counterclockwise-arrows-button | !again, =repeat, try again, change of plan, schedule change
+again | Again | counterclockwise-arrows-button | !again, =repeat, try again, ?change of plan, ?schedule change
 next | Next | right-arrow | !next, !then, !right, transition, move on, turn right
 back | Back | left-arrow | !back, !left, !go back, turn left
 arrow-up | Up arrow | up-arrow | upstairs, up stairs
@@ -31,7 +31,7 @@ gentle-hands | Gentle hands | scene | kind/safe/nice/soft hands, be gentle, hand
 handshake | Shake hands | | say sorry, =sorry, apologise, apologize
 sign-language | Sign language | love-you-gesture | makaton, bsl, asl, =signing
 look | Look | eyes | =look, =eyes, good looking, eyes on teacher/me, eye contact, =looking, eyes on speaker/board
-speech-bubble | Speech bubble | speech-balloon | social story, !message
+speech-bubble | Speech bubble | speech-balloon | !message
 star | Reward star | | =star, gold star, ~reward, ~token, =prize, earn star, =points, treasure/prize box, pick/choose prize, prize bin
 sticker-chart | Sticker reward chart | object | sticker, reward/star/token chart/board, =chart, sticker reward, behavior/behaviour chart, point sheet
 `;

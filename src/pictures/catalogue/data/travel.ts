@@ -14,7 +14,7 @@ fast-train | High-speed train | high-speed-train | bullet train
 airplane | Airplane or plane | | aeroplane, flight, =flying, =jet, board plane, =boarding, !fly, fly to
 airport | Airport, plane taking off | airplane-departure | airport, takeoff, departures
 landing | Plane landing | airplane-arrival | =landing, arrivals
-passport | Passport control | passport-control | =security, airport security
+passport | Passport control | passport-control | ?=security, airport security
 suitcase | Suitcase or luggage | luggage | pack suitcase/case, baggage, =travel, overnight bag
 baggage-claim | Baggage claim | | baggage reclaim/carousel, luggage carousel
 helicopter | Helicopter | |
@@ -33,8 +33,8 @@ hold-hands | Hold hands | scene | hold hand, holding hands, hand holding, stay c
 cross-road | Cross the road | scene | cross road/street, crossing, crosswalk, zebra crossing, look both ways, stop look listen, road safety, stop/wait at kerb/curb/road, green man, look left and right, look left look right, look right and left, lollipop lady/man, crossing guard, look for cars/traffic, cross at
 traffic-light | Traffic light | vertical-traffic-light | stoplight, =traffic, red/green light
 pushchair | Pushchair or stroller | object | buggy, pram
-road | Road | motorway | =road, motorway, highway, =street, =journey, commute
+road | Road | motorway | =road, motorway, highway, =street, ?=journey, ?~commute
 fuel | Petrol or gas pump | fuel-pump | petrol, =gas, gas/petrol station, diesel, fill up car, stop at/for gas/petrol, stop at gas/petrol station
-footprints | Footprints | | =steps
+footprints | Footprints | | ?=steps
 compass | Compass | | orienteering
 `;
