@@ -9,7 +9,6 @@ import { Notice } from "@/components/Notice";
 import { goBack, ScreenFrame } from "@/components/ScreenFrame";
 import { useKeyboardOpen } from "@/hooks/useKeyboardOpen";
 import { useLikeness } from "@/hooks/useLikeness";
-import { useSoonAfter } from "@/hooks/useSoonAfter";
 import type { Draft, DraftStep } from "@/lib/boards/draft";
 import { builtinPicture } from "@/lib/boards/lookup";
 import { type Category, CONCEPTS } from "@/pictures/catalogue";
@@ -41,7 +40,6 @@ function Picker({ draft, step }: { draft: Draft; step: DraftStep }): ReactElemen
   const [optionsOpen, setOptionsOpen] = useState(false);
   const [typed, setTyped] = useState("");
   const query = typed.trim();
-  const typing = (useSoonAfter(query) ?? "") !== query;
   const [category, setCategory] = useState<Category | null>(null);
   const [finder, setFinder] = useState<Finder | null>();
   const [recent] = useState(() => recentKeys(draft, savedData()));
@@ -98,7 +96,7 @@ function Picker({ draft, step }: { draft: Draft; step: DraftStep }): ReactElemen
           <PictureGrid
             scrolling={scrolling}
             shelves={shelves}
-            typing={typing}
+            query={query}
             label={step.label}
             currentKey={step.picture?.builtinKey ?? null}
             style={style}

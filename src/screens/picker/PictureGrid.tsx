@@ -8,6 +8,7 @@ import type { Scrolling } from "@/components/ScreenFrame";
 import { Touchable } from "@/components/Touchable";
 import type { Likeness } from "@/constants/likeness";
 import type { PictureStyle } from "@/constants/pictures";
+import { useSoonAfter } from "@/hooks/useSoonAfter";
 import { builtinPicture } from "@/lib/boards/lookup";
 import { conceptFor } from "@/pictures/catalogue";
 import { useTextScale } from "@/platform/textScale";
@@ -74,15 +75,14 @@ function rowsOf(shelves: Shelf[], columns: number): GridRow[] {
 export function PictureGrid({
   scrolling: { contentStyle, contentWidth, onOffset },
   shelves,
-  typing,
+  query,
   currentKey,
   header,
   ...tile
 }: TileProps & {
   scrolling: Scrolling;
   shelves: Shelf[];
-  /** The rows further down wait until typing pauses. */
-  typing: boolean;
+  query: string;
   currentKey: string | null;
   header: ReactElement;
 }): ReactElement {
@@ -95,6 +95,9 @@ export function PictureGrid({
   );
   const side = Math.floor(room / columns) - space.sm;
   const rows = useMemo(() => rowsOf(shelves, columns), [shelves, columns]);
+  // Each key replaces every row, so fewer are kept, and those further down wait for a pause.
+  const searching = query !== "";
+  const typing = (useSoonAfter(query) ?? "") !== query;
 
   return (
     <FlatList
@@ -123,7 +126,7 @@ export function PictureGrid({
       )}
       initialNumToRender={4}
       maxToRenderPerBatch={2}
-      windowSize={3}
+      windowSize={searching ? 2 : 3}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={32}
       onScroll={(event) => onOffset(event.nativeEvent.contentOffset.y)}
