@@ -10,7 +10,7 @@ const LONGEST_TAIL = 4;
 export function leadInAt(
   words: readonly Word[],
   from: number,
-  { grammar, isOffer }: Reading,
+  { grammar, isOffer }: Pick<Reading, "grammar" | "isOffer">,
 ): { start: number; reach: number } {
   let start = from;
   let reach = from;

@@ -8,6 +8,8 @@ import { phraseAt } from "./phrases";
 import { isGibberish, isOutOfBounds, isQuestion, isRequest, isStatement } from "./refusals";
 import { asksForRoutine, findRoutine, isOnlyFiller } from "./routines";
 import { fitToBoard, stepLabel } from "./routines/steps";
+import type { Routine } from "./routines/types";
+import { readSituation } from "./situations";
 import { splitSteps } from "./splitSteps";
 import { hasRole, type Word } from "./words";
 
@@ -36,9 +38,24 @@ function withoutPreamble({ sentence, boardType }: Request, base: SearchLanguage)
 
 function isProse(step: string, { base, boardType }: Understood): boolean {
   if (countWords(step) > MOST_WORDS.inList) return true;
+  const { read, verbs, copulas } = grammarFor(base);
+  const [first, second] = read(step);
+  // "Check the door is locked" is something to do, and "work is hard" is not.
+  if (verbs.has(first?.key ?? "") && !copulas.has(second?.key ?? "")) return false;
   // "I am safe" is a card on a calm board, and "I am hungry" on a choice board.
   const allowsStatements = boardType === "calm" || boardType === "choice";
   return isStatement(step, base) && !(allowsStatements && countWords(step) <= MOST_WORDS.alone);
+}
+
+function labelsOf(routine: Routine, request: Request, base: SearchLanguage): string[] | null {
+  const ids = fitToBoard(routine, request.boardType);
+  return ids && ids.map((id) => stepLabel(id, base, request.language));
+}
+
+function understand(request: Request, base: SearchLanguage): Understood {
+  const words = grammarFor(base).read(request.sentence.replace(/\s+/g, " "));
+  const steps = splitSteps(withoutPreamble(request, base), base, request.boardType);
+  return { ...request, base, words, steps };
 }
 
 function namedSteps(request: Understood): string[] | null {
@@ -64,8 +81,7 @@ function namedSteps(request: Understood): string[] | null {
     !/[\n>]/.test(sentence);
   if (isList && !isOneName) return null;
   const routine = findRoutine(sentence, base, boardType, { allowsDetail: !isList });
-  const ids = routine && fitToBoard(routine, boardType);
-  return ids && ids.map((id) => stepLabel(id, base, request.language));
+  return routine && labelsOf(routine, request, base);
 }
 
 async function listedSteps(request: Understood): Promise<string[] | null> {
@@ -134,11 +150,13 @@ export async function suggestLabels(request: Request): Promise<string[] | null> 
       isGibberish(step) || countWords(step) > MOST_WORDS.inList;
     return steps.length > 1 && !most(steps, isUnreadable) ? steps : null;
   }
-  const grammar = grammarFor(base);
-  const words = grammar.read(sentence.replace(/\s+/g, " "));
+  const understood = understand(request, base);
   // "Where do you want to go, park or pool?" is an offer.
-  if (isQuestion(sentence, base) && phraseAt(grammar.leadIns, words, 0).length === 0) return null;
-  const steps = splitSteps(withoutPreamble(request, base), base, boardType);
-  const understood = { ...request, base, words, steps };
-  return namedSteps(understood) ?? listedSteps(understood);
+  const isOffer = phraseAt(grammarFor(base).leadIns, understood.words, 0).length > 0;
+  if (isQuestion(sentence, base) && !isOffer) return null;
+  const situation = base === "en" ? readSituation(sentence, boardType) : null;
+  if (!situation) return namedSteps(understood) ?? listedSteps(understood);
+  if (situation.routine) return labelsOf(situation.routine, request, base);
+  if (!situation.list) return namedSteps(understood);
+  return listedSteps(understand({ ...request, sentence: situation.list }, base));
 }

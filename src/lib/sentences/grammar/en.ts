@@ -50,7 +50,7 @@ export const en: WordLists = {
     topsy and tim | charlie and lola | frog and toad | thomas and friends | trick or treat
     truth or dare | more or less | or so | or two | now and then/next board 
     first and then board | first aid/grade/day/floor/class/time/name/period/visit/trip/words/communion
-    next door/to/page/week/day/turn | last day/page/one/turn/name/period/bite/go | second grade/helping/floor
+    next door/to/page/week/day/turn | by then | last time/day/page/one/turn/name/period/bite/go | second grade/helping/floor
     third/fourth/1st/2nd/3rd grade/period | more/less/bigger/smaller than | see you later | look/looks/looking after | once more/upon/again
     after/before school club/care/program/programme/snack/activity/activities | after care/sun/shave
     clean/tidy up after yourself/myself/dog | repeat after me | if needed/necessary/wet/dry/sunny
@@ -59,7 +59,7 @@ export const en: WordLists = {
     need/needs/have/has/got/ought/remember to | i/we/you/he/she/they want/wants/like to
     i/we want/need him/her/you/them to | wants to | don't forget to | make sure to/you/we/he/she
     it's/its time to/for | it is time to/for | time to/for | let's | let us | must | should | gotta
-    we/you/i/he/she/they have/has/get/gets a/an/some/the | we/you have | we've got | can have
+    we/you/i/he/she/they have/has/get/gets a/an/some/the | we/you have | we've/he's/she's got | can have
     we'll/you'll/will have | you/he/she get/gets | there is/are | there's | it's | it is
     do/does you/he/she want | do/does you/he/she want to | would you like/prefer/rather
     would you like to | shall we | can/could/will you/we | what do/would you want/like

@@ -4,7 +4,7 @@ export const DAILY_ROUTINES: Routine[] = [
   {
     steps:
       "wake-up open-curtains toilet wash-face *get-dressed *eat-breakfast brush-teeth brush-hair",
-    en: "morning | wake up | get up | start day | get ready",
+    en: "morning | mornings | wake up | get up | start day | get ready",
     es: "mañana | levantarse | despertarse | matutina",
     fr: "matin | matinale | réveil | se lever",
     de: "morgen | morgenroutine | aufstehen",
@@ -29,7 +29,7 @@ export const DAILY_ROUTINES: Routine[] = [
   },
   {
     steps: "eat-dinner tidy-toys *bath pyjamas-on brush-teeth *bedtime-story sleep",
-    en: "evening | after dinner",
+    en: "evening | evenings | after dinner",
     es: "tarde noche | después cenar/cena",
     fr: "soir | soirée",
     de: "abend | abendroutine | abendritual",
