@@ -209,7 +209,7 @@ const SCENES: Record<string, string | ChildScene> = {
   "high-five": "giving a high five to a friend in a yellow jumper and jeans",
   choose: "pointing to one of two picture cards, which show a ball and a teddy bear",
   "thank-you": "holding a wrapped present and signing thank you, with a flat hand at their chin",
-  "gentle-hands": "gently stroking a contented cat with one flat hand",
+  "gentle-hands": "resting one open hand gently on a friend's arm",
 
   // Feelings
   happy: "looking happy, with a wide smile",

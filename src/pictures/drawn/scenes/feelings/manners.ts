@@ -11,6 +11,7 @@ import {
   heart,
   inked,
   line,
+  looseHand,
   mirrored,
   patch,
   place,
@@ -18,7 +19,6 @@ import {
   shift,
   solid,
   speechBubble,
-  tableTop,
   teddy,
   through,
   times,
@@ -26,7 +26,6 @@ import {
   type Art,
   type Drawings,
 } from "../../kit";
-import { cat } from "../chores/livingProps";
 import { besideHead } from "./gestures";
 
 const { red, yellow, green, white, steel } = COLOURS;
@@ -127,14 +126,14 @@ export const MANNERS: Drawings = {
     ];
   },
 
-  "gentle-hands": ({ child }) => {
-    const kid = child({ pose: "close-up", face: "content", turn: 0.6, tilt: 6, gaze: [1, 0.6] });
+  "gentle-hands": ({ child, friend, look }) => {
+    const kid = child({ pose: "close-up", face: "content", turn: 0.7, tilt: 4, gaze: [1, 0.3] });
+    const pal = friend({ pose: "close-up", face: "content", at: [90, 0], turn: -0.6, tilt: -4 });
     return [
-      kid.draw({
-        between: [place(tableTop(164), [36, kid.base + 8]), place(cat(), [70, kid.base + 15])],
-        right: { to: [60, kid.base - 58], elbow: [36, -100], hand: "flat", angle: 86 },
-      }),
-      place(heart(), [76, -148], { scale: 1.6 }),
+      pal.draw(),
+      kid.draw({ right: { to: shift(pal.leftShoulder, -4, 12), hand: "flat", angle: 70 } }),
+      mirrored(place(looseHand(look, "open"), [16, -218], { scale: 1.7, angle: -18 }), 45),
+      place(heart(), [45, -244], { scale: 1.3 }),
     ];
   },
 };
