@@ -41,13 +41,13 @@ export const wideTable = (top: string = darker(wood, 0.2)): Art => [
 /** Plates with scraps and a cup on top, resting on the origin. */
 export const dirtyDishes = (): Art => [
   times(3, (index) =>
-    place(edged(solid(index === 1 ? sky : white, "M-33-8H33Q27 0 17 0H-17Q-27 0-33-8Z")), [
+    place(edged(solid(index === 1 ? white : sky, "M-33-8H33Q27 0 17 0H-17Q-27 0-33-8Z")), [
       index % 2 ? 2 : 0,
       -index * 8,
     ]),
   ),
-  place(spoon(), [-20, -36], { angle: -24, scale: 0.8 }),
-  place(bowl(blue), [-12, -23], { scale: 0.8 }),
+  place(spoon(), [-6, -36], { angle: 20, scale: 0.8 }),
+  place(bowl(blue), [-12, -22], { scale: 0.8 }),
   place(cup(yellow, darker(yellow, 0.2)), [19, -23], { scale: 0.9 }),
   fine(patch(brown, "M-20-24h12q0 7-2.4 7t-2.4-3q-2.4 6-4.8 3t-2.4-7Z", circle(10, -12, 1.8))),
 ];

@@ -70,8 +70,12 @@ export const MEALTIME: Drawings = {
 
   "clear-table": ({ child }) => {
     const kid = child({ pose: "close-up", gaze: [1, 0], turn: 0.5, at: [-30, 0] });
-    const edge = kid.base - 6;
-    const stack: Point = [48, edge - 34];
+    const edge = kid.base - 2;
+    const tray: Point = [10, edge - 14];
+    const load = [
+      place(dirtyDishes(), [5, -1], { scale: 0.76 }),
+      solid(red, box(-36, -3, 72, 7, 3.5)),
+    ];
     const leftovers = [
       solid(white, oval(0, 0, 25, 15)),
       patch(COLOURS.brown, "M-15 0q2-7 8-4t3 6t-11-2Z", circle(-2, 8, 2), circle(-1, -8, 1.8)),
@@ -81,11 +85,10 @@ export const MEALTIME: Drawings = {
     return [
       kid.draw({
         between: [place(wideTable(COLOURS.navy), [4, edge]), place(leftovers, [-26, edge + 24])],
-        left: { to: [-42, edge - 4], angle: 110, elbow: [-62, edge - 13] },
-        right: { to: shift(stack, -14, 4), hand: "flat", angle: 90 },
+        left: { to: shift(tray, -33, 1), hand: "grip", angle: 80, holds: place(load, tray) },
+        right: { to: shift(tray, 32, 1), hand: "grip", angle: 100, holds: [] },
       }),
-      place(dirtyDishes(), stack),
-      arrow([44, edge + 30], [102, edge - 44], green, -44, 6),
+      arrow([40, edge + 28], [78, edge - 56], green, -34, 6),
     ];
   },
 

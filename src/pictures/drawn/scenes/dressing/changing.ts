@@ -8,6 +8,7 @@ import {
   line,
   mirrored,
   moon,
+  oval,
   patch,
   place,
   shift,
@@ -63,18 +64,22 @@ export const CHANGING: Drawings = {
   },
 
   "get-undressed": ({ child }) => {
-    const kid = child({ pose: "close-up", gaze: [0, -0.6] });
-    const hem = shift(kid.forehead, 0, -8);
-    const lift = (side: number): Arm => ({
-      to: shift(hem, side * 44, 11),
-      hand: "grip",
-      angle: side * -10,
-      elbow: [side * 41, kid.neck[1]],
+    const kid = child({ pose: "close-up", face: "happy" });
+    const inSleeve = (side: number, ear: Point, shoulder: Point): Arm => ({
+      to: shift(ear, side * 10, -15),
+      hand: "fist",
+      elbow: shift(shoulder, side * 20, -17),
     });
+    const inside = solid(darker(orange, 0.4), oval(0, 0, 52, 17));
     return [
-      kid.draw({ between: place(liftedJumper(), hem), left: lift(-1), right: lift(1) }),
-      arrow(shift(hem, -70, 46), shift(hem, -70, -4), green, 0, 6),
-      arrow(shift(hem, 70, -40), [92, kid.base - 58], green, 12, 6),
+      kid.draw({
+        behind: kid.onHead(inside),
+        left: inSleeve(-1, kid.leftEar, kid.leftShoulder),
+        right: inSleeve(1, kid.rightEar, kid.rightShoulder),
+      }),
+      kid.onHead(liftedJumper()),
+      arrow([-74, -100], [-74, -160], green, 0, 6),
+      arrow([76, -168], [90, kid.base - 58], green, 10, 6),
       place([basket(washingPile()), place(sock(COLOURS.purple), [12, -45])], [84, kid.base + 1], {
         scale: 0.9,
       }),

@@ -7,14 +7,12 @@ import {
   edged,
   faint,
   fine,
-  groundShadow,
   line,
   OUTFITS,
   oval,
   patch,
   place,
   rich,
-  rotate,
   shift,
   solid,
   tableTop,
@@ -25,7 +23,7 @@ import {
   type Drawings,
   type Point,
 } from "../../kit";
-import { backpackWithBook, hangingCoat, trainer } from "./props";
+import { backpackWithBook, doorMat, hangingCoat, trainer } from "./props";
 
 const { green, yellow, teal, wood, red } = COLOURS;
 
@@ -77,39 +75,36 @@ export const GOING_OUT: Drawings = {
     ];
   },
 
-  "shoes-on": ({ child, wheelchair }) => {
+  "shoes-on": ({ child, wheelchair, style }) => {
+    const longer = style === "realistic" ? 12 : 0;
+    // The far knee is up and its shoe is on. The near leg lies clear of it, still in its sock.
     const kid = child({
       pose: "floor-side",
       face: "busy",
       gaze: [0.8, 1],
       outfit: { ...OUTFITS.day, shoes: null },
-      lean: wheelchair ? 20 : 6,
+      lean: wheelchair ? 20 : 8,
       feet: [
-        [54, -12],
-        [50, -8],
+        [46 + longer, 14],
+        [46 + longer, -24],
       ],
     });
-    const ankle = wheelchair ? kid.rightFoot : kid.leftFoot;
-    const angle = wheelchair ? 0 : -38;
-    const onFoot = (point: Point): Point => shift(ankle, ...rotate(point, angle));
-    const knot = onFoot([12, -10]);
+    const shoe = wheelchair ? shift(kid.rightFoot, 6, 10) : shift(kid.rightFoot, 9, 18);
+    const knot = shift(shoe, 2, -20);
     const [near, far] = wheelchair
-      ? [shift(knot, -22, -34), shift(knot, 14, -42)]
-      : [shift(knot, -25, -16), shift(knot, 3, -32)];
+      ? [shift(knot, -24, -34), shift(knot, 12, -42)]
+      : [shift(knot, -20 - longer / 2, -30), shift(knot, 14, -32)];
     const laces = tube(COLOURS.white, 2, through(near, knot, far));
-    const spare: Point = wheelchair ? [ankle[0] + 68, 0] : [44, 38];
+    const spare: Point = wheelchair ? [shoe[0] + 58, 16] : [100 + longer, 25];
     return [
-      groundShadow(spare[0], 58, spare[1]),
+      place(doorMat(wheelchair ? -70 : -46, spare[0] + 40), [0, wheelchair ? -8 : 0]),
       kid.draw({
-        between: place(trainer(), onFoot([12, wheelchair ? 10 : 14]), { scale: 0.9, angle }),
+        between: place(trainer({ worn: true }), shoe, { scale: 0.9 }),
         left: { to: near, hand: "fist", holds: laces },
         right: { to: far, hand: "fist", holds: [] },
       }),
       place(trainer(), spare, { scale: 0.9 }),
-      place(
-        arrow([20, -44], [0, 0], green, 8),
-        shift(ankle, wheelchair ? 44 : 36, wheelchair ? -20 : -38),
-      ),
+      place(arrow([20, -44], [0, 0], green, 8), shift(shoe, 34, -30)),
     ];
   },
 

@@ -12,6 +12,7 @@ import {
   OUTFITS,
   oval,
   patch,
+  pictogramOnly,
   place,
   rich,
   shine,
@@ -25,19 +26,33 @@ import {
 
 const { white, yellow, navy, red, wood, orange } = COLOURS;
 
-/** Pulled up over a head with its empty sleeves hanging. The middle of its hem is the origin. */
+/** For `onHead`: pulled up over the brow and both forearms, with the ends of its sleeves flopping. */
 export function liftedJumper(): Art {
   const seam = darker(orange, 0.28);
   const shape =
-    "M-13-60Q0-54 13-60L34-54L66-24L52-11L35-28L45 6Q0-10-45 6L-35-28L-52-11L-66-24L-34-54Z";
+    "M-55 6Q-58-12-51-24L-56-72L-70-60L-81-73L-62-91Q-46-98-39-83L-29-60L-14-64Q0-60 14-64L29-60L39-83Q46-98 62-91L81-73L70-60L56-72L51-24Q58-12 55 6Q44 10 33 2Q0-22-33 2Q-44 10-55 6Z";
   return [
     solid(orange, shape),
-    patch(darker(orange, 0.55), "M-14-60Q0-56 14-60C12-41-12-41-14-60Z"),
-    line(seam, 1.3, "M-42-3Q0-18 42-3M-61-29L-47-16M61-29L47-16"),
-    fine(line(seam, 1, "M-35-28l2-14M35-28l-2-14M-22-22q8-5 15-4M8-25q8 0 14 4")),
+    patch(darker(orange, 0.55), "M-14-64Q0-61 14-64C12-47-12-47-14-64Z"),
+    line(seam, 1.3, "M-55-3Q-45 1-35-6Q0-31 35-6Q45 1 55-3"),
+    mirrored(line(seam, 1.3, "M64-65L75-78")),
+    fine(mirrored(line(seam, 1, "M29-60Q34-42 51-36M56-72l-5-8M50-22q-8 2-14-4M8-32q10-1 18 6"))),
     rich(
-      line(seam, 0.6, ...times(13, (index) => `M${index * 5 - 30} ${(index - 6) ** 2 / 8 - 10}v6`)),
+      mirrored(
+        line(seam, 0.6, ...times(6, (index) => `M${index * 5 + 2} ${index ** 2 / 3 - 18}v7`)),
+      ),
     ),
+  ];
+}
+
+/** Seen from a little above, from `left` to `right`, and deep enough to sit on. */
+export function doorMat(left: number, right: number): Art {
+  const colour = lighter(COLOURS.lilac, 0.2);
+  const shape = (inset: number): string =>
+    `M${left + 14 + inset} ${inset - 24}H${right - 16 - inset}L${right - inset * 1.3} ${34 - inset}H${left + inset * 1.3}Z`;
+  return [
+    fine(patch(colour, shape(0)), line(darker(colour, 0.18), 1.4, shape(5))),
+    pictogramOnly(solid(colour, shape(0))),
   ];
 }
 
@@ -94,11 +109,11 @@ export function hangingCoat(): Art {
 }
 
 /** Standing on the origin, 56 long, with its toe to the right and its opening at (-12, -25). */
-export function trainer(): Art {
+export function trainer({ worn = false } = {}): Art {
   const upper =
     "M-25-27Q-22-29-19-25Q-11-19-4-28Q-2-31 1-27Q8-18 20-16Q30-14 30-4H-26Q-28-16-25-27Z";
   return [
-    fine(solid(darker(red, 0.45), oval(-12, -25, 11, 4))),
+    !worn && fine(solid(darker(red, 0.45), oval(-12, -25, 11, 4))),
     solid(red, upper),
     fine(within(upper, patch(white, circle(29, -4, 12)))),
     line(white, 1.9, "M1-24l-4 5M6.4-20.4l-4 5M12-17.6l-3.4 4.6"),

@@ -2,18 +2,13 @@ import {
   burst,
   capsule,
   COLOURS,
-  darker,
   fine,
-  lighter,
   line,
-  OUTFITS,
   place,
   puff,
-  restyle,
   shift,
   solid,
   sun,
-  xy,
   type Drawings,
 } from "../../kit";
 import { sunCream, tissueBox } from "./props";
@@ -83,28 +78,18 @@ export const CARE: Drawings = {
     const kid = child({
       pose: "close-up",
       face: { eyes: "squeezed", brows: "raised", mouth: "round" },
-      outfit: { ...OUTFITS.jumper, top: COLOURS.teal },
-      turn: 0.7,
-      tilt: 8,
+      turn: 0.9,
+      tilt: 9,
     });
-    const elbow = shift(kid.mouth, 16, 6);
-    const sleeve = lighter(kid.outfit.top, 0.18);
-    const wrist = shift(kid.leftShoulder, 8, -6);
-    const shoulder = shift(kid.rightShoulder, -1, 5);
-    // The elbow comes towards the viewer, so it is drawn wider than the figure's own arm.
-    const nearSleeve = [
-      restyle(solid(sleeve, capsule(shoulder, elbow, 7.6, 9), capsule(elbow, wrist, 9, 5.8)), {
-        edged: true,
-        smooth: true,
-      }),
-      fine(line(darker(sleeve, 0.3), 1.1, `M${xy(shift(elbow, -10, 10))}l7-7`)),
-    ];
-    const cough = shift(elbow, 36, -10);
+    const elbow = shift(kid.mouth, 23, 6);
+    // The puff is under the arm, so that it ends in the crook of the elbow.
+    const cough = solid(COLOURS.sky, puff(...shift(kid.mouth, 13, 1), 8, 5.4, 6));
     return [
-      kid.draw({ right: { to: shift(wrist, -10, 4), hand: "relaxed", angle: -115, elbow } }),
-      nearSleeve,
-      solid(COLOURS.sky, puff(...cough, 11, 8.5, 6), `M${xy(shift(cough, -24, 3))}l18-9v13Z`),
-      burst(cough, 40, 17, COLOURS.blue, 8),
+      kid.draw({
+        between: fine(cough),
+        right: { to: shift(elbow, -39, 8), hand: "flat", angle: -108, elbow },
+      }),
+      burst(shift(elbow, 3, -17), 62, 15, COLOURS.blue, 10),
     ];
   },
 };

@@ -123,15 +123,15 @@ export const HAIR: Drawings = {
         place(drips, [-6, -24]),
       ];
     }
-    const hand = shift(kid.rightShoulder, 52, -17);
+    const hand = shift(kid.rightShoulder, 54, -8);
     const air = line(water, 2.4, "M-38-33q-3-4-6-3t-6-3M-39-25q-3-2-6 0t-6 0M-38-17q-3 0-6 2t-6 2");
     return [
       kid.draw({
         right: {
           to: hand,
           hand: "grip",
-          angle: 60,
-          holds: place([hairDryer(), air], hand, { angle: 8, scale: 0.95 }),
+          angle: 85,
+          holds: place([hairDryer(), air], shift(hand, 3, -2), { angle: 10 }),
         },
       }),
       drips,

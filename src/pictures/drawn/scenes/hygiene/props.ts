@@ -16,6 +16,7 @@ import {
   oval,
   patch,
   pictogramOnly,
+  place,
   restyle,
   rich,
   shine,
@@ -23,6 +24,7 @@ import {
   through,
   times,
   towards,
+  towel,
   tube,
   within,
   type Art,
@@ -117,8 +119,8 @@ export const shampoo = (): Art => [
 
 /** Held at the origin, blowing left from (-34, -25). */
 export const hairDryer = (): Art => [
-  line(charcoal, 1.8, "M1 14q0 9 6 10t3 9"),
-  solid(darker(red, 0.15), capsule([1, 12], [3, -18], 4.6, 5.6)),
+  line(charcoal, 1.8, "M0 19q0 8 6 9t3 8"),
+  solid(darker(red, 0.15), capsule([0, 15], [2, -18], 5.6, 6.4)),
   solid(charcoal, "M-22-31L-33-34V-16L-22-19Z"),
   solid(red, "M-23-33L4-39A14 14 0 0 1 4-11L-23-17Z"),
   solid(white, circle(5, -25, 6.6)),
@@ -155,3 +157,12 @@ export function headTowel(): Art {
     line(darker(blue, 0.28), 1.2, "M-37 14Q-36-14-20-27M-6-33Q10-34 20-26"),
   ];
 }
+
+/** A towel on a rail that is fixed to a tiled wall. The middle of the rail is the origin. */
+export const towelRail = (): Art => [
+  solid(lighter(COLOURS.sky, 0.5), box(-48, -32, 96, 100, 5)),
+  fine(line(white, 1.4, "M-24-31V67M0-31V67M24-31V67M-47-7H47M-47 18H47M-47 43H47")),
+  tube(COLOURS.grey, 4, "M-37 0H37"),
+  solid(COLOURS.grey, circle(-37, 0, 5.4), circle(37, 0, 5.4)),
+  place(towel(), [0, 0], { scale: 0.86 }),
+];

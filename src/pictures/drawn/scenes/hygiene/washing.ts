@@ -1,20 +1,16 @@
 import {
   basin,
   bubble,
-  circle,
   COLOURS,
   fine,
   foam,
   line,
   place,
   shift,
-  solid,
   tap,
-  towel,
-  tube,
   type Drawings,
 } from "../../kit";
-import { droplets, flannel } from "./props";
+import { droplets, flannel, towelRail } from "./props";
 
 export const WASHING: Drawings = {
   "wash-hands": ({ child }) => {
@@ -50,23 +46,18 @@ export const WASHING: Drawings = {
       turn: -0.5,
       at: [12, 0],
     });
-    const hangingTowel = [
-      tube(COLOURS.steel, 4, "M-96-118H-28"),
-      solid(COLOURS.grey, circle(-96, -118, 4.6)),
-      place(towel(), [-59, -117], { scale: 1.05 }),
-    ];
     return [
       kid.draw({
-        between: hangingTowel,
-        left: { to: [-48, -97], hand: "open", angle: -55 },
+        behind: place(towelRail(), [-62, kid.base - 68]),
+        left: { to: [-54, -99], hand: "open", angle: -55 },
         right: {
-          to: [-26, -77],
+          to: [-27, -77],
           hand: "open",
           angle: -75,
           elbow: shift(kid.rightShoulder, -22, 20),
         },
       }),
-      droplets([-76, -136], [-61, -142], [-46, -136]),
+      droplets([-77, -137], [-62, -141], [-47, -137]),
     ];
   },
 

@@ -2,23 +2,20 @@ import {
   arrow,
   chairSide,
   COLOURS,
-  fine,
   groundShadow,
   inked,
   musicNote,
-  oval,
-  patch,
   place,
   ripples,
   shift,
   solid,
   type Arm,
-  type Art,
   type Drawings,
   type Point,
 } from "../../kit";
 import { roundSign } from "../calm/signs";
 import { besideHead } from "../feelings/gestures";
+import { floorStrip } from "../floor";
 import { CLASSMATES, friendWithBunches, fromBehind } from "./classmates";
 import {
   bigEar,
@@ -43,15 +40,13 @@ export const CLASS_SCENES: Drawings = {
 
   "line-up": ({ child, friend, wheelchair }) => {
     const queueing = { pose: "stand-side", turn: 1, gaze: [1, 0] } as const;
-    const spot = (colour: string): Art => fine(patch(colour, oval(4, 0, 36, 9)));
-    // The line runs away from us towards the door, which keeps the child large and the heads apart.
     return [
-      place(door(), [198, -52], { scale: 0.9 }),
-      place([spot(COLOURS.yellow), friend(queueing).draw()], [156, -36], { scale: 0.78 }),
-      place([spot(COLOURS.leaf), friendWithBunches(friend, queueing)], [80, -18], { scale: 0.86 }),
-      !wheelchair && spot(COLOURS.sky),
-      child({ ...queueing, at: [wheelchair ? -16 : -4, 0] }).draw(),
-      arrow([50, 18], [210, -20], COLOURS.green, 0, 8),
+      floorStrip(COLOURS.wood, wheelchair ? -76 : -46, 252),
+      place(door(), [202, -6], { scale: 1.04 }),
+      place(friend(queueing).draw(), [160, 2], { scale: 0.9 }),
+      place(friendWithBunches(friend, queueing), [80, 2], { scale: 0.9 }),
+      child({ ...queueing, at: [wheelchair ? -18 : -4, 2] }).draw(),
+      arrow([10, -216], [130, -216], COLOURS.green, 0, 8),
     ];
   },
 

@@ -22,6 +22,7 @@ import {
 } from "../../kit";
 import { besideHead, waving } from "../feelings/gestures";
 import { thoughtCloud } from "../feelings/moodMarks";
+import { floorStrip } from "../floor";
 import { lightBulb, talker } from "./sessionProps";
 
 const words = (flip = false): Art => [
@@ -134,17 +135,18 @@ export const TALKING_SCENES: Drawings = {
     ];
   },
 
-  "wave-goodbye": ({ child, friend }) => {
-    const kid = child({ pose: "close-up", face: "talking", turn: 0.7, gaze: [1, 0] });
-    const pal = friend({ pose: "walk", turn: -0.8, gaze: [-1, 0] });
+  "wave-goodbye": ({ child, friend, wheelchair }) => {
+    const kid = child({ pose: "stand", face: "talking", turn: 0.7, gaze: [1, 0] });
+    const pal = friend({ pose: "walk", turn: -0.6, gaze: [-1, 0] });
     const [wave, reply] = [waving(kid, 1), waving(pal, -1)];
     const leaving = pal.draw({
       behind: place(backpack(), shift(pal.tummy, -25, -4)),
       left: reply.arm,
     });
     return [
-      place(leaving, [120, -112], { scale: 0.52 }),
-      arrow([92, -94], [150, -94], COLOURS.green, 0, 6),
+      floorStrip(COLOURS.leaf, wheelchair ? -60 : -44, 206),
+      place(leaving, [156, 0], { scale: 0.8 }),
+      arrow([126, -176], [202, -176], COLOURS.green, 0, 7),
       kid.draw({ right: wave.arm }),
       wave.marks,
     ];
