@@ -1,5 +1,12 @@
 import type { Candidate } from "./candidates";
-import { contextOf, isInUnknownCompound, isWholeLabel, standsAlone } from "./doubts";
+import {
+  contextOf,
+  isInUnknownCompound,
+  isWholeLabel,
+  namesSlot,
+  standsAlone,
+  withoutDirections,
+} from "./doubts";
 import { type Grammar, NO_PICTURE } from "./lexicon";
 import { isContent, type Token } from "./reader";
 import { isPoorlyUnderstood } from "./unknownWords";
@@ -101,15 +108,17 @@ export function choose(found: Candidate[], tokens: Token[], grammar: Grammar): C
   const possible = found.filter(
     (candidate) =>
       !tokens[candidate.start]?.negated &&
+      !namesSlot(candidate, tokens, grammar) &&
       (candidate.strength !== "whole" || isWholeLabel(candidate, tokens)),
   );
   const context = contextOf(possible, tokens);
   const hasNegation = tokens.some((token) => token.negated && isContent(token));
 
-  const ranked = withoutOverlaps(
+  const phrases = withoutOverlaps(
     possible.filter((one) => one.strength !== "alone" || standsAlone(one, context)),
     tokens,
-  )
+  );
+  const ranked = withoutDirections(phrases, tokens, grammar)
     .filter((candidate) => !headLast || !isInUnknownCompound(candidate, context))
     .map((candidate) => ({ candidate, rank: rankOf(candidate, tokens, headLast) }))
     .filter(({ rank }) => rank > RANK.emoji || !hasNegation)

@@ -1,4 +1,5 @@
 import type { Candidate } from "./candidates";
+import type { Grammar } from "./lexicon";
 import { isContent, type Token } from "./reader";
 import { isEmoji } from "./words";
 
@@ -70,4 +71,37 @@ export function isInUnknownCompound(candidate: Candidate, context: Context): boo
   // "Chicken pox". An opening "read" or "swim" is a verb, and may take any object.
   const isNoun = role === "thing" || (role !== "scene" && start > 0);
   return isNoun && isUnexplained(start + 1) && tokens[start + 1]?.forms.size === 0;
+}
+
+/** "Block 2" and "table B" name a slot, and are no toy or furniture. */
+export function namesSlot({ places, end }: Candidate, tokens: Token[], grammar: Grammar): boolean {
+  const [mark, next] = [tokens[end + 1]?.text ?? "", tokens[end + 2]];
+  // A lone letter may be a word, as in "block a shot".
+  const isMark =
+    /^\d+[a-z]?$/.test(mark) || (/^[a-z]$/.test(mark) && (!next || next.kind === "break"));
+  return places.length === 1 && isMark && grammar.slots.includes(tokens[end]?.text ?? "");
+}
+
+/** "Take your cup downstairs" is about the cup, while "outside with Dad" is about going outside. */
+export function withoutDirections(
+  candidates: Candidate[],
+  tokens: Token[],
+  { directions }: Grammar,
+): Candidate[] {
+  const subjectsOf = ({ places }: Candidate): Token[] =>
+    places.flatMap((place) => tokens[place] ?? []).filter(isInThisStep);
+  const isDirection = (candidate: Candidate): boolean =>
+    candidate.strength !== "sure" &&
+    subjectsOf(candidate).some(({ text }) => directions.includes(text));
+  const subjects = candidates.filter(
+    (one) => one.role !== "person" && !isDirection(one) && subjectsOf(one).length > 0,
+  );
+  // "Home then snack" is two steps, and the first counts.
+  const sharesClause = (a: Candidate, b: Candidate): boolean =>
+    tokens
+      .slice(Math.min(a.start, b.start), Math.max(a.start, b.start))
+      .every(({ kind }) => kind !== "joins" && kind !== "break");
+  return candidates.filter(
+    (one) => !isDirection(one) || !subjects.some((subject) => sharesClause(one, subject)),
+  );
 }

@@ -25,6 +25,10 @@ export type Grammar = {
   otherStep: string[];
   /** Verbs that mean something else with an object: "slide the tray in", "goûter la soupe". */
   intransitives: string[];
+  /** Words such as "outside", which say where and give way to what. */
+  directions: string[];
+  /** With a number or letter, these name a part of the timetable or building: "Block 2". */
+  slots: string[];
   /** What follows one of these is somebody's name. */
   titles: string[];
   /** First names that are also, or are close to, a picture's word. */

@@ -43,6 +43,14 @@ describe("match", () => {
     ["water the tomato plants", "water-plants"],
     ["put petrol in the car", "fuel"],
     ["slide the tray into the oven", "oven"],
+    ["put phone away downstairs", "phone-off"],
+    ["take your cup downstairs", "cup"],
+    ["bring your bag home", "backpack"],
+    ["outside, then table", "playground"],
+    ["go upstairs", "arrow-up"],
+    ["outside with Dad", "playground"],
+    ["Block 2 maths", "maths"],
+    ["lunch in the park", "eat-lunch"],
     ["wash hans", "wash-hands"],
     ["baby sister", "sister"],
     ["feed the baby", "baby"],
@@ -54,6 +62,7 @@ describe("match", () => {
     ...["", "  ", "12B", "bush", "training", "Beth", "Mrs Bird", "step 3", "chicken pox"],
     ...["no TV", "don’t run", "no more iPad", "take tablet", "glass of wine", "constructor"],
     ...["lockdown", "Mum's begonias", "the TV stand", "tear along the edge", "good boy"],
+    ...["Block 2", "Block A", "table 3", "Owl class", "take the gizmo upstairs"],
     ...["flush the feeding tube", "pour water on the coals", "stretch the cover over it"],
   ])("%p gets no picture", async (label) => expect(await matched(label)).toBeNull());
 

@@ -48,6 +48,8 @@ export const ENGLISH: Grammar = {
   negators: list("no not dont doesnt didnt cant cannot wont never without stop avoid skip quit"),
   otherStep: list("after before until till while during instead when whenever if because unless"),
   intransitives: list("slide swing stretch rest catch spit swish"),
+  directions: list("upstairs downstairs stairs inside outside indoors outdoors home"),
+  slots: list("block table station centre center lesson class circle task activity desk door line"),
   titles: list("mr mrs ms miss mx sir dr aunt auntie aunty uncle"),
   names: list(`
     abby aiden alex alfie amy ann anna archie ash ava bea bailey bella ben benny beth betty bill billy
@@ -87,7 +89,7 @@ export const ENGLISH_WITHOUT_PICTURE = `wine, beer, alcohol, vodka, whisky, gin,
   apple store, sea salt, pig tails, mouse mat, dog tired, turtle neck, hair spray, egg shell,
   ring binder, key words, fish oil,
   sleeping bag, bus lane, nail biting, catch up, kick off, =stand up, run out, table of contents, duct/duck tape,
-  block b/c/d, hot potato, period 1/2/3/4/5/6/7/8, first/second/third/last/free period, tooth pick,
+  hot potato, period 1/2/3/4/5/6/7/8, first/second/third/last/free period, tooth pick,
   feeding/g tube, flush tube/line/port, exit ticket, time sheet, timesheet, morning bins/tubs,
   dry cleaning/cleaner/cleaners, water/oven/room temperature, brain dump, pop tart, match colours/colors,
   date night, out of office, crisps, home school book, turtle time, buddy bench, read meter, gas/water/electric meter, =hand in/out,
@@ -97,4 +99,6 @@ export const ENGLISH_WITHOUT_PICTURE = `wine, beer, alcohol, vodka, whisky, gin,
   red rover, leap frog, leapfrog, piggy back, dog tag, bear hunt, book mark, test strip, cotton bud/ball/wool,
   nail file/brush, tooth guard, mouth/gum guard/shield, shin/knee/elbow pads/guards, ear piercing,
   heat/ice/crash pad, hot water bottle, baby gate/monitor, stair gate, lint trap/filter/roller,
-  visitor/guest book, swing by`;
+  visitor/guest book, swing by, non uniform, open evening/day/house, bell ringer,
+  owl/butterfly/bee/ladybird/ladybug/caterpillar/penguin/dolphin/tiger/lion/panda/hedgehog/fox/rainbow/sunflower class/room/group/table/team,
+  team owls/tigers/lions/bears/dolphins/sharks/eagles, ~red/blue/green/yellow/orange/purple table/class, pediasure, busy bees, =monitor on`;

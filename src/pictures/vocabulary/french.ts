@@ -58,6 +58,8 @@ export const FRENCH: Grammar = {
   negators: list("pas ne n non jamais sans interdit"),
   otherStep: list("apres avant pendant quand lorsque si"),
   intransitives: list("gouter goute sauter saute arreter arrete reposer repose balancer"),
+  directions: [],
+  slots: list("bloc table"),
   titles: list("mme monsieur madame dr tata tonton"),
   names:
     list(`rose pierre olive prune alice arthur camille chloe emma gabriel hugo ines jade jules lea

@@ -62,6 +62,8 @@ export const GERMAN: Grammar = {
   negators: list("nicht kein keine keinen nie ohne"),
   otherStep: list("nach vor vorm wahrend bis wenn bevor nachdem"),
   intransitives: [],
+  directions: [],
+  slots: list("block tisch"),
   titles: list("herr herrn frau dr tante onkel"),
   names:
     list(`rose wolf anna ben elias emil emma felix finn hanna hannah jonas lea lena leon lina lisa

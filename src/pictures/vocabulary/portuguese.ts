@@ -53,6 +53,8 @@ export const PORTUGUESE: Grammar = {
   negators: list("nao nunca sem nada nem proibido"),
   otherStep: list("depois antes durante quando enquanto apos"),
   intransitives: list("correr pular pula parar descansar balancar"),
+  directions: [],
+  slots: list("bloco mesa"),
   titles: list("sr sra dona dr dra tio tia"),
   names:
     list(`rosa sol lua leo alice ana arthur beatriz bernardo davi gabriel helena ines joao julia

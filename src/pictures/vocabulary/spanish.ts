@@ -61,6 +61,8 @@ export const SPANISH: Grammar = {
   negators: list("no nunca sin nada ni prohibido"),
   otherStep: list("despues antes durante cuando mientras tras"),
   intransitives: list("correr corre saltar salta parar descansar descansa"),
+  directions: [],
+  slots: list("bloque mesa"),
   titles: list("sr sra senor senora dr dra don dona tio tia seno miss"),
   names:
     list(`rosa sol luna leo leon mar paloma ana carlos carmen daniel diego elena hugo javier juan

@@ -12,7 +12,7 @@ fish | Fish | | ~goldfish, feed fish, ~fish
 bird | Bird | | budgie, feed birds, birdwatching, bird watching/feeder
 parrot | Parrot | |
 turtle | Turtle or tortoise | |
-horse | Horse riding | | horse, pony, horseback, horse/horseback/pony riding/ride, =riding, stables, equine therapy, hippotherapy
+horse | Horse riding | | horse, pony, horseback, horse/horseback/pony riding/ride, =riding, stables, equine therapy, hippotherapy, horse grooming, groom horse/pony, muck out, ?rocking horse
 donkey | Donkey | |
 cow | Cow | | =calf
 pig | Pig | | piglet
@@ -51,9 +51,11 @@ sloth | Sloth | |
 fox | Fox | |
 wolf | Wolf | |
 deer | Deer | | reindeer
+moose | Moose | |
 squirrel | Squirrel | chipmunk | chipmunk
 hedgehog | Hedgehog | |
 badger | Badger | | =badger
+skunk | Skunk | |
 raccoon | Raccoon | |
 otter | Otter | |
 beaver | Beaver | |
@@ -67,6 +69,7 @@ dolphin | Dolphin | |
 shark | Shark | |
 seal | Seal | | =seal, sea lion
 octopus | Octopus | |
+squid | Squid | |
 crab | Crab | |
 lobster | Lobster | |
 jellyfish | Jellyfish | |
@@ -75,6 +78,8 @@ bee | Bee | honeybee | bumblebee
 ladybird | Ladybird or ladybug | lady-beetle |
 caterpillar | Caterpillar | bug | =bug, insects, minibeasts, bug hunt
 ant | Ant | | =ant
+beetle | Beetle | |
+mosquito | Mosquito | | mosquito/bug/insect bite
 spider | Spider | | =spider
 snail | Snail | |
 worm | Worm | | =worm

@@ -5,7 +5,7 @@ present | Present or gift | wrapped-gift | open/wrap/unwrap presents, =presents,
 disco | Disco | mirror-ball | prom, school disco/dance
 fireworks | Fireworks | | new year, bonfire night, fourth/4th of july
 sparkler | Sparkler | |
-flowers | Bunch of flowers | bouquet | bouquet, ?mother day
+flowers | Bunch of flowers | bouquet | bouquet, ?mother day, florist
 wedding | Wedding | |
 christmas | Christmas tree | christmas-tree | xmas, decorate tree, advent, nativity, ?stocking
 santa | Santa Claus | santa-claus | father christmas, santa grotto
@@ -19,10 +19,12 @@ red-envelope | Red envelope | |
 mooncake | Mooncake | moon-cake | mid autumn festival
 pray | Pray | folded-hands | prayer, say prayers/grace, bedtime prayers, salah, salat, namaz, dua, fajr, maghrib, isha, blessing, worship, =grace, ?wudu, morning/evening prayer, =devotions
 prayer-beads | Prayer beads | | rosary, tasbih
-church | Church | | =mass, sunday school, chapel, cathedral
+church | Church | | =mass, sunday school, chapel, cathedral, baptism, christening
 mosque | Mosque | | masjid, madrasa, jummah
-synagogue | Synagogue | | shul, hebrew school
+kaaba | Kaaba | | hajj, umrah, mecca
+synagogue | Synagogue | | shul, hebrew school, bar/bat mitzvah
 temple | Temple | hindu-temple | mandir, puja, =temple
+om | Om symbol | | hinduism, !om
 gurdwara | Sikh khanda | khanda | sikh, vaisakhi
 cross | Christian cross | latin-cross | bible, bible study, jesus, communion
 star-of-david | Star of David | | shabbat, passover, torah

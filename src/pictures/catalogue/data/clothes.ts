@@ -1,11 +1,11 @@
 export const clothes = `
-get-dressed | Get dressed in clothes | scene | dressed, =dressing, clothes, clothes on, get changed, =change, change clothes, outfit, dress myself/yourself/self, =get ready, choose/pick/lay clothes, get ready for school/work, ~wardrobe, ~closet, out of pyjamas/pajamas/pjs, something/what to wear
+get-dressed | Get dressed in clothes | scene | dressed, =dressing, clothes, clothes on, get changed, =change, change clothes, outfit, dress myself/yourself/self, =get ready, choose/pick/lay clothes, get ready for school/work, ~wardrobe, ~closet, out of pyjamas/pajamas/pjs, something/what to wear, change/get into pe/gym/sports/football kit, pe/gym/football kit on
 get-undressed | Get undressed | scene | undress, undressed, clothes/pyjamas/pajamas/pjs/jammies/uniform off, take off clothes, remove clothes, =strip, strip off, pyjama/pajama pants/top/bottoms off
 underwear | Underwear | object | underpants, undies, knickers, briefs, boxers, boxer shorts, panties, clean/fresh pants, ?bra, vest and pants
 t-shirt | T-shirt | | shirt, tshirt, tee shirt, =top, top on, polo shirt, =tee, =tops, button shirt, long sleeve
 blouse | Blouse or shirt | womans-clothes | blouse, tunic
-vest | Vest or tank top | object | vest, undershirt, singlet, ?pe/gym/sports/football kit, ?gym clothes, 🎽
-trousers | Trousers, pants or jeans | jeans | trousers, pants, jeans, leggings, joggers, sweatpants, tracksuit, slacks, =bottoms, dungarees, overalls, zip/zipper fly/flies, do up fly/flies
+vest | Vest or tank top | object | vest, undershirt, singlet, 🎽, thermals, base layer, ?pe/gym/sports/football kit, ?gym clothes
+trousers | Trousers, pants or jeans | jeans | trousers, pants, jeans, leggings, joggers, sweatpants, tracksuit, slacks, =bottoms, dungarees, overalls, zip/zipper fly/flies, do up fly/flies, ?=belt on, ?tuck in shirt
 shorts | Shorts | |
 skirt | Skirt | object |
 dress | Dress | | frock, pinafore, dress on, !dress
@@ -13,36 +13,42 @@ sweater | Sweater or jumper | object | hoodie, hoody, sweatshirt, cardigan, pull
 school-uniform | School uniform | object | uniform, blazer, school clothes, uniform on
 socks | Socks | | tights, socks on/off
 shoes-on | Put shoes on | scene | shoes/trainers/sneakers on, tie/fasten shoes/laces, laces, shoelaces, velcro
-shoes | Shoes or trainers | running-shoe | shoes, sneakers, trainers, shoes/trainers/sneakers off/away, running/tennis/gym/pe shoes, plimsolls, footwear, shoes on rack, cleats, =shoe, =kicks, =runners, daps
+shoes | Shoes or trainers | running-shoe | shoes, sneakers, trainers, shoes/trainers/sneakers off/away, running/tennis/gym/pe shoes, plimsolls, footwear, shoes on rack, cleats, =shoe, =kicks, =runners, daps, ?wipe feet
 smart-shoes | Smart shoes | mans-shoe | school/work/dress shoes, polish shoes
+flat-shoes | Flat shoes | flat-shoe | ballet flats/pumps
+high-heels | High heels | high-heeled-shoe |
 sandals | Sandals or flip-flops | thong-sandal | flip flops, flipflops, crocs, sliders
 boots | Boots | hiking-boot | walking/hiking/snow/winter boots
 rain-boots | Rain boots or wellies | object | wellingtons, wellington/welly boots, gumboots, galoshes, rainboots, ?puddles, puddle jumping
 slippers | Slippers | object | indoor/house shoes
-coat-on | Put coat on | scene | coat/jacket/raincoat on, zip coat/jacket, =zip, zipper, =buttons, wear coat/jacket, dress/wrap up warm, ~zip up
+coat-on | Put coat on | scene | coat/jacket/raincoat on, zip coat/jacket, =zip, zipper, wear coat/jacket, dress/wrap up warm, ~zip up, ?=buttons
 hang-coat | Hang up coat | scene | hang coat/jacket, coat/jacket on peg/hook, coat/jacket off/away, =peg, =hook, =hang up, cloakroom, cubby
 coat | Coat or jacket | | raincoat, rain coat/jacket, anorak, parka, waterproofs, snowsuit, windbreaker
-cap | Cap or hat | billed-cap | hat, baseball cap, beanie, woolly/winter hat, =cap, cap on
+cap | Cap or hat | billed-cap | hat, baseball cap, beanie, woolly/winter hat, =cap, cap on, ?bonnet, ?cap back on
 sun-hat | Sun hat | womans-hat | sunhat
 scarf | Scarf | | snood
 gloves | Gloves or mittens | | mitts
 pyjamas-on | Put pyjamas on | scene | pyjamas/pajamas/pjs/pj/jammies/jamas/nightie on, into pyjamas/pajamas/pjs/jammies, ready for bed, dressed/change/changed for bed
 pyjamas | Pyjamas or pajamas | object | pjs, pj, p j, jammies, jamas, jim jams, jimjams, nightie, nightgown, nightdress, nightwear, night clothes, onesie, sleepsuit, sleep sack/suit, pyjama/pajama/pj pants/top/bottoms/shirt
 robe | Dressing gown or robe | object | bathrobe, housecoat, kimono, 👘
-swimsuit | Swimsuit | one-piece-swimsuit | swimming/swim/bathing costume/suit/trunks/shorts/kit/things/stuff/bag, =trunks, swimmers, cossie, swimwear, togs
-glasses | Glasses | | spectacles, specs, eyeglasses, reading glasses, clean glasses, ~glasses, glasses on/off, wear glasses, new glasses, glasses fitted/fitting
+swimsuit | Swimsuit | one-piece-swimsuit | swimming/swim/bathing costume/suit/trunks/shorts/kit/things/stuff/bag, =trunks, swimmers, cossie, swimwear, togs, leotard, ?wetsuit, ?rash vest/guard
+bikini | Bikini | |
+glasses | Glasses | | spectacles, specs, eyeglasses, reading glasses, clean glasses, ~glasses, glasses on/off, wear glasses, new glasses, glasses fitted/fitting, wipe glasses
 sunglasses | Sunglasses | | sun glasses, =shades
 tie | Shirt and tie | necktie | =tie, necktie, tie on, school tie, =suit
-wristwatch | Wristwatch | watch | =watch on, wear watch, smartwatch, fitbit
-backpack | Backpack or school bag | | ~bag, bag on, rucksack, schoolbag, bookbag, book bag, knapsack, satchel, back pack, hang bag/backpack, unpack bag/backpack, =unpack, empty bag/backpack, bag/backpack away, bag/backpack on peg/hook, get/grab bag, bags, school things/stuff, belongings
-pack-bag | Pack school bag | scene | pack bag/backpack/rucksack/schoolbag/bookbag, =pack, pack up, pack for school, books/homework/folder in bag/backpack, bag ready, pack things/books, lunch/lunchbox/bottle/folder in bag/backpack
+wristwatch | Wristwatch | watch | =watch on, wear watch, smartwatch, fitbit, apple watch
+backpack | Backpack or school bag | | ~bag, bag on, rucksack, schoolbag, bookbag, book bag, knapsack, satchel, back pack, hang bag/backpack, unpack bag/backpack, =unpack, empty bag/backpack, bag/backpack away, bag/backpack on peg/hook, get/grab bag, bags, school things/stuff, belongings, pe/gym/kit bag
+pack-bag | Pack school bag | scene | pack bag/backpack/rucksack/schoolbag/bookbag, =pack, pack up, pack for school, books/homework/folder in bag/backpack, bag ready, pack things/books, lunch/lunchbox/bottle/folder in bag/backpack, pack pe/gym/sports/football kit
 handbag | Handbag | |
 umbrella | Umbrella | | brolly
+hand-fan | Hand fan | folding-hand-fan | paper fan
 sari | Sari | | saree
 safety-vest | High-visibility vest | | hi vis/viz, high vis/viz
 lab-coat | Lab coat | |
-ring | Ring or jewellery | | =ring, jewelry
+ring | Ring or jewellery | | =ring, jewelry, ?earrings, ?~necklace, ?~bracelet
+gem | Gem or jewel | gem-stone | =gem, gemstone, =crystals
 bow | Hair bow or ribbon | ribbon | hair clip/band/bobble, headband, scrunchie, =bow
+safety-pin | Safety pin | |
 crown | Dressing-up crown | | tiara, dress/dressing up, =costume, fancy dress, =crown
 top-hat | Top hat | |
 `;

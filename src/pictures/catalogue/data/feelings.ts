@@ -5,7 +5,7 @@ angry | Angry or mad | scene | feel cross, furious, frustrated, annoyed, grumpy,
 scared | Scared or afraid | scene | frightened, fear, scary, terrified, panic, 😨, 😱
 worried | Worried or anxious | scene | worry, nervous, anxiety, stressed, uneasy, overwhelmed, 😟, 😰, butterflies in tummy
 tired | Tired or sleepy | scene | yawn, exhausted, worn out, low energy, drained, 🥱
-calm | Calm | scene | ~calm, calm down/body, relaxed, peaceful, =content, 😌, =ready to learn, =i am safe, feel safe, feel ok/okay/better, =settled, settle down, meditate, meditation, mindfulness, mindful minute/moment, guided meditation/relaxation, headspace, calm app, grounding
+calm | Calm | scene | ~calm, calm down/body, relaxed, peaceful, =content, 😌, =ready to learn, =i am safe, feel safe, feel ok/okay/better, =settled, settle down, meditate, meditation, mindfulness, mindful minute/moment, guided meditation/relaxation, headspace, calm app, grounding, muscle relaxation
 excited | Excited | scene | exciting, thrilled, 🤩
 surprised | Surprised | scene | surprise, shocked, amazed, 😮, 😲
 confused | Confused | scene | puzzled, unsure, not sure, dont understand/know, do not understand/know, 😕

@@ -1,9 +1,9 @@
 export const food = `
-apple | Apple | object | ~fruit, apple slices, applesauce, apple sauce, 🍎
+apple | Apple | object | ~fruit, apple slices, applesauce, apple sauce, 🍎, fruit salad/bowl/cup
 green-apple | Green apple | |
 banana | Banana | object | 🍌
 orange | Orange | tangerine | =orange, satsuma, clementine, tangerine, mandarin, orange slices
-grapes | Grapes | | ?raisins
+grapes | Grapes | | ?raisins, ?dried fruit
 strawberry | Strawberry | | ~berries, ?raspberries
 blueberries | Blueberries | |
 cherries | Cherries | |
@@ -20,7 +20,7 @@ coconut | Coconut | |
 avocado | Avocado | | guacamole
 tomato | Tomato | | cherry tomatoes
 carrot | Carrot | | carrot sticks
-broccoli | Broccoli | | ~vegetables, ~veggies, ~veg
+broccoli | Broccoli | | ~vegetables, ~veggies, ~veg, ?cauliflower, ?brussels/brussel sprouts, ?sprouts
 cucumber | Cucumber | | pickle, gherkin
 corn | Corn or sweetcorn | ear-of-corn | corn on cob, sweet corn
 peas | Peas | pea-pod | green beans, edamame
@@ -33,37 +33,40 @@ lettuce | Lettuce or greens | leafy-green | spinach, cabbage, kale, =greens
 salad | Salad | green-salad |
 onion | Onion | |
 garlic | Garlic | |
+ginger | Ginger root | ginger-root | !ginger
 mushroom | Mushroom | brown-mushroom |
 aubergine | Aubergine or eggplant | eggplant |
 olives | Olives | olive |
-nuts | Nuts or peanuts | peanuts | ?peanut butter
+nuts | Nuts or peanuts | peanuts | ?peanut butter, almonds, cashews, walnuts, pistachios
 bread | Bread | | loaf, garlic bread, =bun, ?yorkshire pudding, english muffin, hot cross bun, ?scone
-baguette | Baguette | baguette-bread | bread roll, ?bakery
-bagel | Bagel | |
+baguette | Baguette | baguette-bread | bread roll, bakery
+bagel | Bagel | | cream cheese bagel
 croissant | Croissant | | pastry, ?sausage/cinnamon roll, pain au chocolat, brioche
 flatbread | Flatbread | | naan, pitta, pita, roti, chapati, tortilla
 pancakes | Pancakes | | crepe
-waffle | Waffle | |
+waffle | Waffle | | eggo
 pretzel | Pretzel | |
 sandwich | Sandwich | | sarnie, butty, toastie, grilled cheese, pbj, pb j, peanut butter and jelly, panini, cheese/ham/tuna/egg/jam/chicken ham/cheese/mayo/salad sandwich/toastie, uncrustable
-wrap | Wrap or burrito | burrito | =wrap, fajitas, chicken wrap
+wrap | Wrap or burrito | burrito | =wrap, fajitas, chicken wrap, enchiladas
 taco | Taco | | quesadilla, ?nachos
+tamale | Tamale | |
 kebab | Kebab or stuffed pitta | stuffed-flatbread | gyro, shawarma
 falafel | Falafel | | ?meatballs
 pizza | Pizza | |
-burger | Burger | hamburger | hamburger, cheeseburger, mcdonalds, happy meal, fast food, maccies, burger king, maccy/maccie/mickey d/ds, mcds
-hot-dog | Hot dog | | hotdog, ?~sausage, frankfurter
-fries | Chips or fries | french-fries | french fries, =wedges
+burger | Burger | hamburger | hamburger, cheeseburger, mcdonalds, happy meal, fast food, maccies, burger king, maccy/maccie/mickey d/ds, mcds, sloppy joes
+hot-dog | Hot dog | | hotdog, frankfurter, corn dog, ~sausage, ?sausage and mash
+fries | Chips or fries | french-fries | french fries, =wedges, ?potato/tortilla chips, tater tots, hash browns
 fish-fingers | Fish fingers | object | fish sticks, fish and chips, eat fish, fishcakes, fish for dinner/lunch/tea, ?salmon, ?tuna, cod, ?fish pie
-chicken | Chicken | poultry-leg | nuggets, chicken nuggets, drumstick, =roast, roast dinner
-meat | Meat or steak | cut-of-meat | beef, pork, =ham, lamb chop, barbecue, bbq, =pork chop, mince, meatloaf, =ribs, turkey dinner
+chicken | Chicken | poultry-leg | nuggets, chicken nuggets, drumstick, =roast, roast dinner, chicken tenders/strips/wings/goujons/dippers
+meat | Meat or steak | cut-of-meat | beef, pork, =ham, lamb chop, barbecue, bbq, =pork chop, mince, meatloaf, =ribs, turkey dinner, ?salami, ?pepperoni
 bacon | Bacon | |
 egg | Egg | | boiled egg, easter egg, egg hunt
-cheese | Cheese | cheese-wedge | cheese string/stick, babybel
+cheese | Cheese | cheese-wedge | cheese string/stick, babybel, cream/cottage cheese
 butter | Butter | | margarine, ~butter
-pasta | Pasta or spaghetti | spaghetti | macaroni, mac and/n cheese, macaroni cheese, bolognese, spag bol, lasagne, lasagna
+pasta | Pasta or spaghetti | spaghetti | macaroni, mac and/n cheese, macaroni cheese, bolognese, spag bol, lasagne, lasagna, ravioli, tortellini, penne, gnocchi, spaghetti and meatballs, spaghettios
 noodles | Noodles | steaming-bowl | ramen, pho, stir fry
-rice | Rice | cooked-rice |
+rice | Rice | cooked-rice | biryani, pilau, couscous
+rice-ball | Rice ball | | onigiri
 curry | Curry | curry-rice | dal, dhal
 soup | Soup or stew | pot-of-food | casserole, broth, chili con carne, chilli con carne
 paella | Paella | shallow-pan-of-food | risotto
@@ -77,13 +80,14 @@ honey | Honey | honey-pot | ?=syrup
 salt | Salt | | ~salt
 popcorn | Popcorn | |
 cookie | Cookie or biscuit | | bickie, oreo, digestives, graham crackers, ?flapjack, jaffa cake, custard cream, jammie dodger, animal crackers, rich tea, gingerbread, gingerbread man
-cake | Cake | shortcake | ~dessert, cheesecake, brownie
+fortune-cookie | Fortune cookie | |
+cake | Cake | shortcake | ~dessert, cheesecake, brownie, bake/cake sale
 cupcake | Cupcake or muffin | | fairy cake
 doughnut | Doughnut or donut | |
 pie | Pie | | tart, crumble, quiche, shepherds/shepherd/cottage/pot pie
 pudding | Pudding or custard | custard | flan, jello, =jelly, mousse, rice pudding, trifle
 chocolate | Chocolate | chocolate-bar | chocolate/candy bar, choc, kit kat, kitkat, freddo, chocolate buttons, kinder egg, smarties, dairy milk, ?~nutella
-sweets | Sweets or candy | candy | ~treat, sweetie, gummies, haribo, gummy bears, jelly beans, marshmallows, m and ms, ?~gum, ?chewing gum, fruit gums
+sweets | Sweets or candy | candy | ~treat, sweetie, gummies, haribo, gummy bears, jelly beans, marshmallows, m and ms, ?~gum, ?chewing gum, fruit gums, fudge, toffee, ?cough drop/sweet
 lollipop | Lollipop | | lolly
 ice-cream | Ice cream | soft-ice-cream | icecream, gelato, ice cream cone/van/truck, ice lolly, popsicle, ice pop, dairy queen
 sundae | Ice cream sundae | ice-cream | frozen yogurt

@@ -1,5 +1,5 @@
 export const hygiene = `
-toilet | Toilet | object | loo, ~bathroom, restroom, washroom, lavatory, wc, wee, pee, wee wee, pee pee, peepee, weewee, tinkle, poo, poop, poo poo, toileting, toilet/bathroom/loo break, sit on toilet/loo, =bog, little boys/girls room, =number 2/two, urinal, bowel movement, =bm, =weewees, wees, poos, =pp, lid up/down, seat up/down, =toilette, for wee/pee/poo, go to bathroom, use bathroom, to pee/wee/poo/poop, 🚽
+toilet | Toilet | object | loo, ~bathroom, restroom, washroom, lavatory, wc, wee, pee, wee wee, pee pee, peepee, weewee, tinkle, poo, poop, poo poo, toileting, toilet/bathroom/loo break, sit on toilet/loo, =bog, little boys/girls room, =number 2/two, urinal, bowel movement, =bm, =weewees, wees, poos, =pp, lid up/down, seat up/down, =toilette, for wee/pee/poo, go to bathroom, use bathroom, to pee/wee/poo/poop, 🚽, wipe toilet seat, aim in bowl
 potty | Potty or toilet | object | potty, potty chair/break/training, sit on potty, wee/pee/poo/poop in/on potty
 pants-down | Pull pants down | object | pants/trousers/underwear/knickers/undies/shorts/leggings/underpants/bottoms down, pull down, lower pants/trousers
 wipe | Wipe with toilet paper | object | =wipe, =wiping, toilet/loo paper/roll/tissue, wipe bottom/bum/butt/yourself/myself/front/bits, clean bottom/bum/butt, =tp, clean/wipe with paper, wipe until clean, bog roll, squares/sheets of paper, tear paper, 🧻
@@ -7,23 +7,23 @@ flush | Flush the toilet | object | flush, flush toilet/loo/potty, pull chain, p
 pants-up | Pull pants up | object | pants/trousers/underwear/knickers/undies/shorts/leggings/underpants/bottoms up, pull up, raise pants/trousers
 nappy | Nappy or diaper change | object | nappy, diaper, pull ups, new/clean pull up, pullup, pull up on, pampers, change pull up, changing table/mat, bum change, change bum, night/overnight/dry/wet pull up, night time pull up, swim/swimming nappy/diaper
 wet-wipes | Wet wipes | object | wipes, baby wipes, wet wipe
-wash-hands | Wash hands with soap | scene | wash/clean/scrub/rub/rinse/wet/soap/lather hands, handwashing, handwash, hand washing, =wash, =have wash, =hands, =scrub, =get washed, wash for/before dinner/lunch/tea, wash up for dinner/lunch, scrub/rub for seconds, hand sanitiser/sanitizer/gel, sanitise, sanitize, soapy hands, =hand hygiene, scrub nails
-soap | Soap | | get/use/pump soap, soap on hands, lather, body wash, shower gel, wash body/arms/legs/feet/tummy/armpits, wash private parts, wash privates/bottom/bum/neck/back/underarms, wash under arms, wash behind ears, wash bits, scrub/wash knees/elbows
+wash-hands | Wash hands with soap | scene | wash/clean/scrub/rub/rinse/wet/soap/lather hands, handwashing, handwash, hand washing, =wash, =have wash, =hands, =scrub, =get washed, wash for/before dinner/lunch/tea, wash up for dinner/lunch, scrub/rub for seconds, hand sanitiser/sanitizer/gel, sanitise, sanitize, soapy hands, =hand hygiene, scrub nails, rub/scrub palms/fingers/thumbs, scrub between fingers
+soap | Soap | | get/use/pump soap, soap on hands, lather, body wash, shower gel, wash body/arms/legs/feet/tummy/armpits, wash private parts, wash privates/bottom/bum/neck/back/underarms, wash under arms, wash behind ears, wash bits, scrub/wash knees/elbows, wash toes, wash between toes, loofah
 dry-hands | Dry hands with towel | scene | dry/wipe hands, hand dryer/towel, paper towel
 sink | Sink and tap | object | ~sink, basin, =tap, faucet, tap/taps/water/faucet on/off, turn on/off tap/water/faucet, washbasin, cold/hot/warm tap/faucet, test/check water
-wash-face | Wash face | scene | wash/clean/wipe/rinse/splash/cleanse face, =flannel, washcloth, wash cloth, face cloth, facecloth, =face, wipe mouth, cleanser, facewash, water on face
+wash-face | Wash face | scene | wash/clean/wipe/rinse/splash/cleanse face, =flannel, washcloth, wash cloth, face cloth, facecloth, =face, wipe mouth, cleanser, facewash, water on face, exfoliate, face scrub, cold/warm/wet flannel/washcloth
 brush-teeth | Brush teeth | scene | teeth, brush/clean/do/wash teeth/tooth, toothbrushing, tooth brushing, toothies, teethies, toothy pegs, brush tongue, brush top/bottom, =brush for minutes, teef, toofies, brushy brushy, brush for 2/two minutes
 toothbrush | Toothbrush | | tooth brush, wet/rinse toothbrush, =wet/rinse brush, electric toothbrush
-toothpaste | Toothpaste | object | tooth paste, =paste, toothpaste/paste on brush/toothbrush, squeeze toothpaste
+toothpaste | Toothpaste | object | tooth paste, =paste, toothpaste/paste on brush/toothbrush, squeeze toothpaste, pea sized
 rinse-spit | Rinse and spit | scene | spit, =rinse, rinse mouth, spit out, mouthwash, gargle, swish, spit in sink, spit toothpaste, =rinsing, spit water/foam/mouthwash
-floss | Floss teeth | scene | floss, dental floss, flosser
+floss | Floss teeth | scene | floss, dental floss, flosser, interdental brushes, waterpik
 bath | Bath | object | bathtub, =tub, bathe, bathtime, bubble bath, run bath, tubby, =soak, bath toys, fill/drain tub, out of tub, get/hop/climb/play/sit in/into tub, let water out, pull plug, bath mat, bathwater, bath water, 🛁
 shower | Shower | object | showering, rinse off/body, rinse bubbles/suds, 🚿
 wash-hair | Wash hair with shampoo | scene | wash/rinse/shampoo/wet/condition hair, hairwash, hair wash, out of hair
 shampoo | Shampoo | object | conditioner
-towel | Dry with a towel | object | towel, =dry, dry off/body/yourself/myself/face/feet, get dry, bath towel, pat dry, hang towel, dried, towel off, =drying, dry between toes, dry toes/legs/arms/back
+towel | Dry with a towel | object | towel, =dry, dry off/body/yourself/myself/face/feet, get dry, bath towel, pat dry, hang towel, dried, towel off, =drying, dry between toes, dry toes/legs/arms/back, ?stay/keep dry, ?check if dry
 dry-hair | Dry hair | scene | hair dryer/drier, hairdryer, blow dry, blowdry, blow dry hair
-brush-hair | Brush hair | scene | brush/comb/do/fix/style/tie/plait/braid/detangle hair, ~hair, hair up, ponytail, plaits, braids, pigtails, detangle, detangler, brush hare, hair gel/tie, straighten/curl hair, hair in bun/bonnet/bunches, dry shampoo, dye/oil hair
+brush-hair | Brush hair | scene | brush/comb/do/fix/style/tie/plait/braid/detangle hair, ~hair, hair up, ponytail, plaits, braids, pigtails, detangle, detangler, brush hare, hair gel/tie, straighten/curl hair, hair in bun/bonnet/bunches, dry shampoo, dye/oil hair, check for lice/nits, hair clips in
 hairbrush | Hairbrush | object | hair brush
 comb | Hair comb | hair-pick | comb, afro pick/comb
 deodorant | Deodorant | object | deo, antiperspirant, roll on, body spray, ?perfume, ?cologne, ?aftershave, anti perspirant
@@ -31,10 +31,12 @@ nail-clippers | Nail clippers | object | =nails, cut/trim/clip/file nails/toenai
 blow-nose | Blow nose with tissue | scene | blow/wipe/clean/runny nose, ~tissue, kleenex, hanky, handkerchief, 🤧
 cover-cough | Cover a cough | scene | cough, sneeze, cover mouth, cough/sneeze in/into elbow
 sunscreen | Put on sunscreen | scene | sunscreen, suncream, sun cream/screen/block/lotion, sunblock, spf, suntan lotion
-lotion | Lotion or cream | lotion-bottle | lotion, =cream, moisturiser, moisturizer, moisturise, moisturize, skincare, skin care, face/hand/body/eczema/skin cream, ointment, emollient, vaseline, e45, aveeno, barrier/nappy/diaper/steroid cream, moisturise face, serum, acne cream, ?bug spray, ?insect repellent, cream on, ^cream, rub/put/apply cream, magic/numbing/emla cream
-shave | Shave with a razor | razor | shave, razor, shaver, shave legs/face, shaving cream/foam, trim beard
-make-up | Make-up or lipstick | lipstick | make up, makeup, lipstick, lip gloss, ?lip balm, ?chapstick, ?mascara
-nail-polish | Nail polish | | nail varnish, paint nails, manicure
+lotion | Lotion or cream | lotion-bottle | lotion, =cream, moisturiser, moisturizer, moisturise, moisturize, skincare, skin care, face/hand/body/eczema/skin cream, ointment, emollient, vaseline, e45, aveeno, barrier/nappy/diaper/steroid cream, moisturise face, serum, acne cream, ?bug spray, ?insect repellent, cream on, ^cream, rub/put/apply cream, magic/numbing/emla cream, foot/night/day cream, toner, body butter/oil, sudocrem, aquaphor
+shave | Shave with a razor | razor | shave, razor, shaver, shave legs/face, shaving cream/foam, trim beard, trim/shave moustache/mustache/beard
+make-up | Make-up or lipstick | lipstick | make up, makeup, lipstick, lip gloss, ?mascara, lip balm, chapstick, lip salve
+nail-polish | Nail polish | | nail varnish, paint nails, manicure, nail salon, pedicure
 period | Period | object | period pad/pants/products, sanitary pad/towel, change pad, tampon, menstrual, !period, =period care, period cup, new/used/clean/fresh/night pad, pad in pants/underwear/knickers, 🩸
 toilets-sign | Public toilets | restroom | public toilet/restroom/bathroom, changing places, ?changing room, ?locker room
+womens-toilets | Women's toilets | womens-room | ladies/womens room/toilet/restroom, girls toilet/bathroom/restroom
+mens-toilets | Men's toilets | mens-room | gents, mens room/toilet/restroom, boys toilet/bathroom/restroom
 `;

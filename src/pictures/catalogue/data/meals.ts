@@ -1,33 +1,33 @@
 export const meals = `
 eat-breakfast | Eat breakfast | scene | breakfast, brekkie, bfast, brekky, breaky, brunch, breakfast club, make breakfast, morning meal
 eat-lunch | Eat lunch | scene | lunch, lunchtime, luncheon, lunch break, school dinner/dinners/lunch, cafeteria, canteen, lunch/dinner hall/room, lunchroom, hot lunch, midday meal
-eat-dinner | Eat dinner | scene | dinner, supper, dinnertime, suppertime, teatime, tea time, eat tea, evening/family meal, ~meal, mealtime, ~eat, ~food, din dins, =dine, time for tea, have tea, =diner, tea at home, eat food, down for tea
+eat-dinner | Eat dinner | scene | dinner, supper, dinnertime, suppertime, teatime, tea time, eat tea, evening/family meal, ~meal, mealtime, ~eat, ~food, din dins, =dine, time for tea, have tea, =diner, tea at home, eat food, down for tea, take bite, finish your plate/food
 eat-snack | Eat a snack | scene | snack, snacktime, snack break, elevenses, morning tea, nibbles, fruit time/break, cereal/granola/snack bar, =munch, fruit snacks, veggie straws, fruit roll up, trail mix, protein bar
-drink-water | Drink water | scene | ~drink, =water, drink/sip/have/get water, glass/cup of water, thirsty, hydrate, water/drink break, =sip, cold drink, water fountain, cold/ice water
+drink-water | Drink water | scene | ~drink, =water, drink/sip/have/get water, glass/cup of water, thirsty, hydrate, water/drink break, =sip, cold drink, water fountain, cold/ice water, sparkling water
 sit-at-table | Sit at the table | scene | sit at/to table, come/go to table, stay at table, sit at dinner table, =leave table, =get down from table
-cook | Cook or bake | scene | cook, bake, cookery, make/cook/prepare/prep/start dinner/lunch/supper/meal/food, help with dinner, help in kitchen, meal prep, =stir, =mix, =kitchen, food tech, recipe, bake/make cake/cookies/biscuits/cupcakes, =whisk, ingredients, cooking, baking, chop, chop vegetables/veggies, batch cook, =peel, =mixing, =stirring, =chopping, knead, sift, marinate, simmer, saute, slow cooker, crockpot, crock pot, instant pot, hello fresh, roll out dough/pastry, measure flour/sugar, cookie dough, bread/pizza/cookie dough
+cook | Cook or bake | scene | cook, bake, cookery, make/cook/prepare/prep/start dinner/lunch/supper/meal/food, help with dinner, help in kitchen, meal prep, =stir, =mix, =kitchen, food tech, recipe, bake/make cake/cookies/biscuits/cupcakes, =whisk, ingredients, cooking, baking, chop, chop vegetables/veggies, batch cook, =peel, =mixing, =stirring, =chopping, knead, sift, marinate, simmer, saute, slow cooker, crockpot, crock pot, instant pot, hello fresh, roll out dough/pastry, measure flour/sugar, bread/pizza/cookie dough, ?oven gloves/mitts, cookie dough
 lunchbox | Lunchbox | object | lunch box/bag, packed lunch, pack lunch, snack box, make/prep packed lunch, lunchables
-water-bottle | Water bottle | object | drink/drinks bottle, =bottle, fill/refill bottle, fill water bottle, flask, thermos, stanley cup
+water-bottle | Water bottle | object | drink/drinks bottle, =bottle, fill/refill bottle, fill water bottle, flask, thermos, stanley cup, rinse/wash bottle
 plate | Plate and cutlery | fork-and-knife-with-plate | ~plate, =serve, cutlery, fork, knife and fork, silverware, utensils, cut up food/dinner, !leftovers, eat leftovers
-restaurant | Restaurant or cafe | object | eat out, eating out, out for dinner/lunch/meal/tea, meal/dinner/lunch out, =go to diner, coffee shop, starbucks, costa, food court, nandos, =menu, out to eat, lunch/dinner/eat/breakfast at/in cafe/restaurant, wetherspoons, chick fil a, order at counter, chuck e cheese, taco bell, olive garden, pizza express, kfc, subway sandwich, greggs, wendys, applebees, ihop, panera, chipotle, dunkin, cracker barrel, red lobster, panda express, ~waiter, ~waitress, 🍴
+restaurant | Restaurant or cafe | object | eat out, eating out, out for dinner/lunch/meal/tea, meal/dinner/lunch out, =go to diner, coffee shop, starbucks, costa, food court, nandos, =menu, out to eat, lunch/dinner/eat/breakfast at/in cafe/restaurant, wetherspoons, chick fil a, order at counter, chuck e cheese, taco bell, olive garden, pizza express, kfc, subway sandwich, greggs, wendys, applebees, ihop, panera, chipotle, dunkin, cracker barrel, red lobster, panda express, ~waiter, ~waitress, 🍴, pizza hut, carvery
 spoon | Spoon | object | teaspoon, 🥄
 chopsticks | Chopsticks | |
-cup | Drink cup with straw | cup-with-straw | ~cup, =glass, =straw, sippy cup, beaker, soda, fizzy drink/pop, =pop, cola, coke, lemonade, milkshake, smoothie, soft drink, slushie, protein shake, =fizzy, ribena, gatorade, sprite, pepsi, !shake, water/drinking glasses
+cup | Drink cup with straw | cup-with-straw | ~cup, =glass, =straw, sippy cup, beaker, soda, fizzy drink/pop, =pop, cola, coke, lemonade, milkshake, smoothie, soft drink, slushie, protein shake, =fizzy, ribena, gatorade, sprite, pepsi, !shake, water/drinking glasses, dr pepper
 milk | Glass of milk | object | milk, warm/chocolate/oat milk, pour milk, 🥛
-juice | Juice | beverage-box | juice box/carton, orange/apple juice, =squash, oj, cordial, fruit shoot, capri sun
-hot-drink | Tea, coffee or cocoa | hot-beverage | coffee, =tea, cup of tea, cuppa, drink/make/herbal tea, hot chocolate/cocoa, cocoa, latte, =mug, coffee/tea break, cappuccino, espresso, =brew, ovaltine, horlicks, chai, tea bag, teabag
-teapot | Teapot | | kettle, boil kettle/water, ?tea party
+juice | Juice | beverage-box | juice box/carton, orange/apple juice, =squash, oj, cordial, fruit shoot, capri sun, orange/blackcurrant squash
+hot-drink | Tea, coffee or cocoa | hot-beverage | coffee, =tea, cup of tea, cuppa, drink/make/herbal tea, hot chocolate/cocoa, cocoa, latte, =mug, coffee/tea break, cappuccino, espresso, =brew, ovaltine, horlicks, chai, tea bag, teabag, ?iced tea
+teapot | Teapot | | kettle, boil kettle/water, tea party
 green-tea | Green tea | teacup-without-handle | matcha
 bubble-tea | Bubble tea | | boba
-baby-bottle | Baby bottle | | =formula, bottle feed, milk bottle, bedtime bottle
+baby-bottle | Baby bottle | | =formula, bottle feed, milk bottle, bedtime bottle, night feed
 pour | Pour a drink | pouring-liquid | =pour, ?=spill
 ice-cube | Ice cube | ice | =ice, ?ice pack
 cereal | Bowl of cereal | object | cereal, ~bowl, cornflakes, corn flakes, cheerios, weetabix, granola, muesli, rice krispies, coco pops, shreddies, frosties, froot/fruit loops, lucky charms, frosted flakes, shredded wheat, special k, honey hoops, cinnamon toast crunch, 🥣
 porridge | Porridge or oatmeal | object | oats, ready brek
-toast | Toast | object | toaster, french toast, crumpet, bread in toaster
+toast | Toast | object | toaster, french toast, crumpet, bread in toaster, beans/egg/cheese/jam/butter on toast, spread jam
 yogurt | Yogurt | object | yoghurt, yoghourt, fromage frais, yoplait, gogurt, go gurt, frube, petits filous
 crackers | Crackers | object | goldfish crackers, breadsticks, oatcakes, rice cake, cheez its, ritz, cheddars, cheez it, triscuits
-fridge | Fridge | object | refrigerator, ~freezer, ~fridge
+fridge | Fridge | object | refrigerator, ~freezer, ~fridge, defrost freezer, ?ice box
 microwave | Microwave | object | reheat, heat up, ^microwave
 oven | Oven | object | stove, cooker, hob, preheat, ?air fryer
 frying-pan | Fried egg in pan | cooking | =pan, =fry, fried egg, omelette, omelet, scrambled eggs

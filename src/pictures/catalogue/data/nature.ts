@@ -4,7 +4,7 @@ weather | Weather | sun-behind-cloud | forecast, weather chart
 cloud | Cloudy | cloud | cloud, overcast
 rain | Rain | cloud-with-rain | rainy, raining, ?~wet play, drizzle, ~rain
 storm | Thunderstorm | cloud-with-lightning-and-rain | thunder, lightning, stormy
-snow | Snow | cloud-with-snow | snowy, snowing, snow day, ~snow, snow angel, snowball, snowball fight
+snow | Snow | cloud-with-snow | snowy, snowing, snow day, ~snow, snow angel, snowball, snowball fight, shovel/clear snow
 snowflake | Snowflake | | =winter, =frost, =icy
 snowman | Snowman | snowman-without-snow | build snowman
 wind | Windy | leaf-fluttering-in-wind | =wind, breeze
@@ -18,9 +18,10 @@ fire | Fire | | =fire, campfire, bonfire, fireplace
 raindrop | Drop of water | droplet | !wet
 tree | Tree | deciduous-tree | climb tree, ~tree
 palm-tree | Palm tree | |
-seedling | Seedling | | seeds, plant/sow seeds, planting, =grow, sprout, plant bean/beans/bulbs/flowers/sunflower/tree
-leaves | Autumn leaves | fallen-leaf | =leaves, =leaf, autumn, =fall, collect leaves
+seedling | Seedling | | seeds, plant/sow seeds, planting, =grow, plant bean/beans/bulbs/flowers/sunflower/tree, bean/seed sprouts, ?pull weeds
+leaves | Autumn leaves | fallen-leaf | =leaves, =leaf, autumn, =fall, collect leaves, rake leaves, rake up leaves, leaf pile
 flower | Flower | blossom | =daisy
+blossom | Cherry blossom | cherry-blossom | =blossom
 tulip | Tulip | | ?=spring
 sunflower | Sunflower | |
 rose | Rose | | =rose
@@ -28,8 +29,9 @@ cactus | Cactus | |
 herbs | Herbs | herb |
 clover | Clover | shamrock | shamrock, st patrick day
 conker | Conker or chestnut | chestnut |
-rock | Rock or stone | | =rock, =stone, pebbles
+rock | Rock or stone | | =rock, =stone, pebbles, ?stepping stones
 wood | Logs | wood | =wood, firewood, =sticks, =logs
 shell | Seashell | spiral-shell | =shell, collect/find shells
+coral | Coral reef | | =coral
 nest | Nest | nest-with-eggs | bird nest, =nest
 `;

@@ -1,37 +1,39 @@
 export const play = `
-play-toys | Play with toys | scene | =play, ~toys, play toys, free play/time/choice, choice/choosing/golden time, playroom, play inside, indoor play, toy time, independent/quiet play, dolls, dollhouse, barbie, action figures, pretend play, play time with toys, role play area, home corner, play kitchen, toy kitchen, small world, continuous provision, =figures, marble run, =dolly, play dolls, puppets, play centers, =playing, play shops/doctors/schools/house/families/vets/cafe/pretend, ?switch toys, dramatic/imaginative/imaginary/pretend play, nerf, sylvanians, playmobil, potato head, mr potato head, doll house, baby doll/dolls, loose parts, child initiated, busy board, toy box time
-play-together | Play with a friend | scene | play together, playdate, play date, play with friend/mum/mom/dad/mummy/mommy/daddy/brother/sister, ~friend, social skills/group, hang out, ?hide and seek, see friends, meet friend/friends, youth club/group, ?partner work, group game, ?peekaboo, play with someone, play with baby/cousin/sibling/grandma/grandpa, play buddy
+play-toys | Play with toys | scene | =play, ~toys, play toys, free play/time/choice, choice/choosing/golden time, playroom, play inside, indoor play, toy time, independent/quiet play, action figures, pretend play, play time with toys, role play area, home corner, play kitchen, toy kitchen, small world, continuous provision, =figures, marble run, play centers, =playing, play shops/doctors/schools/house/families/vets/cafe/pretend, ?switch toys, dramatic/imaginative/imaginary/pretend play, sylvanians, playmobil, potato head, mr potato head, loose parts, child initiated, busy board, toy box time, ?dolls, ?dollhouse, ?barbie, ?=dolly, ?play dolls, ?doll house, ?baby doll/dolls, ?puppets, ?nerf, floortime, cause and effect toy, ring stacker, stacking cups/rings, toy animals, preferred toy
+play-together | Play with a friend | scene | play together, playdate, play date, play with friend/mum/mom/dad/mummy/mommy/daddy/brother/sister, ~friend, social skills/group, hang out, ?hide and seek, see friends, meet friend/friends, youth club/group, ?partner work, group game, ?peekaboo, play with someone, play with baby/cousin/sibling/grandma/grandpa, play buddy, find partner/buddy
 teddy | Teddy bear toy | teddy-bear | teddy bear, teddy, stuffed animal/toy, soft/cuddly toy, stuffie, =stuffy, plushie, plush, lovey, build a bear, squishmallow
 build-blocks | Build with blocks | scene | blocks, lego, duplo, bricks, =build, building blocks, build tower, magnatiles, magna/magnet/magnetic tiles, =construction, jenga, =stacking, block play/center/centre/area/corner
 puzzle | Jigsaw puzzle | puzzle-piece | jigsaw, ?crossword, ?sudoku, ?word search, ?wordsearch, ?wordle, ?rubiks cube
 play-dough | Play dough | scene | playdough, playdoh, play doh/doo, =dough, clay, plasticine, slime, putty, theraputty, dough disco, pottery, roll/squash/squeeze dough
 blow-bubbles | Blow bubbles | scene | bubbles, bubble wand/machine, pop bubbles, bubble play/time
-sand-play | Sand play | scene | sand, sandpit, sandbox, sand pit/box/tray/castle, sandcastle, kinetic sand, ?messy play, =dig, sensory bin/tray, ?tuff tray, digging, ?mud kitchen
-water-play | Water play | scene | water table/tray, =splash, splash pad/park, sprinkler, play with/in water, water balloons, =paddling, water fight, =pouring, 💦
+sand-play | Sand play | scene | sand, sandpit, sandbox, sand pit/box/tray/castle, sandcastle, kinetic sand, ?messy play, =dig, sensory bin/tray, ?tuff tray, digging, ?mud kitchen, ?rice bin/tray, ?shaving foam/cream play
+water-play | Water play | scene | water table/tray, =splash, splash pad/park, sprinkler, play with/in water, water balloons, =paddling, water fight, =pouring, 💦, ?water beads
 play-ball | Play ball | scene | ~ball, play/throw/kick/roll/bounce/catch ball, play catch, =catch, ball games, ball pit/pool, =throw, =kick, ball skills, pass ball, ?beanbag toss, ?bean bag toss, =throwing, =catching, =kicking, play with ball, four square, wall ball, tetherball, gaga ball, kickball, swingball, dodgeball
 swing | Swing | scene | swings, swingset, swing set, ?hammock, sensory/therapy/platform swing, swinging
-trampoline | Jump on trampoline | scene | trampoline, trampolining, =bounce, trampette, =rebound, ?bouncy castle, ?bounce house, trampoline park, jump/bounce on trampoline, =bouncing, rebound therapy
-dance | Dance | scene | dancing, dance party, zumba, boogie, just dance, 💃, 🕺
+trampoline | Jump on trampoline | scene | trampoline, trampolining, =bounce, trampette, =rebound, ?bouncy castle, ?bounce house, trampoline park, jump/bounce on trampoline, =bouncing, rebound therapy, sky zone
+dance | Dance | scene | dancing, dance party, zumba, boogie, just dance, 💃, 🕺, tap class/lesson/dance, hip hop, jazz class, ballroom
 use-tablet | Tablet or iPad time | scene | tablet/ipad/screen time, screentime, play/watch tablet/ipad, =screens, youtube, you tube, electronics, =device, games on tablet/ipad, tablet/ipad games, =screen, on youtube
 tablet | Tablet or iPad | object | i pad, kindle fire, fire tablet
-watch-tv | Watch TV | scene | tv, t v, telly, watch television/telly/show/video/programme/program/episode, =watch, cartoons, netflix, cbeebies, bluey, peppa, peppa pig, paw patrol, cocomelon, disney, =video, =episode, tv show, numberblocks, =shows, watch netflix/cartoon/sport/football/news, sesame street, octonauts, hey duggee, blippi, ms rachel, spongebob, pbs kids, anime, iplayer, =watching, watch something, fireman sam, bing, teletubbies, pj masks, daniel tiger, mickey mouse clubhouse, gabby dollhouse, night garden, in night garden, wiggles, mr tumble, something special, alphablocks, curious george, wild kratts, baby shark, thomas and friends, postman pat, blue peter, newsround, strictly, bake off, hulu, prime video, doctor who, star wars, toy story, lion king
+watch-tv | Watch TV | scene | tv, t v, telly, watch television/telly/show/video/programme/program/episode, =watch, cartoons, netflix, cbeebies, bluey, peppa, peppa pig, paw patrol, cocomelon, disney, =video, =episode, tv show, numberblocks, =shows, watch netflix/cartoon/sport/football/news, sesame street, octonauts, hey duggee, blippi, ms rachel, spongebob, pbs kids, anime, iplayer, =watching, watch something, fireman sam, bing, teletubbies, pj masks, daniel tiger, mickey mouse clubhouse, gabby dollhouse, night garden, in night garden, wiggles, mr tumble, something special, alphablocks, curious george, wild kratts, baby shark, thomas and friends, postman pat, blue peter, newsround, strictly, bake off, hulu, prime video, doctor who, star wars, toy story, lion king, amazon prime
 television | Television | | tv/telly/television off, =remote
 film | Film or movie | clapper-board | movie/film night, watch movie/film, dvd
 video-game | Video game | | gaming, xbox, playstation, ps4, ps5, nintendo, =switch, play switch, minecraft, roblox, fortnite, mario, mario kart, computer game, =console, controller, wii, videogame, =steam, zelda, animal crossing, fifa, =sonic, pokemon go, lego game, vr, =ds, =twitch, stardew valley, guitar hero, sims, among us, rocket league, toca boca, subway surfers, angry birds, candy crush, fall guys, splatoon, call of duty, on twitch, save game, save your game
 arcade | Arcade joystick | joystick | arcade, joystick
-board-game | Board game dice | game-die | board game, ~game, dice, boardgame, game night, monopoly, snakes and ladders, ludo, bingo, dominoes, scrabble, connect four/4, family game, hungry hippos, d and d, dnd, dungeons and dragons, candy land, candyland, guess who, chutes and ladders, mouse trap, dobble, yahtzee, pop up pirate, ticket to ride, warhammer, checkers, draughts
-cards | Card game | object | playing cards, uno, =snap, pokemon, pokemon cards, go fish, top trumps, =cards, play cards, deck of cards, 🃏
+board-game | Board game dice | game-die | board game, ~game, dice, boardgame, game night, monopoly, snakes and ladders, ludo, bingo, dominoes, scrabble, connect four/4, family game, hungry hippos, d and d, dnd, dungeons and dragons, candy land, candyland, guess who, chutes and ladders, mouse trap, dobble, yahtzee, pop up pirate, ticket to ride, warhammer, checkers, draughts, lotto
+cards | Card game | object | playing cards, uno, =snap, pokemon, pokemon cards, go fish, top trumps, =cards, play cards, deck of cards, 🃏, memory game/cards, picture cards, ?flashcards, ?flash cards
 chess | Chess | chess-pawn |
-toy-cars | Racing car | racing-car | toy car/cars, play cars, hot wheels, race car, go kart, karting, line up cars, matchbox cars
-toy-train | Steam train | locomotive | toy train, train set/track, play trains, brio, thomas tank
+toy-cars | Racing car | racing-car | toy car/cars, play cars, hot wheels, race car, go kart, karting, line up cars, matchbox cars, remote control car, rc car
+toy-train | Steam train | locomotive | toy train, train set/track, play trains, brio, thomas tank, train tracks
 robot | Robot | | robotics
 dinosaur | Dinosaur | sauropod | dino, dinosaur bones
 t-rex | T. rex | | trex, tyrannosaurus
 unicorn | Unicorn | |
 dragon | Dragon | |
 princess | Princess | |
+prince | Prince | | =prince
 fairy | Fairy | woman-fairy | =fairy
 rocket | Space rocket | | =space, spaceship
+alien | Alien | |
 magic | Magic wand | magic-wand | magician, magic trick/show
 superhero | Superhero | man-superhero | spiderman, batman
 nesting-dolls | Nesting dolls | | russian dolls
@@ -39,16 +41,17 @@ balloon | Balloon | |
 kite | Kite | | fly kite
 yo-yo | Yo-yo | | yoyo
 frisbee | Frisbee | flying-disc |
+boomerang | Boomerang | |
 scooter | Scooter | kick-scooter | scoot, scooting, ride scooter
-skateboard | Skateboard | | skateboarding, skate park
+skateboard | Skateboard | | skateboarding, skate park, ?scooter board
 roller-skates | Roller skates | roller-skate | roller skating, rollerblades, rollerblading, rollerskating
 piano | Piano keyboard | musical-keyboard | piano, =keyboard
-guitar | Guitar | | ukulele
+guitar | Guitar | | ukulele, bass guitar
 drum | Drum | | drumming, percussion
 violin | Violin | | cello, viola, fiddle
-trumpet | Trumpet | | cornet, trombone
+trumpet | Trumpet | | cornet, trombone, ?tuba, bugle
 saxophone | Saxophone | | sax
-flute | Flute or recorder | | clarinet
+flute | Flute or recorder | | clarinet, oboe
 maracas | Maracas or shakers | |
 accordion | Accordion | |
 banjo | Banjo | |
@@ -60,6 +63,7 @@ video-camera | Video camera | | filming, make/record video
 knitting | Knitting wool | yarn | knit, knitting, crochet, yarn, wool
 sewing | Sewing | sewing-needle | sew, embroidery, textiles, cross stitch
 thread | Thread | | =thread
+knot | Knot in a rope | | =knot, tie knots, knot tying, =rope
 telescope | Telescope | | stargazing, astronomy
 fishing | Fishing | fishing-pole | fishing rod
 ticket | Ticket | | bus/train ticket/pass, show pass, ~ticket, boarding pass, show driver pass

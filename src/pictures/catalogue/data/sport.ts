@@ -1,13 +1,13 @@
 export const sport = `
-swim | Swimming | scene | swim, swim/swimming lesson/class/club, hydrotherapy, hydro, aqua, =paddle, 🏊
-swimming-pool | Swimming pool | object | pool, paddling pool, leisure centre, water park, waterpark, swimming baths, lido
+swim | Swimming | scene | swim, swim/swimming lesson/class/club, hydrotherapy, hydro, aqua, =paddle, 🏊, ?swim/swimming cap/hat, water babies
+swimming-pool | Swimming pool | object | pool, paddling pool, leisure centre, water park, waterpark, swimming baths, lido, ymca pool, aquatic centre/center
 goggles | Goggles | object | swimming/swim goggles, 🥽
 snorkel | Snorkel and mask | diving-mask | snorkelling, snorkeling, diving
 float | Swim ring | object | rubber ring, ?armbands, floaties, ?life jacket, ?lifeguard, =float, 🛟
 ride-bike | Ride a bike | scene | bike/bicycle ride, ride bicycle/trike, cycling, =cycle, biking, bike, trike, tricycle, 🚴, balance bike, exercise bike, peloton, spin class, bmx
 bicycle | Bicycle | |
 bike-helmet | Bike helmet | object | helmet
-run | Running | scene | =run, running, go for run, jog, =race, run around/laps, daily mile, athletics, parkrun, =tag, =chase, treadmill, cross country, 🏃, golden mile
+run | Running | scene | =run, running, go for run, jog, =race, run around/laps, daily mile, athletics, parkrun, =tag, =chase, treadmill, cross country, 🏃, golden mile, sports/field day, track and field, track practice/meet, sprints, relay race, fun run, couch to 5k
 football | Football or soccer ball | soccer-ball | football, soccer, footy, footie, kickabout
 goal | Goal | goal-net | =goal
 basketball | Basketball | | netball, shoot hoops
@@ -26,17 +26,18 @@ lacrosse | Lacrosse | |
 golf | Golf | flag-in-hole | mini/crazy golf
 bowling | Bowling | | bowling alley, skittles, ?boccia
 snooker | Snooker or pool ball | pool-8-ball | snooker, billiards, play pool, pool table
-target | Target | bullseye | darts, =hit target
+target | Target | bullseye | darts, =hit target, archery
 martial-arts | Karate or martial arts | martial-arts-uniform | judo, taekwondo, tae kwon do, jiu jitsu, kung fu
 boxing | Boxing glove | boxing-glove | kickboxing
 ballet | Ballet shoes | ballet-shoes | dance shoes
 ice-skating | Ice skating | ice-skate | skating, =skate, ice skates/rink
-skiing | Skiing | skis | ski, snowboarding
+skiing | Skiing | skis | ski, ?snowboarding
+curling | Curling stone | curling-stone | !curling
 sledge | Sledge or sled | sled | sledging, sledding, toboggan
-canoe | Canoe or kayak | | canoeing, kayaking, rowing
-strength | Strong arm | flexed-biceps | weights, lift weights, weightlifting, weight/strength training, ?heavy work, =strong, ?wall pushes, =muscles, ?push wall, ?wall push, ?wall push ups, ?chair push ups, ?resistance band, ?carry heavy, ?push hands/palms together
-medal | Medal | sports-medal | ?sports/field day
-trophy | Trophy | | =win, winner, award, =competition, =tournament
+canoe | Canoe or kayak | | canoeing, kayaking, rowing, ?rowing machine, ?paddleboarding
+strength | Strong arm | flexed-biceps | weights, lift weights, weightlifting, weight/strength training, ?heavy work, =strong, ?wall pushes, =muscles, ?push wall, ?wall push, ?wall push ups, ?chair push ups, ?resistance band, ?carry heavy, ?push hands/palms together, dumbbells, kettlebell, leg/arm day, bench press, deadlifts
+medal | Medal | sports-medal | special olympics
+trophy | Trophy | | =win, winner, award, =competition, =tournament, ?win time
 first-place | First place medal | 1st-place-medal | gold medal, first place
 finish-flag | Finish flag | chequered-flag | finish line
 `;

@@ -10,17 +10,19 @@ no | No | cross-mark | !no, no thanks, no thank you, !wrong, =cancelled, =cancel
 dislike | Thumbs down | thumbs-down | dislike, =dont like, yuck
 stop | Stop sign | scene | =stop, =halt, 🛑
 not-allowed | Not allowed | prohibited | forbidden, =not available
+no-entry | No entry | | keep out, do not enter
 tick | Tick or check mark | check-mark-button | checkmark, =correct, tick/check off, !tick, tick box
 more | More | plus | !more, =want more, !plus, =adding, !more please
 less | Less | minus | !less, !minus
 again | Again | counterclockwise-arrows-button | !again, =repeat, try again, ?change of plan, ?schedule change
 next | Next | right-arrow | !next, !then, !right, transition, move on, turn right
 back | Back | left-arrow | !back, !left, !go back, turn left
-arrow-up | Up arrow | up-arrow | upstairs, up stairs
-arrow-down | Down arrow | down-arrow | !down, downstairs, down stairs
+arrow-up | Up arrow | up-arrow | ~upstairs, ~up stairs, ?~stairs
+arrow-down | Down arrow | down-arrow | !down, ~downstairs, ~down stairs
 start | Start | play-button | !start, !go, !begin, ready steady/set go
 pause | Pause | pause-button | =pause
 question | Question mark | red-question-mark | !what, !why, =mystery, !question
+information | Information sign | | information/info/help desk, visitor centre/center, !information
 important | Exclamation mark | red-exclamation-mark | !important, !oops
 warning | Warning | | danger, =careful, caution, =warning
 choose | Point to choose | scene | =choose, =choice, =point, make choice, =pick one, =decide, =choosing, choice board, ☝️
@@ -29,8 +31,8 @@ clap | Clap hands | clapping-hands | applause
 high-five | High five | scene | hi five, high 5, fist bump, !hand, ✋
 gentle-hands | Gentle hands | scene | kind/safe/nice/soft hands, be gentle, hands to self/yourself/myself, hands not for hitting, hands are not for hitting, 👐
 handshake | Shake hands | | say sorry, =sorry, apologise, apologize
-sign-language | Sign language | love-you-gesture | makaton, bsl, asl, =signing
-look | Look | eyes | =look, =eyes, good looking, eyes on teacher/me, eye contact, =looking, eyes on speaker/board
+sign-language | Sign language | love-you-gesture | makaton, bsl, asl, =signing, sign class
+look | Look | eyes | =look, =eyes, good looking, eyes on teacher/me, eye contact, =looking, eyes on speaker/board, ?look away
 speech-bubble | Speech bubble | speech-balloon | !message
 star | Reward star | | =star, gold star, ~reward, ~token, =prize, earn star, =points, treasure/prize box, pick/choose prize, prize bin
 sticker-chart | Sticker reward chart | object | sticker, reward/star/token chart/board, =chart, sticker reward, behavior/behaviour chart, point sheet

@@ -9,8 +9,8 @@ email | Email | e-mail | e mail, inbox, check/answer/send/read/write emails, ^em
 letter | Letter or mail | envelope | =letter, =mail, =post, envelope, open/check/get/collect mail/post, ?~birthday/christmas card
 postbox | Postbox or mailbox | | post/mail letter, letterbox, post box
 post-office | Post office | |
-parcel | Parcel or package | package | =delivery, =box, cardboard box
-calendar | Calendar | spiral-calendar | ~appointment, planner, =date, days of week, =weekend, plan day/week, =today, =tomorrow, book appointment, check diary/calendar, =month, ~calendar
+parcel | Parcel or package | package | =delivery, =box, cardboard box, pack orders/boxes, ?stack/restock/fill shelves, ?restock, ?stock take
+calendar | Calendar | spiral-calendar | ~appointment, planner, =date, days of week, =weekend, plan day/week, =today, =tomorrow, book appointment, check diary/calendar, =month, ~calendar, calendar time
 checklist | Checklist or schedule | clipboard | ~list, to do list, todo, timetable, clipboard, check schedule, shopping/grocery list, agenda, =plan, meal plan, check list/timetable/plan, =routine, visual schedule/timetable, make list, review goals, =priorities, write shopping list, write list, ~schedule, rota, roster, work rota/schedule, first then, now and next, now next board, job/chore chart/list, planner check
 notepad | Notepad | spiral-notepad | take notes
 reminder | Reminder pin | pushpin | ~reminder, noticeboard, bulletin board
@@ -18,14 +18,17 @@ paperclip | Paperclip | | ?stationery
 filing-cabinet | Filing cabinet | file-cabinet | ?=admin
 presentation | Chart or presentation | bar-chart | presentation, graph, spreadsheet
 newspaper | Newspaper | | =news, read news/newspaper/paper, paper round
-money | Money | dollar-banknote | cash, pocket money, allowance, budget, budgeting, wages, payday, count money, money skills, =savings, =finances, lunch/dinner money
+money | Money | dollar-banknote | cash, pocket money, allowance, budget, budgeting, wages, payday, count money, money skills, =savings, =finances, lunch/dinner money, ?get/count/check change
+euros | Euro notes | euro-banknote | euros
+pounds | Pound notes | pound-banknote | !pounds
 coin | Coin | | piggy bank
-bank-card | Pay by card | credit-card | ~pay, credit/debit/bank card, checkout, check out, =till, cashier, oyster/metro/travel/gift/library card, tap/swipe/insert card, contactless, apple pay
+bank-card | Pay by card | credit-card | ~pay, credit/debit/bank card, checkout, check out, =till, cashier, oyster/metro/travel/gift/library card, tap/swipe/insert card, contactless, apple pay, scan card
 bills | Bill or receipt | receipt | bills, pay bills/rent, invoice, taxes, =rent, pay bill, =bill, pay water/gas/electric/electricity/phone/internet bill, council tax
 wallet | Purse or wallet | purse |
 bank | Bank | | banking
 cash-machine | Cash machine or ATM | atm-sign | cashpoint
 id-card | ID card | identification-card | =id, lanyard, id badge, name tag/badge, =badge, ?sign in, name card
+label | Label or price tag | | =label, price/clothes/luggage tag/label, price items, pricing, scratchy/itchy label/tag, label boxes
 stopwatch | Stopwatch | | pomodoro
 wifi | Wi-Fi | wireless | wifi
 vote | Vote | ballot-box-with-ballot | voting, election, ?school council
