@@ -17,6 +17,12 @@ test.each([
 );
 
 // Never tune on these files: they stand for the labels that we have not seen.
+test("of the fresh English labels, 90% get the right picture and at most 4% a wrong one", async () => {
+  const { right, total, wrong } = scoreLabels("test/pictures/fresh-en.tsv", await loadFinder("en"));
+  expect(right / total).toBeGreaterThanOrEqual(0.9);
+  expect(wrong.length / total).toBeLessThanOrEqual(0.04);
+});
+
 test("of the fresh labels in other languages, 85% get the right picture and at most 4% a wrong one", async () => {
   const sum = { total: 0, right: 0, wrong: 0 };
   for (const language of ["es", "fr", "de", "pt"]) {
