@@ -4,10 +4,10 @@ import { box, capsule, circle, through } from "../paint/paths";
 import { times, towards } from "../paint/points";
 import {
   fine,
+  greyed,
   inked,
   line,
   pictogramOnly,
-  restyle,
   rich,
   shine,
   solid,
@@ -59,24 +59,20 @@ export function wheelchair(reach: number): { back: Art; front: Art } {
   };
 }
 
-/** In a pictogram, neither the black of hair and outlines nor the white of clothes and props. */
-const BACKREST_PRINT = "#A9ADBA";
-
 /** The backrest, push handles and tyres as they show behind a close-up that ends at `base`. */
 export function wheelchairBack(half: number, shoulder: number, base: number): Art {
   const post = half + 13;
-  const grey = (art: Art): Art => restyle(art, { print: BACKREST_PRINT });
   return [
     mirrored([
-      grey(solid(charcoal, box(post + 3, base - 14.5, 9, 30, 4.5))),
+      greyed(solid(charcoal, box(post + 3, base - 14.5, 9, 30, 4.5))),
       fine(tube(steel, 2.2, `M${post + 15} ${base - 1}V${base - 9}q0-3-2.6-3`)),
     ]),
-    grey(solid(charcoal, box(-post, shoulder + 1, post * 2, base - shoulder + 9, 4))),
+    greyed(solid(charcoal, box(-post, shoulder + 1, post * 2, base - shoulder + 9, 4))),
     rich(line(lighter(charcoal, 0.25), 0.7, `M${-post} ${shoulder + 5}H${post}`)),
     mirrored([
       fine(tube(FRAME, 4.4, `M${post} ${base - 2}V${shoulder - 3}q0-6 6-7`)),
       pictogramOnly(line(FRAME, 3, `M${post + 1} ${shoulder + 4}v-7q0-6 6-7`)),
-      grey(solid(charcoal, capsule([post + 6, shoulder - 10], [post + 15, shoulder - 11], 3))),
+      greyed(solid(charcoal, capsule([post + 6, shoulder - 10], [post + 15, shoulder - 11], 3))),
     ]),
   ];
 }

@@ -97,6 +97,8 @@ export const pictogramOnly = (...art: Art[]): Shape[] => only(["pictogram"], art
 export const inked = (...art: Art[]): Shape[] => restyle(art, { print: INK });
 /** White in the pictogram, for marks on something inked. */
 export const blank = (...art: Art[]): Shape[] => restyle(art, { print: PAPER });
+/** Grey in the pictogram, where both black and white things must stand out against it. */
+export const greyed = (...art: Art[]): Shape[] => restyle(art, { print: "#A9ADBA" });
 /** Gives a solid an edge in the illustration, to part it from a like colour. */
 export const edged = (...art: Art[]): Shape[] => restyle(art, { edged: true });
 /** See-through shading or shine, which the pictogram leaves out. */

@@ -22,15 +22,15 @@ export const TABLE_TOP = -68;
 const grain = (...paths: string[]): Art =>
   rich(faint(0.35, line(darker(wood, 0.5), 0.6, ...paths)));
 
-/** A whole table from the side, standing on the origin. */
-export function table(width = 90, height = -TABLE_TOP): Art {
+/** A whole table from the side, standing on the origin, with its legs `inset` from its ends. */
+export function table(width = 90, height = -TABLE_TOP, inset = 6): Art {
   const half = width / 2;
   return [
     groundShadow(0, width),
     solid(
       darker(wood, 0.14),
-      box(-half + 6, -height + 3, 7, height - 3, 2),
-      box(half - 13, -height + 3, 7, height - 3, 2),
+      box(-half + inset, -height + 3, 7, height - 3, 2),
+      box(half - inset - 7, -height + 3, 7, height - 3, 2),
     ),
     solid(wood, box(-half, -height, width, 8, 3)),
     grain(`M${-half + 6} ${-height + 3}h${width * 0.4}m8 2h${width * 0.3}`),

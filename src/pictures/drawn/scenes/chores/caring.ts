@@ -7,6 +7,7 @@ import {
   line,
   patch,
   place,
+  rotate,
   shift,
   solid,
   times,
@@ -68,24 +69,26 @@ export const CARING: Drawings = {
 
   "water-plants": ({ child, wheelchair }) => {
     const kid = child({ pose: "stand-side", gaze: [1, 0.6] });
-    const hand = shift(kid.rightShoulder, 30, wheelchair ? -4 : 4);
-    const can = shift(hand, 25, 6);
+    const hand = shift(kid.rightShoulder, 48, wheelchair ? -10 : -2);
+    const tip = 22;
+    const rose = shift(hand, ...rotate([58, 5], tip));
     const shower = times(
       3,
       (index) =>
-        `M${xy(shift(can, 48 - index * 4, index * 4 + 4))}q${9 - index * 4} 5 ${13 - index * 8} ${17 - index * 2}`,
+        `M${xy(shift(rose, 4 + index, index * 6 - 7))}q${15 - index * 6} 2 ${22 - index * 10} ${26 - index * 5}`,
     );
-    const pot = can[0] + 50;
+    const pot = rose[0] + 16;
     return [
       groundShadow(pot, 44),
-      place(pottedFlower(), [pot, 0], { scale: (-can[1] - 30) / 70 }),
+      place(pottedFlower(), [pot, 0], { scale: (-rose[1] - 22) / 70 }),
       line(water, 2.4, ...shower),
       kid.draw({
         right: {
-          to: hand,
+          to: shift(hand, -1, -1),
           hand: "grip",
-          angle: 80,
-          holds: place(wateringCan(), can, { angle: 28 }),
+          angle: 110,
+          elbow: shift(between(kid.rightShoulder, hand, 0.45), 0, -1),
+          holds: place(wateringCan(), hand, { angle: tip }),
         },
       }),
     ];

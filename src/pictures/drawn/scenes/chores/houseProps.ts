@@ -28,14 +28,26 @@ import {
   type Art,
 } from "../../kit";
 
-const { white, steel, red, blue, yellow, green, wood, brown, charcoal, sky, grey } = COLOURS;
+const { white, steel, red, blue, yellow, green, wood, brown, charcoal, sky, grey, navy } = COLOURS;
 
-/** Seen from high enough to show what lies on it, with its far edge on the origin. */
-export const wideTable = (top: string = darker(wood, 0.2)): Art => [
-  solid(darker(wood, 0.34), box(-68, 50, 9, 24, 2), box(59, 50, 9, 24, 2)),
-  solid(darker(top, 0.12), box(-80, 42, 160, 14, 3)),
-  solid(top, "M-66 0H66Q69 0 70 3L80 44Q81 47 77 47H-77Q-81 47-80 44L-70 3Q-69 0-66 0Z"),
-  rich(faint(0.35, line(darker(top, 0.4), 0.6, "M-66 4H66M-74 43H74"))),
+const WIDE_TOP = "M-66 0H66Q69 0 70 3L80 44Q81 47 77 47H-77Q-81 47-80 44L-70 3Q-69 0-66 0Z";
+
+/**
+ * Seen from high enough to show what lies on it, with its far edge on the origin. It has no legs,
+ * because the child behind it has none.
+ */
+export const wideTable = (): Art => [
+  solid(darker(wood, 0.3), box(-80, 42, 160, 14, 3)),
+  solid(darker(wood, 0.2), WIDE_TOP),
+  rich(faint(0.35, line(darker(wood, 0.52), 0.6, "M-66 4H66M-74 43H74"))),
+];
+
+/** The same table under a cloth, which hangs to the picture's lower edge. */
+export const clothedTable = (): Art => [
+  solid(darker(navy, 0.16), `M-80 44H80L84 68${"q-10.5 7-21 0".repeat(8)}Z`),
+  line(darker(navy, 0.45), 1.2, "M-62 56l-1 11M-21 56v11M21 56v11M62 56l1 11"),
+  solid(navy, WIDE_TOP),
+  rich(faint(0.35, line(lighter(navy), 0.6, "M-66 4H66M-74 43H74"))),
 ];
 
 /** Plates with scraps and a cup on top, resting on the origin. */

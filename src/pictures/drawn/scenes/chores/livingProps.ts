@@ -112,17 +112,17 @@ export const petFood = (): Art => [
   rich(line(darker(yellow, 0.3), 0.7, "M-14-17H14M10-17V19")),
 ];
 
-/** Centred on the origin, with its handle at (-24, 6) and its rose at (38, -16). */
+/** Held by the top of its handle at the origin, with the face of its rose at (55, 6). */
 export const wateringCan = (): Art => [
-  tube(darker(blue, 0.15), 4, "M-13-10C-32-14-31 14-14 12"),
-  solid(blue, "M12 12L34-16L31-19L12 0Z"),
-  solid(yellow, "M29-18L35-27L44-16L34-13Z"),
-  solid(blue, "M-13-16H13L16 15Q16 18 13 18H-13Q-16 18-16 15Z"),
+  tube(darker(blue, 0.15), 5, "M-11 16C-13-5 15-5 15 16"),
+  solid(blue, "M-15 14H19L22 47Q22 50 19 50H-15Q-18 50-18 47Z", "M19 46L50 16L44 10L18 30Z"),
+  solid(yellow, "M41 12L47-3Q49-5 51-3L63 10Q65 12 62 14L48 19Z"),
   fine(
-    patch(darker(blue, 0.35), oval(0, -15.4, 12, 2.2)),
-    line(lighter(blue, 0.5), 1.6, "M-14 10H14"),
+    patch(darker(blue, 0.35), oval(2, 15, 16, 2.4)),
+    line(lighter(blue, 0.5), 1.6, "M-16 42H20"),
+    line(darker(yellow, 0.35), 1.2, "M48 1L59 12"),
   ),
-  shine(1.8, "M-8-9L-9 5"),
+  shine(1.8, "M-10 22L-11 37"),
 ];
 
 /** Standing on the origin, 70 tall. */

@@ -24,7 +24,7 @@ import {
   type Point,
 } from "../../kit";
 import { fork, knife } from "../home/foodProps";
-import { dirtyDishes, sprayBottle, washingUpBowl, wideTable } from "./houseProps";
+import { clothedTable, dirtyDishes, sprayBottle, washingUpBowl, wideTable } from "./houseProps";
 
 const { green, white, steel, yellow, red } = COLOURS;
 
@@ -49,7 +49,7 @@ export const MEALTIME: Drawings = {
     return [
       kid.draw({
         between: [
-          place(wideTable(COLOURS.navy), [4, edge]),
+          place(clothedTable(), [4, edge]),
           place(setting(dish), [-32, edge + 23]),
           place(setting(fine(patch(lighter(COLOURS.navy, 0.22), oval(0, 0, 17, 13)))), [
             40,
@@ -84,7 +84,7 @@ export const MEALTIME: Drawings = {
     ];
     return [
       kid.draw({
-        between: [place(wideTable(COLOURS.navy), [4, edge]), place(leftovers, [-26, edge + 24])],
+        between: [place(clothedTable(), [4, edge]), place(leftovers, [-26, edge + 24])],
         left: { to: shift(tray, -33, 1), hand: "grip", angle: 80, holds: place(load, tray) },
         right: { to: shift(tray, 32, 1), hand: "grip", angle: 100, holds: [] },
       }),

@@ -1,30 +1,26 @@
 import {
   arrow,
   bed,
+  between,
   book,
   circle,
   COLOURS,
   cutBelow,
-  darker,
-  faint,
-  line,
   mirrored,
   moon,
   patch,
   place,
-  rich,
   shift,
   snores,
   solid,
   star,
   sun,
   tube,
-  within,
   type Drawings,
 } from "../../kit";
-import { alarmClock, bedSide, bedsideTable, curtain, sunnyWindow } from "./bedroomProps";
+import { alarmClock, bedSide, bedsideTable, curtain, duvet, sunnyWindow } from "./bedroomProps";
 
-const { green, yellow, white, navy } = COLOURS;
+const { green, yellow } = COLOURS;
 
 export const BEDROOM: Drawings = {
   sleep: ({ child }) => {
@@ -81,44 +77,27 @@ export const BEDROOM: Drawings = {
     ];
   },
 
-  "make-bed": ({ child }) => {
-    const kid = child({ pose: "stand-side", face: "content", gaze: [1, 0.6], lean: 5 });
-    const corner = shift(kid.rightShoulder, 32, 4);
-    const [x, y] = corner;
-    const hem = "M124-57Q130-40 126-22";
-    const duvet = `M${x} ${y}C${x + 26} ${y + 4} 84-58 124-57Q130-40 126-22Q108-17 92-22T62-24Q${x + 2} -48 ${x - 22} ${y + 26}Z`;
+  "make-bed": ({ child, wheelchair }) => {
+    const kid = child({
+      pose: "stand",
+      face: "content",
+      turn: 0.5,
+      gaze: [0.9, 0.9],
+      lean: 6,
+      at: [wheelchair ? -30 : -24, -2],
+    });
     return [
-      place(bedSide(), [108, 0]),
       kid.draw({
-        left: { to: shift(corner, -20, 26), hand: "grip", angle: 95, holds: [] },
+        between: [bedSide(), duvet()],
+        left: { to: [-38, -71], hand: "open", angle: 135, elbow: "out" },
         right: {
-          to: corner,
+          to: [11, -74],
           hand: "grip",
-          angle: 80,
-          holds: [
-            solid(navy, duvet),
-            within(
-              duvet,
-              patch(yellow, star(x + 12, y + 24, 6), star(78, -42, 6), star(106, -40, 6)),
-            ),
-            rich(
-              within(
-                duvet,
-                faint(
-                  0.5,
-                  line(
-                    darker(navy, 0.5),
-                    1,
-                    `M${x + 6} ${y + 8}q16 12 26 36M${x - 8} ${y + 26}q16 10 26 30`,
-                  ),
-                ),
-              ),
-            ),
-            tube(white, 8, hem),
-          ],
+          angle: 150,
+          elbow: between(kid.rightShoulder, [19, -84]),
         },
       }),
-      arrow([x + 24, y - 14], [132, -92], green, 12),
+      arrow([30, -102], [66, -84], green, 14),
     ];
   },
 

@@ -16,6 +16,7 @@ import {
   rich,
   shine,
   solid,
+  star,
   sun,
   times,
   towards,
@@ -23,7 +24,7 @@ import {
   type Art,
 } from "../../kit";
 
-const { red, white, yellow, charcoal, wood, sky, leaf } = COLOURS;
+const { red, white, yellow, charcoal, wood, sky, leaf, purple } = COLOURS;
 
 /** Ringing, and centred on the origin. */
 export const alarmClock = (): Art => [
@@ -38,20 +39,30 @@ export const alarmClock = (): Art => [
   rich(patch(charcoal, ...times(12, (index) => circle(...towards([0, 0], index * 30, 9.6), 0.55)))),
 ];
 
-/** From the side with its pillow to the right, standing on the origin, 140 long. */
+/** From the side and a little above, standing on the origin, with its pillow to the right. */
 export const bedSide = (): Art => [
-  groundShadow(0, 146),
-  solid(sky, box(-65, -52, 132, 24, 6)),
-  place(pillow(), [39, -66], { scale: 0.76, angle: -22 }),
-  solid(wood, box(-66, -32, 134, 16, 2)),
+  groundShadow(0, 180),
+  solid(sky, box(-80, -68, 160, 42, 6)),
+  fine(line(darker(sky, 0.14), 1.2, "M-78-44H78")),
+  place(pillow(), [53, -62], { scale: 0.64 }),
+  solid(wood, box(-80, -30, 160, 13, 2)),
   solid(
     darker(wood, 0.14),
-    box(64, -96, 9, 96, 3),
-    circle(68.5, -97, 7),
-    box(-70, -54, 8, 54, 3),
-    circle(-66, -55, 6),
+    box(78, -96, 9, 96, 3),
+    circle(82.5, -97, 7),
+    box(-87, -70, 9, 70, 3),
+    circle(-82.5, -71, 6),
   ),
-  rich(faint(0.35, line(darker(wood, 0.5), 0.6, "M-56-22h50m12 2h46"))),
+  rich(faint(0.35, line(darker(wood, 0.5), 0.6, "M-66-22h56m12 2h60"))),
+];
+
+/** For `bedSide`: lying flat and hanging over the side, with its top end turned back. */
+export const duvet = (): Art => [
+  // Navy would merge with the trousers behind it.
+  solid(purple, "M-77-62Q-77-71-68-71H8V-25Q-3-20-14-24T-35-24T-56-24T-77-24Z"),
+  patch(yellow, star(-60, -52, 6), star(-40, -37, 6), star(-19, -48, 6)),
+  rich(faint(0.5, line(darker(purple, 0.5), 1, "M-74-46Q-36-42 4-46"))),
+  solid(white, "M-2-71Q6-80 17-80Q23-62 20-46V-25Q10-21 1-25V-46Q2-60-2-71Z"),
 ];
 
 /** Centred on the origin, 104 by 112. */

@@ -6,6 +6,7 @@ import {
   darker,
   edged,
   fine,
+  greyed,
   inked,
   lighter,
   line,
@@ -89,15 +90,15 @@ export const hotDinner = (): Art => [
   fine(solid(COLOURS.orange, oval(-10, 4, 4, 2.4), oval(-26, 2, 3.6, 2.2))),
 ];
 
-/** Tipped for drinking, with the near edge of its rim on the origin. */
+/** Tipped for drinking, with its rim on the origin and its base raised. The water lies level. */
 export function tippedGlass(): Art {
-  const glass = "M-1 2L14-16L41 11Q43 13 41 15L32 26Q30 28 28 26Z";
+  const glass = "M-3-7L32-16Q35-16.6 36-13.6L39-4Q40-1 37 0L4 15Z";
   return [
     edged(solid(lighter(sky, 0.55), glass)),
-    fine(within(glass, patch(water, "M-1 2Q8-2 15 0T44 0V30H0Z"))),
-    pictogramOnly(line(water, 1, "M0 1Q8-3 15 0T29 0")),
-    fine(line(white, 1.6, "M14-10L21-3")),
-    rich(line(darker(sky, 0.3), 0.6, "M14-16Q9-5-1 2M39 10L27 25")),
+    within(glass, greyed(patch(water, box(-4, -3, 52, 20)))),
+    pictogramOnly(line(water, 1, glass)),
+    fine(line(white, 1.6, "M6-5.6L19-9")),
+    rich(line(darker(sky, 0.3), 0.6, "M-3-7Q4 3 4 15M32-15L37-1")),
   ];
 }
 

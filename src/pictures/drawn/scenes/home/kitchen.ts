@@ -25,14 +25,17 @@ import { chefsHat, medicineBottle } from "./foodProps";
 const { white, wood, cream, green, pink } = COLOURS;
 
 export const KITCHEN: Drawings = {
-  "sit-at-table": ({ child }) => {
+  "sit-at-table": ({ child, wheelchair }) => {
     const kid = child({ pose: "sit-side" });
     const top = TABLE_TOP - 6;
+    // The top reaches over the knees, and the near leg stands clear of the feet.
+    const [edge, inset] = wheelchair ? [52, 30] : [42, 22];
+    const width = inset * 2 + 58;
     return [
-      place(table(100, -top), [72, 0]),
-      place(plate(), [72, top - 3], { scale: 0.85 }),
-      place(cup(COLOURS.yellow), [108, top]),
-      kid.draw({ right: { to: [40, top - 6], angle: 90, elbow: shift(kid.rightShoulder, 4, 13) } }),
+      place(table(width, -top, inset), [edge + width / 2, 0]),
+      place(plate(), [edge + 47, top - 3], { scale: 0.85 }),
+      place(cup(COLOURS.yellow), [edge + 85, top]),
+      kid.draw({ right: { to: [edge + 8, top - 6], angle: 90 } }),
       arrow([-56, -158], [-50, -108], green, -8),
     ];
   },

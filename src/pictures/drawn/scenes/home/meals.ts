@@ -129,21 +129,22 @@ export const MEALS: Drawings = {
     const kid = child({
       pose: "bust",
       face: { eyes: "closed", brows: "level", mouth: "blow" },
-      turn: 0.7,
-      tilt: -10,
+      turn: 1,
+      tilt: -22,
     });
+    const rim = shift(kid.mouth, 2, 2);
     return [
       kid.draw({
         right: {
-          to: shift(kid.mouth, 33, 12),
+          to: shift(rim, 30, 5),
           hand: "grip",
-          angle: -50,
-          elbow: shift(kid.rightShoulder, 25, 15),
-          holds: place(tippedGlass(), kid.mouth),
+          angle: -20,
+          elbow: shift(kid.rightShoulder, 27, 10),
+          holds: place(tippedGlass(), rim),
         },
       }),
-      solid(COLOURS.water, drop(52, -146, 9)),
-      fine(line(COLOURS.white, 1.8, "M47-146q0 4 4 5")),
+      solid(COLOURS.water, drop(46, -152, 9)),
+      fine(line(COLOURS.white, 1.8, "M41-152q0 4 4 5")),
     ];
   },
 };
