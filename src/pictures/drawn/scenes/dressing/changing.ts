@@ -64,23 +64,24 @@ export const CHANGING: Drawings = {
   },
 
   "get-undressed": ({ child }) => {
-    const kid = child({ pose: "close-up", face: "happy" });
-    const inSleeve = (side: number, ear: Point, shoulder: Point): Arm => ({
-      to: shift(ear, side * 10, -15),
-      hand: "fist",
-      elbow: shift(shoulder, side * 20, -17),
+    const kid = child({ pose: "close-up", face: "happy", gaze: [0, -0.6] });
+    const lifting = (side: number, ear: Point, shoulder: Point): Arm => ({
+      to: shift(ear, side * 8, -21),
+      hand: "grip",
+      angle: side * -15,
+      elbow: shift(shoulder, side * 21, -22),
+      holds: [],
     });
-    const inside = solid(darker(orange, 0.4), oval(0, 0, 52, 17));
     return [
       kid.draw({
-        behind: kid.onHead(inside),
-        left: inSleeve(-1, kid.leftEar, kid.leftShoulder),
-        right: inSleeve(1, kid.rightEar, kid.rightShoulder),
+        behind: kid.onHead(solid(darker(orange, 0.4), oval(0, -20, 40, 12))),
+        between: kid.onHead(place(liftedJumper(), [0, 7])),
+        left: lifting(-1, kid.leftEar, kid.leftShoulder),
+        right: lifting(1, kid.rightEar, kid.rightShoulder),
       }),
-      kid.onHead(liftedJumper()),
-      arrow([-74, -100], [-74, -160], green, 0, 6),
-      arrow([76, -168], [90, kid.base - 58], green, 10, 6),
-      place([basket(washingPile()), place(sock(COLOURS.purple), [12, -45])], [84, kid.base + 1], {
+      arrow([-68, -84], [-68, -144], green, 0, 6),
+      arrow([72, -150], [84, kid.base - 58], green, 8, 6),
+      place([basket(washingPile()), place(sock(COLOURS.purple), [12, -45])], [80, kid.base + 1], {
         scale: 0.9,
       }),
     ];

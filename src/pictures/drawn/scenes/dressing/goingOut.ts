@@ -16,9 +16,7 @@ import {
   shift,
   solid,
   tableTop,
-  through,
   times,
-  tube,
   xy,
   type Drawings,
   type Point,
@@ -76,35 +74,37 @@ export const GOING_OUT: Drawings = {
   },
 
   "shoes-on": ({ child, wheelchair, style }) => {
-    const longer = style === "realistic" ? 12 : 0;
-    // The far knee is up and its shoe is on. The near leg lies clear of it, still in its sock.
+    const longer = style === "realistic" ? 15 : 0;
+    // The near shoe is on. The other is held clear of the legs, on its way to the foot in a sock.
     const kid = child({
       pose: "floor-side",
       face: "busy",
-      gaze: [0.8, 1],
+      gaze: [1, 0.7],
       outfit: { ...OUTFITS.day, shoes: null },
-      lean: wheelchair ? 20 : 8,
       feet: [
-        [46 + longer, 14],
-        [46 + longer, -24],
+        [42 + longer, 12],
+        [58 + longer, -12],
       ],
     });
-    const shoe = wheelchair ? shift(kid.rightFoot, 6, 10) : shift(kid.rightFoot, 9, 18);
-    const knot = shift(shoe, 2, -20);
-    const [near, far] = wheelchair
-      ? [shift(knot, -24, -34), shift(knot, 12, -42)]
-      : [shift(knot, -20 - longer / 2, -30), shift(knot, 14, -32)];
-    const laces = tube(COLOURS.white, 2, through(near, knot, far));
-    const spare: Point = wheelchair ? [shoe[0] + 58, 16] : [100 + longer, 25];
+    const hand = shift(kid.rightShoulder, 40, wheelchair ? 0 : -12);
+    const held = shift(hand, 24, 17);
+    const toe = shift(kid.rightFoot, 21, 2);
     return [
-      place(doorMat(wheelchair ? -70 : -46, spare[0] + 40), [0, wheelchair ? -8 : 0]),
+      place(doorMat(wheelchair ? -70 : -46, toe[0] + 36), [0, wheelchair ? -4 : -2]),
       kid.draw({
-        between: place(trainer({ worn: true }), shoe, { scale: 0.9 }),
-        left: { to: near, hand: "fist", holds: laces },
-        right: { to: far, hand: "fist", holds: [] },
+        // On a footrest one shoe would hide both socks, so it waits on the mat.
+        between: wheelchair
+          ? place(trainer(), shift(toe, -4, 39), { scale: 0.7 })
+          : place(trainer({ worn: true }), shift(kid.leftFoot, 6, 10), { scale: 0.66 }),
+        left: wheelchair ? undefined : { to: shift(kid.lap, -4, 4) },
+        right: {
+          to: hand,
+          hand: "grip",
+          angle: 100,
+          holds: place(trainer(), held, { scale: 0.84 }),
+        },
       }),
-      place(trainer(), spare, { scale: 0.9 }),
-      place(arrow([20, -44], [0, 0], green, 8), shift(shoe, 34, -30)),
+      arrow(shift(held, 20, 8), toe, green, 16),
     ];
   },
 

@@ -26,20 +26,27 @@ import {
 
 const { white, yellow, navy, red, wood, orange } = COLOURS;
 
-/** For `onHead`: pulled up over the brow and both forearms, with the ends of its sleeves flopping. */
+/** For `onHead`: its hem is round the top of the head, and its empty sleeves hang at its sides. */
 export function liftedJumper(): Art {
   const seam = darker(orange, 0.28);
+  const rib = darker(orange, 0.12);
   const shape =
-    "M-55 6Q-58-12-51-24L-56-72L-70-60L-81-73L-62-91Q-46-98-39-83L-29-60L-14-64Q0-60 14-64L29-60L39-83Q46-98 62-91L81-73L70-60L56-72L51-24Q58-12 55 6Q44 10 33 2Q0-22-33 2Q-44 10-55 6Z";
+    "M-13-96H13L34-90Q46-86 54-72L69-46L54-38L35-66L38-30Q0-44-38-30L-35-66L-54-38L-69-46L-54-72Q-46-86-34-90Z";
   return [
+    mirrored(solid(rib, "M55-41L67-48L72-38L61-32Z")),
     solid(orange, shape),
-    patch(darker(orange, 0.55), "M-14-64Q0-61 14-64C12-47-12-47-14-64Z"),
-    line(seam, 1.3, "M-55-3Q-45 1-35-6Q0-31 35-6Q45 1 55-3"),
-    mirrored(line(seam, 1.3, "M64-65L75-78")),
-    fine(mirrored(line(seam, 1, "M29-60Q34-42 51-36M56-72l-5-8M50-22q-8 2-14-4M8-32q10-1 18 6"))),
-    rich(
+    within(shape, line(white, 4, "M-34-64Q0-70 34-64"), fine(line(white, 2, "M-35-56Q0-62 35-56"))),
+    solid(rib, "M-16-96Q0-100 16-96C14-76-14-76-16-96Z"),
+    patch(darker(orange, 0.6), "M-11-95Q0-97 11-95C9-83-9-83-11-95Z"),
+    solid(rib, "M-38-32Q0-46 38-32L39-21Q0-35-39-21Z"),
+    fine(
       mirrored(
-        line(seam, 0.6, ...times(6, (index) => `M${index * 5 + 2} ${index ** 2 / 3 - 18}v7`)),
+        line(
+          seam,
+          1,
+          "M35-66L33-87",
+          ...times(5, (at) => `M${at * 7 + 3.5} ${at ** 2 / 3.4 - 37}v7`),
+        ),
       ),
     ),
   ];

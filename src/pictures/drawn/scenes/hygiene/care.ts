@@ -5,12 +5,12 @@ import {
   fine,
   line,
   place,
-  puff,
   shift,
   solid,
   sun,
   type Drawings,
 } from "../../kit";
+import { besideHead } from "../feelings/gestures";
 import { sunCream, tissueBox } from "./props";
 
 const { white, steel } = COLOURS;
@@ -78,18 +78,14 @@ export const CARE: Drawings = {
     const kid = child({
       pose: "close-up",
       face: { eyes: "squeezed", brows: "raised", mouth: "round" },
-      turn: 0.9,
-      tilt: 9,
+      turn: -0.6,
+      tilt: -6,
     });
-    const elbow = shift(kid.mouth, 23, 6);
-    // The puff is under the arm, so that it ends in the crook of the elbow.
-    const cough = solid(COLOURS.sky, puff(...shift(kid.mouth, 13, 1), 8, 5.4, 6));
+    // The whole arm shows, rising from its shoulder to the mouth and dropping to the other one.
+    const elbow = shift(kid.mouth, -2, 7);
     return [
-      kid.draw({
-        between: fine(cough),
-        right: { to: shift(elbow, -39, 8), hand: "flat", angle: -108, elbow },
-      }),
-      burst(shift(elbow, 3, -17), 62, 15, COLOURS.blue, 10),
+      kid.draw({ right: { to: shift(elbow, -24, 16), hand: "relaxed", angle: -140, elbow } }),
+      burst(besideHead(kid, -2, 4), -72, 15, COLOURS.blue, 12),
     ];
   },
 };

@@ -21,6 +21,7 @@ import {
   rich,
   shine,
   solid,
+  tap,
   through,
   times,
   towards,
@@ -36,6 +37,17 @@ const { white, steel, sky, water, blue, red, purple, yellow, orange, charcoal } 
 
 export const droplets = (...points: Point[]): Art =>
   solid(water, ...points.map(([x, y]) => drop(x, y, 3.2)));
+
+/** A basin sunk in a ledge that carries its tap. The middle of the water is the origin. */
+export const washstand = (tapScale: number): Art => [
+  solid(COLOURS.china, "M-48 10C-46 30-28 35 0 35S46 30 48 10Z"),
+  solid(COLOURS.china, box(-70, 6, 140, 12, 4)),
+  solid(white, "M-60-10H60Q63-10 64-7L70 8Q71 11 67 11H-67Q-71 11-70 8L-64-7Q-63-10-60-10Z"),
+  solid(lighter(water, 0.45), oval(0, 0.5, 40, 6.4)),
+  shine(2, "M-38 23Q-32 29-20 31"),
+  solid(darker(steel, 0.1), oval(-54, 1.5, 9 * tapScale, 3)),
+  place(tap(), [-54, 1], { scale: tapScale }),
+];
 
 /** Standing on the origin, 34 tall. */
 export function glassOfWater(): Art {

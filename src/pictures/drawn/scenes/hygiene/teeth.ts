@@ -1,26 +1,28 @@
 import {
   aim,
-  basin,
+  between,
   blank,
   bubble,
+  capsule,
   COLOURS,
+  drop,
   fine,
   flatten,
   foam,
   inked,
   line,
+  patch,
   pictogramOnly,
   place,
   shift,
   sparkle,
-  tap,
   through,
   toothbrush,
   xy,
   type Drawings,
   type Point,
 } from "../../kit";
-import { flossBox, glassOfWater } from "./props";
+import { flossBox, glassOfWater, washstand } from "./props";
 
 export const TEETH: Drawings = {
   "brush-teeth": ({ child, look }) => {
@@ -57,19 +59,19 @@ export const TEETH: Drawings = {
       tilt: -8,
       at: [4, 0],
     });
-    const rim = kid.base + 2;
+    const rim = kid.base + 8;
     const hand = shift(kid.rightShoulder, 37, 12);
-    const brushHand = shift(kid.leftShoulder, -42, -6);
-    const splash: Point = [-24, rim];
-    const jet = (dx: number): string =>
-      `M${xy(shift(kid.mouth, -2, 3))}Q${xy(shift(kid.mouth, dx - 17, 16))} ${xy(shift(splash, dx, -10))}`;
-    return kid.draw({
-      between: [
-        place(basin(), [-8, rim], { scale: 1.1 }),
-        fine(place(tap(), [-60, rim - 1], { scale: 0.5 })),
-        line(COLOURS.water, 2.4, jet(-4), jet(4)),
-        fine(foam(...splash, 11, 3.4)),
-      ],
+    const brushHand = shift(kid.leftShoulder, -42, -14);
+    const splash: Point = [-16, rim];
+    const lips = shift(kid.mouth, -1, 3);
+    // A short spurt that breaks into drops, as a full stream reads as being sick.
+    const spurt = [
+      capsule(lips, shift(lips, -6, 11), 0.8, 2.6),
+      drop(...between(lips, splash, 0.5), 3),
+      drop(...shift(between(lips, splash, 0.76), -2, 0), 3),
+    ];
+    const rinsing = kid.draw({
+      between: place(washstand(0.6), [-10, rim]),
       left: {
         to: brushHand,
         hand: "grip",
@@ -83,35 +85,43 @@ export const TEETH: Drawings = {
         holds: place(glassOfWater(), shift(hand, 3, 7), { scale: 1.05 }),
       },
     });
+    return [
+      rinsing,
+      // A white edge parts the water from the shirt behind it.
+      blank(line(COLOURS.white, 2.4, ...spurt)),
+      patch(COLOURS.water, ...spurt),
+      fine(foam(...splash, 11, 3.4)),
+    ];
   },
 
   floss: ({ child }) => {
     const kid = child({ pose: "close-up", face: "teeth" });
-    const [left, right] = [shift(kid.mouth, -45, 14), shift(kid.mouth, 45, 14)];
-    const thread = through(shift(left, 6, -8), shift(kid.mouth, 0, 1), shift(right, -6, -8));
-    const spare = `M${xy(shift(right, 4, -4))}C68-104 56-88 62-78`;
+    // A level thread reads as a second mouth, so it drops steeply from between the front teeth.
+    const [left, right] = [shift(kid.mouth, -35, 32), shift(kid.mouth, 35, 32)];
+    const thread = through(shift(left, 3, -2), shift(kid.mouth, 0, 1), shift(right, -3, -2));
+    const spare = `M${xy(right)}C50-98 66-98 66-78`;
     return [
       kid.draw({
         left: {
           to: left,
-          hand: "pinch",
-          angle: 20,
-          elbow: shift(kid.leftShoulder, -17, 20),
+          hand: "grip",
+          angle: 15,
+          elbow: shift(kid.leftShoulder, -20, 29),
           holds: [
             fine(line(COLOURS.blue, 2, thread, spare)),
-            pictogramOnly(blank(line(COLOURS.white, 3.6, thread))),
+            pictogramOnly(blank(line(COLOURS.white, 5, thread)), line(COLOURS.blue, 2.2, thread)),
             line(COLOURS.white, 0.9, thread, spare),
           ],
         },
         right: {
           to: right,
-          hand: "pinch",
-          angle: -20,
-          elbow: shift(kid.rightShoulder, 17, 20),
+          hand: "grip",
+          angle: -15,
+          elbow: shift(kid.rightShoulder, 20, 29),
           holds: [],
         },
       }),
-      place(flossBox(), [60, kid.base + 1]),
+      place(flossBox(), [66, kid.base + 1]),
     ];
   },
 };

@@ -1,16 +1,5 @@
-import {
-  basin,
-  bubble,
-  COLOURS,
-  fine,
-  foam,
-  line,
-  place,
-  shift,
-  tap,
-  type Drawings,
-} from "../../kit";
-import { droplets, flannel, towelRail } from "./props";
+import { bubble, COLOURS, fine, foam, line, place, shift, type Drawings } from "../../kit";
+import { droplets, flannel, towelRail, washstand } from "./props";
 
 export const WASHING: Drawings = {
   "wash-hands": ({ child }) => {
@@ -20,9 +9,8 @@ export const WASHING: Drawings = {
     return [
       kid.draw({
         between: [
-          place(basin(), [-22, rim], { scale: 1.15 }),
-          line(COLOURS.water, 2.6, `M-40 ${rim - 40}v39M-35 ${rim - 40}v39`),
-          place(tap(), [-70, rim - 1], { scale: 1.16 }),
+          place(washstand(1.16), [-16, rim]),
+          line(COLOURS.water, 2.6, `M-40 ${rim - 38}v38M-35 ${rim - 38}v38`),
         ],
         left: {
           to: shift(hands, -1, 1),
@@ -68,8 +56,7 @@ export const WASHING: Drawings = {
       kid.draw({
         between: [
           kid.onHead([foam(-22, 15, 6, 4.6), fine(foam(-4, -10, 7, 3))]),
-          place(basin(), [0, kid.base + 3], { scale: 1.05 }),
-          place(tap(), [-52, kid.base + 2], { scale: 0.72 }),
+          place(washstand(0.72), [-6, kid.base + 8]),
         ],
         right: {
           to: shift(hand, 7, 5),
