@@ -11,11 +11,11 @@ import {
   heart,
   inked,
   line,
-  looseHand,
   mirrored,
   patch,
   place,
   questionMark,
+  ripples,
   shift,
   solid,
   speechBubble,
@@ -25,6 +25,7 @@ import {
   towards,
   type Art,
   type Drawings,
+  type Point,
 } from "../../kit";
 import { besideHead } from "./gestures";
 
@@ -126,14 +127,18 @@ export const MANNERS: Drawings = {
     ];
   },
 
-  "gentle-hands": ({ child, friend, look }) => {
-    const kid = child({ pose: "close-up", face: "content", turn: 0.7, tilt: 4, gaze: [1, 0.3] });
-    const pal = friend({ pose: "close-up", face: "content", at: [90, 0], turn: -0.6, tilt: -4 });
+  "gentle-hands": ({ child, friend }) => {
+    const kid = child({ pose: "close-up", face: "content", turn: 0.7, tilt: 4, gaze: [1, 0.6] });
+    const pal = friend({ pose: "close-up", face: "content", at: [112, 0], turn: -0.6, tilt: -4 });
+    const touch: Point = [60, -90];
     return [
-      pal.draw(),
-      kid.draw({ right: { to: shift(pal.leftShoulder, -4, 12), hand: "flat", angle: 70 } }),
-      mirrored(place(looseHand(look, "open"), [16, -218], { scale: 1.7, angle: -18 }), 45),
-      place(heart(), [45, -244], { scale: 1.3 }),
+      pal.draw({ left: { to: [48, -72], elbow: [80, -73], hand: "flat", angle: -90 } }),
+      kid.draw({
+        left: { to: shift(kid.chest, 0, 4), hand: "open", angle: 65 },
+        right: { to: shift(touch, 2, 7), elbow: [38, -92], hand: "open", angle: 100 },
+      }),
+      ripples(shift(touch, -2, 12), 0, 22, COLOURS.pink),
+      place(heart(), shift(touch, -3, -102), { scale: 2 }),
     ];
   },
 };

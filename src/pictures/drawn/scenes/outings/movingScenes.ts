@@ -65,17 +65,17 @@ export const MOVING_SCENES: Drawings = {
       cutBelow(
         surface + 12,
         kid.draw({
-          left: { to: shift(kid.leftShoulder, -50, 2), hand: "flat", elbow: "up", behind: true },
-          right: { to: shift(kid.rightShoulder, 50, -20), hand: "flat", behind: true },
+          left: { to: shift(kid.leftShoulder, -42, 4), hand: "flat", elbow: "up", behind: true },
+          right: { to: shift(kid.rightShoulder, 48, -16), hand: "flat", behind: true },
           between: kid.onHead(goggles),
         }),
       ),
-      place(waves(7, 38), [4, surface]),
+      place(waves(8, 46), [2, surface]),
       solid(
         COLOURS.water,
         drop(-66, surface - 44, 3.6),
         drop(-52, surface - 52, 2.8),
-        drop(70, surface - 42, 3.4),
+        drop(76, surface - 52, 3.4),
       ),
     ];
   },

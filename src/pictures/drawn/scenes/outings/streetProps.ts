@@ -7,6 +7,7 @@ import {
   darker,
   faint,
   fine,
+  greyed,
   groundShadow,
   inked,
   line,
@@ -29,36 +30,35 @@ import {
 
 const { red, green, yellow, orange, charcoal, steel, grey, white, sky, wood, blue } = COLOURS;
 
-/** From the front, for a child sitting on the origin. */
+/** From the side, for a child sitting on the origin and facing right. */
 export const passengerSeat = (): Art => [
-  solid(darker(steel, 0.25), box(-50, -190, 100, 80, 28)),
-  solid(steel, box(-50, -124, 100, 92, 20)),
-  fine(line(darker(steel, 0.2), 1.4, "M-35-114V-52M35-114V-52")),
-  solid(darker(steel, 0.25), box(-54, -52, 108, 32, 13)),
-  rich(faint(0.5, line(white, 0.8, "M-44-56V-106q0-12 12-13M-47-28H47"))),
+  groundShadow(-4, 110),
+  solid(darker(steel, 0.45), "M-34-24H16L22 0H-40Z"),
+  greyed(
+    solid(darker(steel, 0.25), capsule([-48, -156], [-44, -132], 15)),
+    solid(steel, capsule([-38, -106], [-26, -40], 16, 18)),
+    solid(darker(steel, 0.25), box(-46, -44, 76, 25, 12)),
+  ),
+  rich(faint(0.5, line(white, 0.8, "M-46-106L-36-50M-36-27H20"))),
 ];
 
-/** A strap from over the right shoulder to a buckle by the left hip, and another across the lap. */
-export const seatBelt = (shoulder: Point, buckle: Point): Art => [
-  inked(
-    tube(
-      charcoal,
-      9,
-      through(shift(shoulder, 20, -22), buckle),
-      `M${xy(buckle)}Q0 ${buckle[1] + 10} 36 ${buckle[1] + 3}`,
+/** A strap from the top of the seat to a buckle by the far hip, and another back across the lap. */
+export const seatBelt = (shoulder: Point, buckle: Point): Art => {
+  const sash = through(shift(shoulder, -16, -13), buckle);
+  return [
+    inked(tube(charcoal, 9, sash, `M${xy(buckle)}Q-2 ${buckle[1] + 10} -26 -42`)),
+    rich(line(grey, 0.6, sash)),
+    place(
+      [
+        solid(COLOURS.china, box(-7.5, -10, 15, 12, 3)),
+        blank(solid(charcoal, box(-10, -1, 20, 18, 5))),
+        patch(red, box(-6.5, 2, 13, 9, 2)),
+      ],
+      shift(buckle, -2, -3),
+      { angle: -45, scale: 0.85 },
     ),
-  ),
-  rich(line(grey, 0.6, through(shift(shoulder, 20, -22), buckle))),
-  place(
-    [
-      solid(COLOURS.china, box(-7.5, -10, 15, 12, 3)),
-      blank(solid(charcoal, box(-10, -1, 20, 21, 5))),
-      patch(red, box(-6.5, 2, 13, 9, 2)),
-    ],
-    buckle,
-    { angle: 48, scale: 0.95 },
-  ),
-];
+  ];
+};
 
 /** From the side, standing on the origin, 76 long. */
 export const smallCar = (): Art => [
@@ -74,7 +74,8 @@ export const smallCar = (): Art => [
 
 /** Black and white stripes across a road, centred on the origin. */
 export const zebraCrossing = (): Art => [
-  solid(charcoal, "M-116-24H116L136 30H-136Z"),
+  // Black shoes would vanish on a black road.
+  greyed(solid(charcoal, "M-116-24H116L136 30H-136Z")),
   blank(
     patch(
       white,

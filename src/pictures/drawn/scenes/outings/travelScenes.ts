@@ -60,15 +60,16 @@ export const TRAVEL_SCENES: Drawings = {
   "ride-bike": (stage) => (stage.wheelchair ? handCycling(stage) : pedalling(stage)),
 
   "seat-belt": ({ child }) => {
-    const kid = child({ pose: "sit", ownSeat: true, transferred: true });
+    // From the front, a sitting child looks as if they were standing.
+    const kid = child({ pose: "sit-side", turn: 0.4, lean: -5, ownSeat: true, transferred: true });
     return [
       passengerSeat(),
       kid.draw({
-        worn: seatBelt(kid.rightShoulder, shift(kid.hips, -22, -9)),
-        left: { to: shift(kid.leftShoulder, -38, 2), hand: "thumbs-up", angle: -90 },
-        right: { to: shift(kid.hips, 34, 1), elbow: "out" },
+        worn: seatBelt(kid.leftShoulder, shift(kid.hips, 13, -12)),
+        left: { to: shift(kid.hips, -29, -6), elbow: "out" },
+        right: { to: shift(kid.rightShoulder, 42, 4), hand: "thumbs-up", angle: 90 },
       }),
-      place(smallCar(), [96, -146]),
+      place(smallCar(), [82, -134]),
     ];
   },
 

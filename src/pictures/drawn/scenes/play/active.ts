@@ -1,6 +1,7 @@
 import {
   arrow,
   ball,
+  between,
   box,
   COLOURS,
   inked,
@@ -10,8 +11,11 @@ import {
   ripples,
   shift,
   solid,
+  through,
   tube,
+  type Art,
   type Drawings,
+  type Point,
 } from "../../kit";
 import { bothArms } from "../feelings/gestures";
 import { harness, seatShell, swingFrame, trampoline } from "./equipment";
@@ -31,30 +35,46 @@ export const ACTIVE_PLAY: Drawings = {
   },
 
   swing: ({ child, wheelchair }) => {
+    // Bent knees, seen from the side, are what show that the child is sitting.
     const kid = child({
-      pose: "sit",
+      pose: "sit-side",
       face: "happy",
-      at: [0, -20],
+      turn: 0.4,
+      lean: -9,
+      at: [0, -24],
+      feet: [
+        [38, -43],
+        [54, -52],
+      ],
       ownSeat: true,
       transferred: true,
     });
     const top = kid.crown[1] - 22;
-    const seat = kid.hips[1] + 8;
+    const seat = kid.hips[1] + 9;
+    const rope = (side: number): [Point, Point] => [
+      [side * 34 - 2, seat + 2],
+      [side * 50 - 18, top],
+    ];
+    const cord = (side: number): Art => tube(COLOURS.brown, 3, through(...rope(side)));
     const rider = kid.draw({
       behind: [
-        wheelchair && place(seatShell(), kid.hips),
-        inked(solid(COLOURS.yellow, box(-48, seat, 96, 9, 4))),
+        wheelchair && place(seatShell(), kid.hips, { angle: -9, scale: 0.86 }),
+        [-1, 1].map(cord),
+        inked(solid(COLOURS.yellow, box(-42, seat, 78, 9, 4))),
       ],
-      worn: wheelchair && place(harness(), kid.tummy),
+      worn: wheelchair && place(harness(), kid.tummy, { angle: -9 }),
       ...bothArms(kid, (shoulder, side) => ({
-        to: [side * 43, shoulder[1] - 2],
-        elbow: shift(shoulder, side * 13, 22),
+        to: between(...rope(side), 0.35),
+        elbow: shift(shoulder, side * 13, 20),
         hand: "grip",
         angle: side * 50,
-        holds: tube(COLOURS.brown, 3, `M${side * 43} ${seat + 2}V${top}`),
       })),
     });
-    return [rider, swingFrame(top), mirrored(ripples([0, seat - 4], 128, 52))];
+    return [
+      rider,
+      place(swingFrame(top), [-6, 0]),
+      ripples([-10, seat - 20], 205, 50, COLOURS.grey, 3),
+    ];
   },
 
   trampoline: ({ child, wheelchair }) => {
@@ -88,7 +108,7 @@ export const ACTIVE_PLAY: Drawings = {
     });
     return [
       kid.draw({
-        left: { to: shift(kid.leftShoulder, -30, -42), hand: "point" },
+        left: { to: shift(kid.leftShoulder, -34, -40), hand: "open" },
         right: { to: shift(kid.rightShoulder, 44, 2), hand: "open", angle: 50 },
       }),
       place(musicNote(), shift(kid.rightEar, 28, -28), { scale: 1.7, angle: 12 }),

@@ -27,10 +27,13 @@ const { red, blue, yellow, steel, charcoal, wood } = COLOURS;
 
 /** From the front, standing on the origin, with its bar at `top`. */
 export const swingFrame = (top: number): Art => [
-  groundShadow(0, 190),
+  groundShadow(0, 214),
   inked(
-    mirrored([fine(tube(darker(red, 0.2), 6, `M66 ${top}L70-8`)), tube(red, 7, `M66 ${top}L94-2`)]),
-    tube(blue, 8, `M-72 ${top}H72`),
+    mirrored([
+      fine(tube(darker(red, 0.2), 6, `M78 ${top}L88-8`)),
+      tube(red, 7, `M78 ${top}L106-2`),
+    ]),
+    tube(blue, 8, `M-84 ${top}H84`),
   ),
 ];
 

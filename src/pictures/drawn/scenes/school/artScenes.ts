@@ -6,6 +6,7 @@ import {
   place,
   shift,
   solid,
+  towards,
   type Drawings,
   type Point,
 } from "../../kit";
@@ -67,27 +68,27 @@ export const ART_SCENES: Drawings = {
 
   "cut-and-glue": ({ child }) => {
     const kid = child({ pose: "close-up", face: "busy", gaze: [0, 1] });
-    const pivot: Point = [4, kid.base + 17];
+    const hand: Point = [35, kid.base + 3];
+    const angle = -112;
+    const pivot = towards(hand, angle, 25);
     const paper = [
-      solid(COLOURS.yellow, "M-25-18H25V-9L0 0L25 9V20H-29Z"),
+      solid(COLOURS.yellow, "M-25-18H25V-9L0 0L25 9V18H-27Z"),
       line(COLOURS.charcoal, 1.6, "M-21 0h4m6 0h4"),
     ];
-    return [
-      kid.draw({
-        between: [
-          place(craftTable(), [0, kid.base]),
-          place(paper, shift(pivot, -36, 2)),
-          place(glueBottle(), [62, kid.base + 22], { scale: 1.05 }),
-        ],
-        left: { to: [-40, kid.base - 1], hand: "flat", angle: 175, elbow: "out" },
-        right: {
-          to: shift(pivot, 29, -15),
-          hand: "grip",
-          angle: 205,
-          elbow: "out",
-          holds: place(scissors(), pivot, { angle: -90, scale: 1.05 }),
-        },
-      }),
-    ];
+    return kid.draw({
+      between: [
+        place(craftTable(), [-13, kid.base]),
+        place(paper, shift(pivot, -36, 13), { angle: -10 }),
+        place(glueBottle(), [-70, kid.base + 16]),
+      ],
+      left: { to: [-31, kid.base + 2], hand: "flat", angle: 165, elbow: "out" },
+      right: {
+        to: hand,
+        hand: "grip",
+        angle: angle - 10,
+        elbow: [47, kid.base - 15],
+        holds: place(scissors(), pivot, { angle, scale: 0.95 }),
+      },
+    });
   },
 };

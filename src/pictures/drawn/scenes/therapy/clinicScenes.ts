@@ -40,15 +40,20 @@ export const CLINIC_SCENES: Drawings = {
     child({ pose: "stand", turn: 0.5, gaze: [1, 0.2] }).draw(),
   ],
 
-  haircut: ({ child, adult, look, style }) => {
+  haircut: ({ child, adult, look }) => {
     const kid = child({ pose: "close-up", gaze: [0.7, -0.4] });
-    const caped = kid.draw({ worn: place(cape(), kid.neck) });
+    const tucked = { to: kid.chest, elbow: kid.tummy, behind: true };
+    const caped = kid.draw({
+      left: tucked,
+      right: tucked,
+      worn: cutBelow(kid.base, place(cape(), kid.neck)),
+    });
     if (look.hairStyle === "headscarf" || look.hairStyle === "bald") {
       return [caped, place(haircutSign(look), shift(kid.rightEar, 56, -42))];
     }
     const hairdresser = adult({
-      pose: "stand",
-      at: style === "realistic" ? [100, 36] : [112, 16],
+      pose: "close-up",
+      at: [112, 0],
       turn: -0.7,
       gaze: [-1, 0.5],
     });
@@ -64,10 +69,10 @@ export const CLINIC_SCENES: Drawings = {
       },
     });
     return [
-      cutBelow(kid.base + 4, working),
+      working,
       caped,
-      place(lock(look), shift(kid.neck, 56, -4)),
-      place(lock(look), shift(kid.neck, 16, 36), { flip: true, angle: 40 }),
+      place(lock(look), shift(kid.neck, -32, 22)),
+      place(lock(look), shift(kid.neck, 10, 30), { flip: true, angle: 40 }),
     ];
   },
 };

@@ -77,13 +77,12 @@ export const TALKING_SCENES: Drawings = {
 
   "all-done": ({ child }) => {
     const kid = child({ pose: "close-up", face: "happy" });
-    const badge: Point = [0, kid.base - 6];
+    const badge: Point = besideHead(kid, 38, -54);
     return [
       kid.draw({
         left: { to: shift(kid.leftShoulder, -38, -17), hand: "open", angle: -18 },
         right: { to: shift(kid.rightShoulder, 38, -17), hand: "open", angle: 18 },
       }),
-      blank(solid(COLOURS.white, circle(...badge, 31))),
       inked(solid(COLOURS.green, circle(...badge, 28))),
       place(blank(restyle(tick(), { colour: COLOURS.white })), badge, { scale: 1.3 }),
     ];
