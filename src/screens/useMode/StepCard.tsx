@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { readPress } from "@/components/press";
 import type { FacePlan } from "@/lib/useMode/face";
 import type { Rect } from "@/lib/useMode/geometry";
+import { pressOnLift } from "@/platform/liftPress";
 import { quietPalette } from "@/styles/theme";
 
 import { Face } from "./Face";
@@ -60,6 +61,7 @@ export const StepCard = memo(function StepCard({
         state === "done" && styles.done,
       ]}
       {...web}
+      {...pressOnLift((point) => stage.onMove(move, { point, clicks: 1 }))}
     >
       {[
         <Face key={step.id} stage={stage} step={step} plan={plan} state={state} show={show} />,
