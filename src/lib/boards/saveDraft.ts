@@ -8,6 +8,11 @@ import { builtinPicture, currentProfile, profileOf } from "./lookup";
 
 const contentSchema = stepSchema.omit({ boardId: true, position: true, pictureId: true });
 
+/** Loads the validators, which would otherwise hold up the first Save. */
+export function warmSaving(): void {
+  for (const schema of [boardSchema, contentSchema]) schema.safeParse({});
+}
+
 /** Throws on a draft that would not pass the schemas, so that nothing invalid is ever stored. */
 export function withDraftSaved(
   data: SavedData,

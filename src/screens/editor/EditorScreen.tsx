@@ -7,6 +7,7 @@ import { DiscardSheet } from "@/components/DiscardSheet";
 import { ScreenFrame } from "@/components/ScreenFrame";
 import { useKeyboardOpen } from "@/hooks/useKeyboardOpen";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
+import { warmSaving } from "@/lib/boards/saveDraft";
 import { loadFinder } from "@/pictures/search";
 import { closeDraft, hasUnsavedChanges, useDraft } from "@/store/draft";
 import { saveDraft, type SaveOutcome } from "@/store/draftSteps";
@@ -58,7 +59,7 @@ function Editor(): ReactElement {
 
   // The search is ready by the time the first line is typed. A failure is retried on use.
   useEffect(() => {
-    if (language) loadFinder(language).catch(() => {});
+    if (language) loadFinder(language).then(warmSaving, () => {});
   }, [language]);
 
   return (

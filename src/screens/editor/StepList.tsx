@@ -1,5 +1,5 @@
 import { type ReactElement, useCallback, useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View, type ViewStyle } from "react-native";
 import DraggableFlatList, { type RenderItemParams } from "react-native-draggable-flatlist";
 import { type FlatList, GestureHandlerRootView } from "react-native-gesture-handler";
 import { useShallow } from "zustand/react/shallow";
@@ -85,11 +85,14 @@ export function StepList({
           keyboardShouldPersistTaps="handled"
           containerStyle={styles.fill}
           style={styles.fill}
-          contentContainerStyle={scrolling.contentStyle}
+          contentContainerStyle={[scrolling.contentStyle, plainColumn]}
         />
       </View>
     </GestureHandlerRootView>
   );
 }
+
+// As a flex column, a browser would measure every row again at each keystroke.
+const plainColumn = Platform.select({ web: { display: "block" } }) as ViewStyle | undefined;
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });
