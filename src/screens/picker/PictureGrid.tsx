@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useMemo } from "react";
+import { memo, type ReactElement, useDeferredValue, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, Text, View } from "react-native";
 
@@ -98,10 +98,14 @@ export function PictureGrid({
   // Each key replaces every row, so fewer are kept, and those further down wait for a pause.
   const searching = query !== "";
   const typing = (useSoonAfter(query) ?? "") !== query;
+  const kept = useMemo(() => (typing ? rows.slice(0, ROWS_WHILE_TYPING) : rows), [rows, typing]);
+  // The best matches show first, and the rest follow a frame later.
+  const lagging = useDeferredValue(kept);
+  const data = searching && lagging !== kept ? [...kept.slice(0, 1), ...lagging.slice(1)] : kept;
 
   return (
     <FlatList
-      data={typing ? rows.slice(0, ROWS_WHILE_TYPING) : rows}
+      data={data}
       ListHeaderComponent={header}
       renderItem={({ item: { heading, keys } }) => (
         <>
