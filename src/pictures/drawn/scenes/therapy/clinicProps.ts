@@ -24,6 +24,7 @@ import {
   through,
   times,
   towards,
+  warp,
   within,
   type Art,
   type Stage,
@@ -94,6 +95,9 @@ export const cape = (): Art => {
     solid(white, "M-11-2Q0 5 11-2V4Q0 11-11 4Z"),
   ];
 };
+
+/** The cape gathered in at the sides, so that a wheelchair's back, handles and tyres still show. */
+export const tuckedCape = (): Art => warp(cape(), ([x, y]) => [34 * Math.tanh(x / 32), y]);
 
 const ownHair = ({ hair, hairPrint }: Stage["look"], path: string): Art =>
   restyle(solid(hair, path), { print: hairPrint, trueColour: true });

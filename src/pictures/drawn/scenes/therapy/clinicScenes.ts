@@ -9,6 +9,7 @@ import {
   lock,
   openMouth,
   thermometer,
+  tuckedCape,
   weighingScale,
 } from "./clinicProps";
 
@@ -40,13 +41,13 @@ export const CLINIC_SCENES: Drawings = {
     child({ pose: "stand", turn: 0.5, gaze: [1, 0.2] }).draw(),
   ],
 
-  haircut: ({ child, adult, look }) => {
+  haircut: ({ child, adult, look, wheelchair }) => {
     const kid = child({ pose: "close-up", gaze: [0.7, -0.4] });
     const tucked = { to: kid.chest, elbow: kid.tummy, behind: true };
     const caped = kid.draw({
       left: tucked,
       right: tucked,
-      worn: cutBelow(kid.base, place(cape(), kid.neck)),
+      worn: cutBelow(kid.base, place(wheelchair ? tuckedCape() : cape(), kid.neck)),
     });
     if (look.hairStyle === "headscarf" || look.hairStyle === "bald") {
       return [caped, place(haircutSign(look), shift(kid.rightEar, 56, -42))];
@@ -71,7 +72,7 @@ export const CLINIC_SCENES: Drawings = {
     return [
       working,
       caped,
-      place(lock(look), shift(kid.neck, -32, 22)),
+      place(lock(look), shift(kid.neck, wheelchair ? -16 : -32, 22)),
       place(lock(look), shift(kid.neck, 10, 30), { flip: true, angle: 40 }),
     ];
   },
