@@ -60,6 +60,7 @@ const SCENES: Record<string, string | ChildScene> = {
     inChair: "pulled up to a table, hands resting on top",
   },
   cook: "stirring a mixing bowl with a wooden spoon",
+  "try-a-bite": "lifting one small piece of broccoli on a fork to taste it",
   "take-medicine": "taking a spoonful of medicine from a parent beside them",
 
   // Chores
@@ -115,6 +116,11 @@ const SCENES: Record<string, string | ChildScene> = {
     doing: "sitting on a small chair, feet flat on the floor",
     inChair: "keeping still, hands resting in their lap",
   },
+  "small-group":
+    "working at a small table with two pupils in school uniform and a teacher in a cardigan",
+  "field-trip":
+    "on an outing with a backpack and a friend in a yellow jumper and jeans, beside a school bus",
+  sorting: "sorting red balls and blue cubes into two trays on a table",
 
   // Therapy and appointments
   talk: "speaking, with an empty speech bubble beside their mouth",
@@ -142,6 +148,18 @@ const SCENES: Record<string, string | ChildScene> = {
   "eye-test": "covering one eye with a paddle and looking at an eye chart of shrinking shapes",
   counselling:
     "talking to a counsellor in a cardigan and jeans who listens from an armchair, holding a notebook",
+  "measure-height": "having their height measured against a wall ruler with a level bar on top",
+  "blood-pressure":
+    "resting one arm on a table, with a blood pressure cuff over the sleeve and a round gauge",
+  "wall-push": "pushing against a brick wall with both hands flat",
+  "balance-beam": {
+    doing: "balancing along a low wooden beam with both arms out",
+    inChair: "holding both arms out to balance, beside a low wooden beam",
+  },
+  "therapy-ball": {
+    doing: "bouncing on a large exercise ball",
+    inChair: "rolling a large exercise ball with one hand",
+  },
 
   // Outings
   walk: { doing: "walking along a path", inChair: "rolling along a path" },
@@ -183,6 +201,18 @@ const SCENES: Record<string, string | ChildScene> = {
     "building one tower of blocks at a table with a friend in a yellow jumper and jeans",
   "sand-play": "filling a bucket with a spade at a raised sand tray",
   "water-play": "pouring a cup of water into a raised water tray that holds a toy boat",
+  "hide-and-seek":
+    "covering their eyes to count, while a friend in a yellow jumper and jeans peeps round a tree",
+  "jump-in-puddles": {
+    doing: "splashing in a puddle in red rain boots",
+    inChair: "rolling through a puddle with a big splash",
+  },
+  "climbing-wall": {
+    doing: "climbing a low wall of coloured holds above a thick mat",
+    inChair: "reaching for the coloured holds of a climbing wall",
+  },
+  gymnastics: "holding a pair of gymnastic rings above a thick mat",
+  tickles: "giggling as a large pink feather brushes their cheek",
 
   // Calm
   "deep-breaths": "breathing out slowly with eyes closed, curls of air drifting away",
@@ -203,6 +233,7 @@ const SCENES: Record<string, string | ChildScene> = {
   "cuddle-toy": "hugging a teddy bear",
   "quiet-voice": "holding one finger to their lips, beside a small empty speech bubble",
   "close-eyes": "keeping still with eyes gently closed",
+  beanbag: { doing: "sunk into a big purple beanbag", inChair: "beside a big purple beanbag" },
 
   // Manners
   stop: "holding up one flat hand, beside a plain red eight-sided sign",
@@ -218,6 +249,7 @@ const SCENES: Record<string, string | ChildScene> = {
   scared: "looking scared, with wide eyes and hands near their face",
   worried: "looking worried, with a creased brow and clasped hands",
   tired: "looking tired, yawning and rubbing one eye",
+  bored: "looking bored, with one cheek propped on a fist, under a wall clock",
   calm: "looking calm, with a soft smile and relaxed shoulders",
   excited: "looking excited, beaming with both fists in the air",
   surprised: "looking surprised, with raised eyebrows and a round mouth",

@@ -1,4 +1,4 @@
-/** Washing, toileting, undressing and swimming, by picture key: things alone, in our own words. */
+/** Washing, dressing and whatever else could bring in a body, by key: things alone, in our own words. */
 export const OBJECT_SCENES: ReadonlyMap<string, string> = new Map(
   Object.entries({
     bath: "a bathtub of bubbles with a rubber duck",
@@ -12,6 +12,9 @@ export const OBJECT_SCENES: ReadonlyMap<string, string> = new Map(
     lotion: "a pump bottle of lotion",
     robe: "a dressing gown on a hook",
     vest: "a plain cotton vest, folded on a shelf",
+    bra: "a plain cotton crop top, folded in an open drawer",
+    buttons: "a folded shirt with a row of large buttons",
+    belt: "a coiled leather belt with a plain buckle",
     swimsuit: "an open swimming bag holding a rolled towel, a folded costume and goggles",
     nappy: "a small stack of folded clean nappies",
     "wet-wipes": "a packet of wet wipes with one wipe pulled out",
@@ -21,5 +24,12 @@ export const OBJECT_SCENES: ReadonlyMap<string, string> = new Map(
     "get-undressed": "a jumper and trousers lying in a laundry basket",
     swim: "swimming goggles and a float at the edge of an empty swimming pool",
     "swimming-pool": "an empty swimming pool with blue water and a ladder",
+    doll: "a cloth rag doll in a long spotted dress, on a toy shelf",
+    "lip-balm": "an open stick of plain lip balm",
+    braces: "a dentist's plastic model of teeth, fitted with braces",
+    retainer: "a dental retainer in its open case",
+    "ankle-braces": "a pair of plastic ankle-foot orthoses with straps",
+    "feeding-tube": "a feeding pump and a bag of feed on a pole, with a coiled tube",
+    "chew-necklace": "a knobbly silicone chew ring on a cord",
   }),
 );

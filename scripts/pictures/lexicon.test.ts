@@ -17,7 +17,7 @@ test("every stand-in is offered by the search and never picked", async () => {
   const standIns = ownPhrases("en")
     .filter(({ isStandIn }) => isStandIn)
     .map(({ words, concept }) => ({ label: words.join(" "), key: ENTRIES[concept].key }));
-  expect(standIns).toContainEqual({ label: "field trip", key: "map" });
+  expect(standIns).toContainEqual({ label: "day out", key: "map" });
   expect(standIns.filter(({ label }) => match(label))).toEqual([]);
   expect(
     standIns.filter(({ label, key }) => !search(label).some((found) => found.key === key)),

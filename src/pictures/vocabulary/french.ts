@@ -87,4 +87,4 @@ export const FRENCH: Grammar = {
 
 export const FRENCH_WITHOUT_PICTURE = `vin, bière, fumer, sac de couchage, petite souris, chat
   perché, chaises musicales, rideau de douche, au coin, quartier libre, faire tête, main courante,
-  coup de soleil, mettre/enlever lentilles, lentilles de contact, bain de soleil, chips`;
+  coup de soleil, mettre/enlever lentilles, lentilles de contact, bain de soleil`;

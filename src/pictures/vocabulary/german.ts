@@ -92,5 +92,5 @@ export const GERMAN: Grammar = {
 };
 
 export const GERMAN_WITHOUT_PICTURE = `wein, bier, rauchen, schlafsack, tablett, eisen, schwindel,
-  sandkuchen, hundekuchen, chips, reise nach jerusalem, windhose, alltag, freizeit, mahlzeit,
+  sandkuchen, hundekuchen, reise nach jerusalem, windhose, alltag, freizeit, mahlzeit,
   feiertag`;

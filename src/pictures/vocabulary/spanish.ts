@@ -92,5 +92,5 @@ export const SPANISH: Grammar = {
 
 export const SPANISH_WITHOUT_PICTURE = `vino, cerveza, fumar, saco de dormir, lentillas, tomar
   pelo, baño de sol, diente de ajo/león, ratoncito pérez, bolsa de agua caliente, mal tiempo,
-  tiempo fuera, pasta de sal, hacer caso, cortina de ducha, gorro de ducha, patatas de bolsa,
+  tiempo fuera, pasta de sal, hacer caso, cortina de ducha, gorro de ducha,
   sillas musicales, dar vuelta a hoja`;

@@ -2,7 +2,7 @@ export const chores = `
 tidy-toys | Tidy up toys | scene | tidy/clean/clear up, cleanup, tidy/clean/clear toys/room/bedroom/playroom, toys/things/stuff/lego/blocks away, pick up toys/room, pack/put/tidy away, toy box, toybox, toys in box/bin/basket, declutter, =put back, tidy, tidyup, pick up things/stuff/floor/mess, =mess, organise/organize room/toys, straighten room, room reset, =put away, books/game away, everything away, pack up/away toys, toys/books/things/game back, toys on shelf
 set-table | Set the table | scene | set/lay table, placemats, plates/cutlery/forks on table, plates/cutlery out, napkins/cups/glasses/spoons/knives/mats on table, napkins/forks/knives out
 clear-table | Clear plate from table | scene | clear table/plate/dishes/place/bowl, plate/bowl/dishes/cup away, plate/bowl/dish/dishes/cup in/to sink/kitchen, scrape plate, take plate, clear away, scrape leftovers/food, plate/bowl/dishes/cup on counter/side/worktop, clear breakfast/lunch/dinner, bus tables
-wipe-table | Wipe the table | scene | wipe/clean/wash table/counter/surfaces/worktop/desk/sides, wipe down, clean kitchen, =polish, wipe counters/hob/stove/bench, clean spill/counters, wipe spill, spray and wipe, polishing, ^polish, wipe shelves/shelf/fridge/microwave/tray/board, clear/clean surface, ?=dust, ?dusting, ?^dust, ?duster, wipe placemat/placemats/highchair
+wipe-table | Wipe the table | scene | wipe/clean/wash table/counter/surfaces/worktop/desk/sides, wipe down, clean kitchen, =polish, wipe counters/hob/stove/bench, clean spill/counters, wipe spill, spray and wipe, polishing, ^polish, wipe shelves/shelf/fridge/microwave/tray/board, clear/clean surface, wipe placemat/placemats/highchair
 wash-dishes | Wash the dishes | scene | dishes, do washing up, wash/rinse/dry/do dishes/pots/plates/plate/bowl/cup, drying up, dishs, scrub pots/pans, =pots, clear sink, wash/dry glasses/cups/cutlery/pans, dry up, washing up, ~wash up, tea/dish towel, soak pans/pots/dishes, draining board, dish rack
 dishwasher | Dishwasher | object | load/unload/empty dishwasher, plate/dishes/bowl in dishwasher, dish washer
 laundry | Laundry basket | scene | laundry, hamper, dirty clothes/washing, wash/washing basket, clothes in basket/hamper/wash/laundry, do/sort washing, wash clothes, hang washing/clothes, pick up clothes, =wash basket, towel/towels in hamper/basket/wash, peg out, clothesline, washing line, bring in washing, sort clothes, pyjamas/pajamas/pjs/socks in hamper/basket/wash/laundry, ~washing, clothes off floor, clothes up off floor, pick clothes up, sort whites/darks, hang out washing, ?airer, ?drying rack
@@ -15,6 +15,7 @@ cobweb | Cobweb | spider-web | spider web
 litter | Litter in the bin | litter-in-bin-sign | litter picking/pick, pick up litter, !litter
 recycling | Recycling | recycling-symbol | recycle, recycling bin, ?compost
 sweep | Sweep with a broom | scene | sweep, sweep/brush/clean floor, dustpan, ?rake, sweeping
+duster | Dusting with a duster | object | =dust, dusting, ^dust, duster, feather duster, dust shelves/shelf/furniture/room/bedroom/surfaces/blinds, dust tv stand
 broom | Broom | | ~chores, housework, ~jobs, =cleaning, =clean, clean house
 vacuum | Vacuum or hoover | scene | vacuum cleaner, vac, vacuum/hoover carpet/floor/room/rug, vacuuming, hoovering, roomba, dyson
 mop | Mop bucket | object | mop, mop/wash floor, mop and bucket
@@ -24,6 +25,7 @@ plunger | Plunger | | ?plumber, unblock, unclog
 feed-pet | Feed the pet cat | scene | feed cat/pet/kitten/kitty/animals, cat/pet food, pet care, =feed, cat/pet bowl/breakfast/dinner/water
 walk-dog | Walk the dog | scene | walk dog/puppy, dog walk, walkies, take dog out, dog for walk, dog park, dog lead/leash/harness, lead/leash on, dog round/around block
 water-plants | Water the plants | scene | water plants/flowers/garden/seeds, watering, watering can, gardening, ?weeding, water tomatoes/vegetables/veggies/lawn/grass/herbs/tree/houseplants, =hose, ?weed, water orchids/roses/succulents/cactus/pots/beds/seedlings, water sunflowers/beans/strawberries/cress/bulbs
+lawn-mower | Mow the lawn | object | mow, mower, lawnmower, mowing, mow lawn/grass/yard/garden, cut grass/lawn
 plant | Pot plant | potted-plant | =plant, houseplant
 basket | Basket | | ~basket, picnic, picnic basket/hamper, teddy bears picnic
 tools | Tools | hammer-and-wrench | diy, =repair, woodwork, design technology, =dt, =workshop, =fix, shop class, =assemble, =maintenance

@@ -1,11 +1,13 @@
 export const clothes = `
 get-dressed | Get dressed in clothes | scene | dressed, =dressing, clothes, clothes on, get changed, =change, change clothes, outfit, dress myself/yourself/self, =get ready, choose/pick/lay clothes, get ready for school/work, ~wardrobe, ~closet, out of pyjamas/pajamas/pjs, something/what to wear, change/get into pe/gym/sports/football kit, pe/gym/football kit on
 get-undressed | Get undressed | scene | undress, undressed, clothes/pyjamas/pajamas/pjs/jammies/uniform off, take off clothes, remove clothes, =strip, strip off, pyjama/pajama pants/top/bottoms off
-underwear | Underwear | object | underpants, undies, knickers, briefs, boxers, boxer shorts, panties, clean/fresh pants, ?bra, vest and pants
-t-shirt | T-shirt | | shirt, tshirt, tee shirt, =top, top on, polo shirt, =tee, =tops, button shirt, long sleeve
+underwear | Underwear | object | underpants, undies, knickers, briefs, boxers, boxer shorts, panties, clean/fresh pants, vest and pants
+bra | Bra | object | bra on/off, sports/training bra, bralette, brassiere
+t-shirt | T-shirt | | shirt, tshirt, tee shirt, =top, top on, polo shirt, =tee, =tops, long sleeve
 blouse | Blouse or shirt | womans-clothes | blouse, tunic
 vest | Vest or tank top | object | vest, undershirt, singlet, 🎽, thermals, base layer, ?pe/gym/sports/football kit, ?gym clothes
-trousers | Trousers, pants or jeans | jeans | trousers, pants, jeans, leggings, joggers, sweatpants, tracksuit, slacks, =bottoms, dungarees, overalls, zip/zipper fly/flies, do up fly/flies, ?=belt on, ?tuck in shirt
+trousers | Trousers, pants or jeans | jeans | trousers, pants, jeans, leggings, joggers, sweatpants, tracksuit, slacks, =bottoms, dungarees, overalls, zip/zipper fly/flies, do up fly/flies, ?tuck in shirt
+belt | Belt | object | =belt, =belt on/off, trouser/pants belt, belt through loops
 shorts | Shorts | |
 skirt | Skirt | object |
 dress | Dress | | frock, pinafore, dress on, !dress
@@ -19,9 +21,10 @@ flat-shoes | Flat shoes | flat-shoe | ballet flats/pumps
 high-heels | High heels | high-heeled-shoe |
 sandals | Sandals or flip-flops | thong-sandal | flip flops, flipflops, crocs, sliders
 boots | Boots | hiking-boot | walking/hiking/snow/winter boots
-rain-boots | Rain boots or wellies | object | wellingtons, wellington/welly boots, gumboots, galoshes, rainboots, ?puddles, puddle jumping
+rain-boots | Rain boots or wellies | object | wellingtons, wellington/welly boots, gumboots, galoshes, rainboots
 slippers | Slippers | object | indoor/house shoes
-coat-on | Put coat on | scene | coat/jacket/raincoat on, zip coat/jacket, =zip, zipper, wear coat/jacket, dress/wrap up warm, ~zip up, ?=buttons
+coat-on | Put coat on | scene | coat/jacket/raincoat on, zip coat/jacket, =zip, zipper, wear coat/jacket, dress/wrap up warm, ~zip up
+buttons | Do up buttons | object | =buttons, buttoning, unbutton, button up, do/fasten/undo buttons, button coat/cardigan/jacket/shirt/blouse, shirt/coat buttons, button practice/board
 hang-coat | Hang up coat | scene | hang coat/jacket, coat/jacket on peg/hook, coat/jacket off/away, =peg, =hook, =hang up, cloakroom, cubby
 coat | Coat or jacket | | raincoat, rain coat/jacket, anorak, parka, waterproofs, snowsuit, windbreaker
 cap | Cap or hat | billed-cap | hat, baseball cap, beanie, woolly/winter hat, =cap, cap on, ?bonnet, ?cap back on
@@ -45,6 +48,7 @@ hand-fan | Hand fan | folding-hand-fan | paper fan
 sari | Sari | | saree
 safety-vest | High-visibility vest | | hi vis/viz, high vis/viz
 lab-coat | Lab coat | |
+apron | Apron | object | apron on/off, pinny, smock, art/paint/painting/cooking smock/apron, ?art shirt
 ring | Ring or jewellery | | =ring, jewelry, ?earrings, ?~necklace, ?~bracelet
 gem | Gem or jewel | gem-stone | =gem, gemstone, =crystals
 bow | Hair bow or ribbon | ribbon | hair clip/band/bobble, headband, scrunchie, =bow

@@ -1,10 +1,11 @@
 export const feelings = `
 happy | Happy | scene | glad, smile, cheerful, joy, joyful, proud, feel good/great/fine, laugh, pleased, =silly, 😀, 😊, 🙂, 😃, 😄, 😁, =good mood, cheer up, =funny
-sad | Sad | scene | cry, unhappy, upset, tears, lonely, feel down/blue/bad, disappointed, 😢, 😭, ☹, 🙁, 😞, miss mum/mom/dad/you, =sadness, ?=bored
+sad | Sad | scene | cry, unhappy, upset, tears, lonely, feel down/blue/bad, disappointed, 😢, 😭, ☹, 🙁, 😞, miss mum/mom/dad/you, =sadness
 angry | Angry or mad | scene | feel cross, furious, frustrated, annoyed, grumpy, anger, irritated, rage, 😠, 😡, meltdown, =mad, =furious, =tantrum, !cross, am/get/getting cross, im cross
 scared | Scared or afraid | scene | frightened, fear, scary, terrified, panic, 😨, 😱
 worried | Worried or anxious | scene | worry, nervous, anxiety, stressed, uneasy, overwhelmed, 😟, 😰, butterflies in tummy
 tired | Tired or sleepy | scene | yawn, exhausted, worn out, low energy, drained, 🥱
+bored | Bored | scene | boredom, =boring, fed up, nothing to do
 calm | Calm | scene | ~calm, calm down/body, relaxed, peaceful, =content, 😌, =ready to learn, =i am safe, feel safe, feel ok/okay/better, =settled, settle down, meditate, meditation, mindfulness, mindful minute/moment, guided meditation/relaxation, headspace, calm app, grounding, muscle relaxation
 excited | Excited | scene | exciting, thrilled, 🤩
 surprised | Surprised | scene | surprise, shocked, amazed, 😮, 😲

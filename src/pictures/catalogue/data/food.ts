@@ -55,9 +55,11 @@ falafel | Falafel | | ?meatballs
 pizza | Pizza | |
 burger | Burger | hamburger | hamburger, cheeseburger, mcdonalds, happy meal, fast food, maccies, burger king, maccy/maccie/mickey d/ds, mcds, sloppy joes
 hot-dog | Hot dog | | hotdog, frankfurter, corn dog, ~sausage, ?sausage and mash
-fries | Chips or fries | french-fries | french fries, =wedges, ?potato/tortilla chips, tater tots, hash browns
+fries | Chips or fries | french-fries | french fries, =wedges, tater tots, hash browns
+crisps | Crisps or potato chips | object | potato chips, bag/packet of chips/crisps, chip/crisp bag/packet, pringles, lays chips, ?tortilla chips, ?doritos, ?cheetos, ?wotsits, ?quavers
 fish-fingers | Fish fingers | object | fish sticks, fish and chips, eat fish, fishcakes, fish for dinner/lunch/tea, ?salmon, ?tuna, cod, ?fish pie
-chicken | Chicken | poultry-leg | nuggets, chicken nuggets, drumstick, =roast, roast dinner, chicken tenders/strips/wings/goujons/dippers
+chicken | Chicken | poultry-leg | drumstick, =roast, roast dinner, chicken wings
+chicken-nuggets | Chicken nuggets | object | nuggets, nuggies, mcnuggets, dino/dinosaur/veggie nuggets, chicken tenders/strips/goujons/dippers/bites/fingers, popcorn chicken
 meat | Meat or steak | cut-of-meat | beef, pork, =ham, lamb chop, barbecue, bbq, =pork chop, mince, meatloaf, =ribs, turkey dinner, ?salami, ?pepperoni
 bacon | Bacon | |
 egg | Egg | | boiled egg, easter egg, egg hunt
@@ -89,7 +91,8 @@ pudding | Pudding or custard | custard | flan, jello, =jelly, mousse, rice puddi
 chocolate | Chocolate | chocolate-bar | chocolate/candy bar, choc, kit kat, kitkat, freddo, chocolate buttons, kinder egg, smarties, dairy milk, ?~nutella
 sweets | Sweets or candy | candy | ~treat, sweetie, gummies, haribo, gummy bears, jelly beans, marshmallows, m and ms, ?~gum, ?chewing gum, fruit gums, fudge, toffee, ?cough drop/sweet
 lollipop | Lollipop | | lolly
-ice-cream | Ice cream | soft-ice-cream | icecream, gelato, ice cream cone/van/truck, ice lolly, popsicle, ice pop, dairy queen
+ice-cream | Ice cream | soft-ice-cream | icecream, gelato, ice cream cone/van/truck, dairy queen
+ice-lolly | Ice lolly or popsicle | object | ice/freezer/freeze pop, icy pole, ice lollies
 sundae | Ice cream sundae | ice-cream | frozen yogurt
 snow-cone | Snow cone | shaved-ice | shaved ice, sorbet
 `;

@@ -4,14 +4,18 @@ pill | Medicine pill | | pills, vitamins, capsule, =take/morning/night/evening/b
 inhaler | Inhaler | object | puffer, asthma, asthma pump, spacer, nebuliser, nebulizer
 doctor | Doctor | scene | dr, gp, g p, paediatrician, pediatrician, checkup, check up, physician, =surgery, clinic, doctor appointment/office, psychiatrist, =consultant, =doc, =physical, =well visit, annual physical, =medical, neurologist, dermatologist, =specialist, =examination, 🧑‍⚕️, chiropractor, dietitian, dietician, allergist, ent, allergy test, health check
 nurse | Nurse | woman-health-worker | school nurse, health visitor, midwife, medical room
-stethoscope | Doctor's stethoscope | | listen to heart/chest/lungs/breathing/heartbeat, check heart/chest, heartbeat, heart check, listen heart, =pulse, doctor listens heart/chest, doctor listens to heart/chest, ?blood pressure
+stethoscope | Doctor's stethoscope | | listen to heart/chest/lungs/breathing/heartbeat, check heart/chest, heartbeat, heart check, listen heart, =pulse, doctor listens heart/chest, doctor listens to heart/chest
+blood-pressure | Blood pressure cuff | scene | blood pressure, bp, bp cuff/check, check/take/measure blood pressure, blood pressure check/monitor, arm cuff, cuff on arm, cuff squeezes arm
 hospital | Hospital | object | emergency room, =er, =a and e, urgent care, =operation, =ward, =outpatients, 🏥
-dentist | Dentist, tooth | scene | tooth, dental, orthodontist, hygienist, =braces, dentist chair, ?tooth fairy, =filling, toothache, teeth cleaning/checked, dental checkup/check, teeth checkup, dentist checkup, teeth cleaned/polished, fluoride, 🦷
+dentist | Dentist, tooth | scene | tooth, dental, orthodontist, hygienist, dentist chair, ?tooth fairy, =filling, toothache, teeth cleaning/checked, dental checkup/check, teeth checkup, dentist checkup, teeth cleaned/polished, fluoride, 🦷, sit in dentist/dentists chair
+braces | Braces on teeth | object | =braces, teeth/dental braces, braces tightened/fitted/adjusted/check/appointment, tighten/adjust/clean braces, braces elastics/bands/wax, elastics on braces
+retainer | Retainer for teeth | object | retainer in/out/case, aligners, invisalign, clean/brush/rinse/wear retainer/aligners, retainer in case, retainer in its case, retainer back in its case, removable brace
 open-wide | Open mouth wide | scene | open wide/mouth, say ah/ahh/aah/ahhh, count/check teeth, look at teeth, look in mouth, dentist counts/checks/looks teeth, check throat
 waiting-room | Waiting room | object | waiting area, =reception, =check in, wait in waiting room, front desk, wait for name/doctor/dentist, =lobby, at/to reception
 take-temperature | Take temperature | scene | =temperature, fever, =temp, take/check temperature
 thermometer | Thermometer | | ?thermostat, ?heating on/off/up/down
-weigh | Weigh on the scale | scene | ~weigh, =scale, =scales, =weight, =height, get weighed/measured, height and weight, check/measure weight/height, stand/step on scale, be measured
+weigh | Weigh on the scale | scene | ~weigh, =scale, =scales, =weight, get weighed, height and weight, check/measure weight, stand/step on scale
+measure-height | Measure height | scene | =height, get/be measured, check height, height check/chart, how tall, measure how tall, growth chart, stand tall to be measured
 injection | Injection or vaccine | syringe | =shot, get shot, jab, flu shot/jab, vaccination, syringe, =needle, immunisation, immunization, blood test/draw/work, bloods, insulin, booster shot, epipen, ?=finger prick, ?blood sugar, ?=prick, ?blood glucose, ?glucose, ?check blood
 plaster | Plaster or bandage | adhesive-bandage | band aid, bandaid, first aid, ~plaster
 x-ray | Bone or X-ray | object | xray, ?mri, cat/ct scan, for/have scan, =bone, !scan, 🩻, 🦴
@@ -19,9 +23,11 @@ eye-test | Eye test | scene | optician, optometrist, eye doctor/exam/check, visi
 eye | Eye | | =eye, contact lens/lenses, =contacts, contacts/lenses in/out, eye drops/patch/ointment
 ear | Ear | | hearing test, audiology, audiologist, check/clean ears, look in ears, ear drops/check, ears checked, =hearing, otoscope, ~ear
 hearing-aid | Hearing aid | object | cochlear implant, cochlear
+feeding-tube | Feeding tube | scene | tube/peg/pump/bolus/gastrostomy feed/feeding, g/j/gj tube, gtube, g tube feed/feeding, gastrostomy, feeding/feed pump, flush tube, flush feeding/g tube, ?ng tube, ?ng tube feed
 talk | Talk or speech therapy | scene | ~talk, speech, =speak, speaking, slt, slp, =salt therapy, speech and language, speech therapist/pathologist, =chat, conversation, use words, talk to someone/adult/teacher/mum/mom/dad, talk about it/feelings, =communication, =tell someone, =tell, talk it out, say how i feel, name feeling/feelings, check in chat, articulation, speech sounds/practice, tell mum/mom/dad/mummy/mommy/daddy, talk partners, debate, wh questions, speech homework
 occupational-therapy | Occupational therapy, OT | scene | ot, o t, occupational therapy/therapist, fine motor, threading, beads, thread beads, peg board, pegboard, finger gym, funky fingers, busy fingers, lacing, lacing cards, threading beads
-physiotherapy | Physical therapy or physio | scene | pt, p t, physical therapist, physiotherapist, therapy/exercise/yoga/peanut/gym ball, physio exercises/stretches, ?standing frame, ?stander, ?gait trainer, ?walker, ?walking frame, leg/hamstring/calf stretches, range of motion, ?tummy time
+physiotherapy | Physical therapy or physio | scene | pt, p t, physical therapist, physiotherapist, physio exercises/stretches, ?standing frame, ?stander, leg/hamstring/calf stretches, range of motion, ?tummy time
+therapy-ball | Therapy ball, exercise ball | scene | therapy/yoga/peanut/gym/swiss/physio/balance/stability/pilates ball, bounce/sit/roll/rock on ball, bounce/sit/roll/rock on therapy/yoga/peanut/exercise/gym ball
 use-talker | Use AAC talker | scene | talker, aac, communication/speech/aac device/aid/board/book, pecs, proloquo, proloquo2go, core board, touchchat, eye gaze
 counselling | Talk with a therapist | scene | ~therapy, ~therapist, counseling, counsellor, counselor, psychologist, cbt, camhs, feeding/play/group/family therapy, elsa session, emdr, dbt, 🗣️
 haircut | Haircut at the barber | scene | hair cut, cut/trim hair, barber, hairdresser, salon, hair salon/appointment, barbershop, stylist, 💇, 💈, hair clippers
@@ -29,12 +35,15 @@ wheelchair | Wheelchair | manual-wheelchair | wheel chair
 accessible | Wheelchair access sign | wheelchair-symbol | accessible/disabled toilet/parking/entrance/bathroom, wheelchair ramp/access, !accessible
 power-chair | Power wheelchair | motorized-wheelchair | power chair, powerchair, electric wheelchair
 crutch | Crutch | |
+walking-frame | Walking frame or walker | object | =walker, gait trainer, zimmer, zimmer frame, rollator, kaye/posterior walker, use walker, walk/walking in/with walker/frame
+ankle-braces | Ankle braces or AFOs | object | afo, afos, dafo, dafos, smos, afos on/off, leg/foot/ankle braces/splints, =splints, orthotics, orthoses, orthosis, wear splints, ?hand/wrist/arm/thumb splint/brace, ?knee/back brace
 white-cane | White cane | | =cane
 prosthetic-leg | Prosthetic leg | mechanical-leg | prosthesis
 prosthetic-arm | Prosthetic arm | mechanical-arm |
 germs | Germs | microbe | virus, bacteria
+face-mask | Medical face mask | object | =mask, =mask on/off, =face mask, surgical/medical/covid mask, wear mask, wear face mask, face covering, ?oxygen/cpap/clay/sheet/hair/halloween mask, ?do face mask
 nose | Nose | | =smell, =sniff, =nose, strong/bad smell, smell lavender
-mouth | Mouth | | =lips, =chew, =mouth, mouth closed, retainer, aligners, invisalign, oral motor, chew and swallow, mouth exercises, ?retainer in case, ?retainer in its case, ?retainer back in its case
+mouth | Mouth | | =lips, =chew, =mouth, mouth closed, oral motor, chew and swallow, mouth exercises
 tongue | Tongue | | =taste, =tongue
 foot | Foot | | ~feet, =toes, podiatrist, =foot
 leg | Leg | | =knee, =leg

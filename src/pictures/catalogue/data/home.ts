@@ -17,6 +17,7 @@ night | Night moon | crescent-moon | ~night, =moon, nighttime, =tonight
 evening | Evening sunset | sunset | ~evening, sunset, dusk
 home | Home or house | house | ~home, ~house, go/going/back/come/head/get home, home time, hometime, dismissal, end of day, end of school, school ends/finishes, =flat, =apartment, =inside, =indoors, come in/inside, leave school, =go in, home again, arrive home, stay home/in, walk in house, picked up from school, school pickup, =pick up time, take/takes me home, home for tea/lunch/dinner
 door | Door | | open/close/shut door, front door, =knock, doorbell, leave house/home, out door, =leave, =go out, =exit, answer door, ~doorstep, ~porch, ~door, ring doorbell, leave room
+stairs | Stairs | object | ~stairs, staircase, stairway, climb stairs, take/use stairs, stair practice/climbing, hold banister/handrail
 window | Window | | open/close window, ~window
 sofa | Sofa or couch | couch-and-lamp | settee, living/sitting/family/front room, =lounge, ~sofa, ~couch
 chair | Chair | | ~chair, =seat, stool, high chair, highchair, push/tuck in chair, stack chairs, rocking chair, wobble chair/cushion, spinning chair, ?step stool

@@ -7,8 +7,9 @@ flush | Flush the toilet | object | flush, flush toilet/loo/potty, pull chain, p
 pants-up | Pull pants up | object | pants/trousers/underwear/knickers/undies/shorts/leggings/underpants/bottoms up, pull up, raise pants/trousers
 nappy | Nappy or diaper change | object | nappy, diaper, pull ups, new/clean pull up, pullup, pull up on, pampers, change pull up, changing table/mat, bum change, change bum, night/overnight/dry/wet pull up, night time pull up, swim/swimming nappy/diaper
 wet-wipes | Wet wipes | object | wipes, baby wipes, wet wipe
-wash-hands | Wash hands with soap | scene | wash/clean/scrub/rub/rinse/wet/soap/lather hands, handwashing, handwash, hand washing, =wash, =have wash, =hands, =scrub, =get washed, wash for/before dinner/lunch/tea, wash up for dinner/lunch, scrub/rub for seconds, hand sanitiser/sanitizer/gel, sanitise, sanitize, soapy hands, =hand hygiene, scrub nails, rub/scrub palms/fingers/thumbs, scrub between fingers
-soap | Soap | | get/use/pump soap, soap on hands, lather, body wash, shower gel, wash body/arms/legs/feet/tummy/armpits, wash private parts, wash privates/bottom/bum/neck/back/underarms, wash under arms, wash behind ears, wash bits, scrub/wash knees/elbows, wash toes, wash between toes, loofah
+wash-hands | Wash hands with soap | scene | wash/clean/scrub/rub/rinse/wet/soap/lather hands, handwashing, handwash, hand washing, =wash, =have wash, =hands, =scrub, =get washed, wash for/before dinner/lunch/tea, wash up for dinner/lunch, scrub/rub for seconds, soapy hands, =hand hygiene, scrub nails, rub/scrub palms/fingers/thumbs, scrub between fingers
+soap | Soap | | get/use/pump soap, soap on hands, lather, body wash, shower gel, wash body/arms/legs/feet/tummy/armpits, wash private parts, wash privates/bottom/bum/neck/back/underarms, wash under arms, wash behind ears, wash bits, scrub/wash knees/elbows, wash toes, wash between toes, loofah, scrub under arms, scrub armpits
+hand-sanitiser | Hand sanitiser or sanitizer | object | sanitiser, hand sanitizer/gel, =sanitise, =sanitize, sanitise/sanitize/gel hands, purell, alcohol/antibacterial gel, antibac
 dry-hands | Dry hands with towel | scene | dry/wipe hands, hand dryer/towel, paper towel
 sink | Sink and tap | object | ~sink, basin, =tap, faucet, tap/taps/water/faucet on/off, turn on/off tap/water/faucet, washbasin, cold/hot/warm tap/faucet, test/check water
 wash-face | Wash face | scene | wash/clean/wipe/rinse/splash/cleanse face, =flannel, washcloth, wash cloth, face cloth, facecloth, =face, wipe mouth, cleanser, facewash, water on face, exfoliate, face scrub, cold/warm/wet flannel/washcloth
@@ -29,11 +30,12 @@ comb | Hair comb | hair-pick | comb, afro pick/comb
 deodorant | Deodorant | object | deo, antiperspirant, roll on, body spray, ?perfume, ?cologne, ?aftershave, anti perspirant
 nail-clippers | Nail clippers | object | =nails, cut/trim/clip/file nails/toenails/fingernails, toenails, fingernails, =clippers, do/clean nails
 blow-nose | Blow nose with tissue | scene | blow/wipe/clean/runny nose, ~tissue, kleenex, hanky, handkerchief, 🤧
-cover-cough | Cover a cough | scene | cough, sneeze, cover mouth, cough/sneeze in/into elbow
+cover-cough | Cover a cough | scene | cough, tickly cough, sneeze, cover mouth, cough/sneeze in/into elbow
 sunscreen | Put on sunscreen | scene | sunscreen, suncream, sun cream/screen/block/lotion, sunblock, spf, suntan lotion
 lotion | Lotion or cream | lotion-bottle | lotion, =cream, moisturiser, moisturizer, moisturise, moisturize, skincare, skin care, face/hand/body/eczema/skin cream, ointment, emollient, vaseline, e45, aveeno, barrier/nappy/diaper/steroid cream, moisturise face, serum, acne cream, ?bug spray, ?insect repellent, cream on, ^cream, rub/put/apply cream, magic/numbing/emla cream, foot/night/day cream, toner, body butter/oil, sudocrem, aquaphor
+lip-balm | Lip balm | object | chapstick, chap stick, lip salve, lipsalve, lipbalm, lypsyl, carmex, blistex, balm/vaseline on lips
 shave | Shave with a razor | razor | shave, razor, shaver, shave legs/face, shaving cream/foam, trim beard, trim/shave moustache/mustache/beard
-make-up | Make-up or lipstick | lipstick | make up, makeup, lipstick, lip gloss, ?mascara, lip balm, chapstick, lip salve
+make-up | Make-up or lipstick | lipstick | make up, makeup, lipstick, lip gloss, ?mascara
 nail-polish | Nail polish | | nail varnish, paint nails, manicure, nail salon, pedicure
 period | Period | object | period pad/pants/products, sanitary pad/towel, change pad, tampon, menstrual, !period, =period care, period cup, new/used/clean/fresh/night pad, pad in pants/underwear/knickers, 🩸
 toilets-sign | Public toilets | restroom | public toilet/restroom/bathroom, changing places, ?changing room, ?locker room

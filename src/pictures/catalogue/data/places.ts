@@ -1,8 +1,8 @@
 export const places = `
 park | Park | object | local park
-garden | House and garden | object | ~garden, backyard, back yard, ~yard, play in garden/yard/backyard, ?mow, ?mow lawn/grass, ?cut grass, =lawn, ?yard work, ?yardwork, ?allotment, 🏡, ?botanical garden, ?rake garden/lawn/yard
+garden | House and garden | object | ~garden, backyard, back yard, ~yard, play in garden/yard/backyard, =lawn, ?yard work, ?yardwork, ?allotment, 🏡, ?botanical garden, ?rake garden/lawn/yard
 neighbourhood | Neighbours' houses | houses | neighbour, neighbor, neighborhood, someone house, friend house, next door
-go-shopping | Shopping at the store | scene | shopping, supermarket, grocery, groceries, grocery store/shop/shopping, food/big/weekly shop, shops, =shop, ~store, tesco, asda, aldi, lidl, sainsburys, morrisons, walmart, costco, kroger, go to target, =market, ~buy, errands, !target, waitrose, =coop, co op, trader joes, whole foods, woolworths, coles, buy food/milk/bread, click and collect, home depot, home bargains, dollar tree/store/general, five below, poundland, argos, primark, b q, pets at home, petsmart, garden centre/center, best buy, sams club, safeway, publix, cvs, walgreens, pet shop/store, toy shop/store, food order, online shop/order, instacart, ocado, shoe/sweet/charity/thrift/hardware shop/store, goodwill, farmers market, marks and spencer, m and s, iceland, smyths, hobby lobby, old navy, tk/tj maxx, superdrug, flea/street market, butcher, greengrocer, ?food bank/pantry, ?garage/yard/jumble sale
+go-shopping | Shopping at the store | scene | shopping, supermarket, grocery, groceries, grocery store/shop/shopping, food/big/weekly shop, shops, =shop, ~store, tesco, asda, aldi, lidl, sainsburys, morrisons, walmart, costco, kroger, go to target, =market, ~buy, errands, !target, waitrose, =coop, co op, trader joes, whole foods, woolworths, coles, buy food/milk/bread, click and collect, home depot, home bargains, dollar tree/store/general, five below, poundland, argos, primark, b q, pets at home, petsmart, garden centre/center, best buy, sams club, safeway, publix, cvs, walgreens, pet shop/store, toy shop/store, food order, online shop/order, instacart, ocado, shoe/sweet/charity/thrift/hardware shop/store, goodwill, farmers market, marks and spencer, m and s, iceland, smyths, hobby lobby, old navy, tk/tj maxx, superdrug, flea/street market, butcher, greengrocer, ?food bank/pantry, ?garage/yard/jumble sale, target/costco/walmart/grocery run
 trolley | Shopping trolley or cart | shopping-cart | trolley, =cart, shopping cart, in/push cart, get/grab/return cart
 corner-shop | Corner shop or store | convenience-store | corner shop/store, convenience store, newsagent
 mall | Shopping mall | department-store | mall, shopping centre/center, department store, ikea
@@ -11,7 +11,7 @@ beach | Beach | beach-with-umbrella | seaside, =holiday, vacation, =coast, rock 
 sea | Sea wave | water-wave | =sea, ocean, =waves, surfing, surf lesson
 forest | Forest or woods | evergreen-tree | forest school, woodland, pine tree
 countryside | Countryside | national-park | national park, ?=lake, ?=river, =nature, nature reserve, country park
-mountain | Mountain | | =hill, ?=climbing, ?rock climbing, ?bouldering
+mountain | Mountain | | =hill
 camping | Camping | | =camp, campsite, summer camp, caravan holiday, glamping
 scouts | Scouts badge | fleur-de-lis | scouts, cubs, cub/boy/girl/beaver scouts, scouting, =beavers, ?=brownies, ?=guides, ?girl guides, ?rainbows
 tent | Tent | |
@@ -34,5 +34,5 @@ desert | Desert | | =desert
 volcano | Volcano | |
 building-site | Building site | building-construction | construction site, =crane
 factory | Factory | | warehouse
-map | Map | world-map | ?~trip, ?~field/school/day trip, ?~outing, ?~day out, ?~excursion, =directions, geocaching, treasure hunt/map
+map | Map | world-map | ?~trip, ?~day trip, ?~outing, ?~day out, ?~excursion, =directions, geocaching, treasure hunt/map
 `;

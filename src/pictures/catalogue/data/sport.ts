@@ -28,6 +28,9 @@ bowling | Bowling | | bowling alley, skittles, ?boccia
 snooker | Snooker or pool ball | pool-8-ball | snooker, billiards, play pool, pool table
 target | Target | bullseye | darts, =hit target, archery
 martial-arts | Karate or martial arts | martial-arts-uniform | judo, taekwondo, tae kwon do, jiu jitsu, kung fu
+gymnastics | Gymnastics | scene | gymnastic, gymnast, tumbling, acro, acrobatics, gymnastics rings, ?handstands, ?cartwheels
+balance-beam | Balance beam | scene | =beam, =balance, =balancing, balance practice/exercises/bench/walk, walk/balance on/along/across beam/bench, walk on/along/across balance beam
+climbing-wall | Climbing wall | scene | =climbing, rock/wall/indoor climbing, rock/bouldering wall, bouldering, climb wall, climbing gym/club/lesson/centre/center, clip n climb
 boxing | Boxing glove | boxing-glove | kickboxing
 ballet | Ballet shoes | ballet-shoes | dance shoes
 ice-skating | Ice skating | ice-skate | skating, =skate, ice skates/rink
@@ -35,7 +38,8 @@ skiing | Skiing | skis | ski, ?snowboarding
 curling | Curling stone | curling-stone | !curling
 sledge | Sledge or sled | sled | sledging, sledding, toboggan
 canoe | Canoe or kayak | | canoeing, kayaking, rowing, ?rowing machine, ?paddleboarding
-strength | Strong arm | flexed-biceps | weights, lift weights, weightlifting, weight/strength training, ?heavy work, =strong, ?wall pushes, =muscles, ?push wall, ?wall push, ?wall push ups, ?chair push ups, ?resistance band, ?carry heavy, ?push hands/palms together, dumbbells, kettlebell, leg/arm day, bench press, deadlifts
+strength | Strong arm | flexed-biceps | weights, lift weights, weightlifting, weight/strength training, ?heavy work, =strong, =muscles, ?chair push ups, ?resistance band, ?carry heavy, ?push hands/palms together, dumbbells, kettlebell, leg/arm day, bench press, deadlifts
+wall-push | Wall pushes | scene | push wall, wall push/press ups, wall pushups/presses, push on/against wall, push ups on/against wall
 medal | Medal | sports-medal | special olympics
 trophy | Trophy | | =win, winner, award, =competition, =tournament, ?win time
 first-place | First place medal | 1st-place-medal | gold medal, first place

@@ -17,7 +17,7 @@ less | Less | minus | !less, !minus
 again | Again | counterclockwise-arrows-button | !again, =repeat, try again, ?change of plan, ?schedule change
 next | Next | right-arrow | !next, !then, !right, transition, move on, turn right
 back | Back | left-arrow | !back, !left, !go back, turn left
-arrow-up | Up arrow | up-arrow | ~upstairs, ~up stairs, ?~stairs
+arrow-up | Up arrow | up-arrow | ~upstairs, ~up stairs
 arrow-down | Down arrow | down-arrow | !down, ~downstairs, ~down stairs
 start | Start | play-button | !start, !go, !begin, ready steady/set go
 pause | Pause | pause-button | =pause

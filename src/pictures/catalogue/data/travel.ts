@@ -1,6 +1,6 @@
 export const travel = `
 car | Car | automobile | automobile, drive, driving, car ride/journey/trip/wash, in/into car, carpool, road trip, school run, driving lesson, wash/clean car, =lift home, mum/mom/dad drives, drive thru/through, park in lot/garage/driveway, =park in, park car, car rider, ?car boot sale
-seat-belt | Buckle seat belt | scene | seat belt, seatbelt, buckle, buckle up, strap in, =straps, unbuckle, clip in, click belt, fasten belt, =harness, put seat belt on, =belts on, ?conveyor belt
+seat-belt | Buckle seat belt | scene | seat belt, seatbelt, buckle, buckle up, strap in, =straps, unbuckle, clip in, click belt, fasten belt, =harness, put seat belt on, =belts on, belt on in car/bus/taxi, ?conveyor belt
 car-seat | Car seat | object | carseat, =booster, booster seat
 bus | Bus | | school bus, =coach, ride/catch/take bus, schoolbus, =transport, wait for bus, public transport, school transport, ~bus driver
 bus-stop | Bus stop | | bus station, get off at stop, press stop button, press bus bell, ~next stop, first/second/third/last/my/our stop
@@ -42,7 +42,7 @@ road | Road | motorway | =road, motorway, highway, =street, ?=journey, ?~commute
 parking | Parking sign | p-button | find parking, parking space/spot/meter/ticket, ~car park, ~parking lot
 roadworks | Roadworks | construction | road works
 bridge | Bridge | bridge-at-night | =bridge, cross/over bridge
-fuel | Petrol or gas pump | fuel-pump | petrol, =gas, gas/petrol station, diesel, fill up car, stop at/for gas/petrol, stop at gas/petrol station
+fuel | Petrol or gas pump | fuel-pump | petrol, =gas, gas/petrol station, diesel, fill up car, stop at/for gas/petrol, stop at gas/petrol station, get gas/petrol
 wheel | Wheel or tyre | | =wheel, tyres, pump up tyres/tires, check/change/flat tyre/tire
 footprints | Footprints | | ?=steps
 compass | Compass | | orienteering

@@ -4,18 +4,26 @@ import { BREAKFAST } from "./breakfast";
 import { CLOTHES } from "./clothes";
 import { FOOD } from "./food";
 import { FRUIT } from "./fruit";
+import { GARMENTS } from "./garments";
 import { GROOMING } from "./grooming";
 import { HOME } from "./home";
 import { HOUSEHOLD } from "./household";
 import { KITCHEN } from "./kitchen";
 import { LAUNDRY } from "./laundry";
+import { LEARNING } from "./learning";
+import { MOUTH_CARE } from "./mouthCare";
 import { PASTIMES } from "./pastimes";
 import { PLACES } from "./places";
+import { PLAY_EQUIPMENT } from "./playEquipment";
 import { ROUTINES } from "./routines";
 import { SCHOOL } from "./school";
+import { SNACKS } from "./snacks";
+import { SUPPORTS } from "./supports";
 import { TOILETING } from "./toileting";
 import { TOWN } from "./town";
+import { TOYS } from "./toys";
 import { TRAVEL } from "./travel";
+import { UPKEEP } from "./upkeep";
 import { WASHING } from "./washing";
 
 export const OBJECTS: Drawings = {
@@ -37,4 +45,12 @@ export const OBJECTS: Drawings = {
   ...HOUSEHOLD,
   ...PASTIMES,
   ...TOWN,
+  ...GARMENTS,
+  ...LEARNING,
+  ...MOUTH_CARE,
+  ...PLAY_EQUIPMENT,
+  ...SNACKS,
+  ...SUPPORTS,
+  ...TOYS,
+  ...UPKEEP,
 };

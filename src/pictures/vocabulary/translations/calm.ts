@@ -5,12 +5,15 @@ count-to-ten | =contar, contar hasta diez/10/cinco/5/tres/3/veinte/20 | ~compter
 wear-headphones | cascos, orejeras, poner/ponte auriculares, cascos antirruido | casque antibruit, casque anti-bruit | gehörschutz, kopfhörer aufsetzen, lärmschutzkopfhörer, ohrenschützer | abafadores, usar/colocar fones, usar/colocar fones de ouvido, abafador de ruído
 headphones | auriculares, audífonos | =casque, écouteurs | kopfhörer | fones, auscultadores, fones de ouvido
 squeeze-ball | =apretar, apretar pelota, pelota antiestrés | balle antistress, balle anti-stress, presser balle, malaxer/serrer balle | stressball, ball drücken/kneten, knetball, wutball, igelball, knautschball | =apertar, apertar bola, bolinha antiestresse, apertar bolinha, amassar bolinha/bola
-fidget-toy | fidget, juguete sensorial, juguete antiestrés, pop it, mordedor | fidget, jouet antistress, pop it, hand spinner | fidget, zappelspielzeug, fidget spielzeug, pop it | fidget, brinquedo sensorial, pop it, mordedor
+fidget-toy | fidget, juguete sensorial, juguete antiestrés, pop it | fidget, jouet antistress, pop it, hand spinner | fidget, zappelspielzeug, fidget spielzeug, pop it | fidget, brinquedo sensorial, pop it
+chew-necklace | mordedor, collar mordedor, collar masticable | collier à mâcher/mordiller, collier de mastication, anneau de dentition | kaukette, beißkette, beißring, kauanhänger | mordedor, colar mordedor, colar de morder
 weighted-blanket | manta, cobija, frazada, manta de peso | couverture, couette, plaid, couverture lestée | decke, gewichtsdecke, bettdecke, kuscheldecke, zudecken | cobertor, manta, edredom, coberta, cobertor pesado
 quiet-corner | rincón de calma, rincón tranquilo, zona de calma | coin calme, temps calme, coin tranquille/détente | ruheecke, kuschelecke, rückzugsort, ruheraum, leseecke | cantinho/canto da calma, cantinho do sossego
 take-break | descanso, descansar, ~pausa, relajar, relajación, relax | ~pause, reposer, repos, détente, détendre, relaxation, relaxer | ~pause, ausruhen, entspannen, entspannung, ruhezeit, ruhepause, auszeit, chillen | ~pausa, descansar, descanso, relaxar, relaxamento
+beanbag | puf, puff | pouf, pouf poire | sitzsack | pufe, puff
 stretch | =estirar, estiramientos, yoga, estirarse | étirer, étirements, yoga | dehnen, =strecken, yoga, kinderyoga, dehnübungen | alongar, alongamento, ioga, yoga, espreguiçar, =esticar
 hug | abrazo, abrazar, beso, mimos, besito | câlin, bisou, embrasser | umarmung, umarmen, kuscheln, kuss, küsschen, schmusen, knuddeln | abraço, abraçar, beijo, beijinho, =colo, carinho
+tickles | cosquillas, hacer cosquillas | chatouilles, guilis, chatouiller | kitzeln, durchkitzeln | cócegas, cosquinhas, fazer cócegas
 cuddle-toy | abrazar peluche | câliner/serrer doudou | teddy kuscheln/drücken | abraçar ursinho/peluche
 quiet-voice | ~silencio, voz baja, susurrar, hablar bajito/bajo, callar, guardar silencio | ~silence, chuchoter, chut, parler doucement/bas, en silence | ~leise, flüstern, leise sprechen/reden, =still, leise sein | ~silêncio, falar baixo, sussurrar, falar baixinho, voz baixa, fazer silêncio, em silêncio
 close-eyes | cerrar/cierra ojos, meditar, meditación, mindfulness | fermer yeux, méditer, méditation | augen schließen/zu, meditieren, meditation, traumreise | fechar olhos, meditar, meditação

@@ -14,14 +14,16 @@ take-out-rubbish | basura | poubelle, ordures | müll, mülltonne, abfall, biom�
 bin | papelera, tirar papel, a basura, cubo/bote de basura, en basura | à poubelle, corbeille, ~jeter, dans poubelle | mülleimer, papierkorb, in müll, wegwerfen, wegschmeißen, papier wegwerfen, abfalleimer | lixeira, no lixo, jogar fora, jogar papel fora, caixote do lixo, deitar fora
 recycling | reciclar, reciclaje, separar basura, contenedor, vidrio al contenedor | =tri, recycler, recyclage, trier déchets, conteneur, verre au conteneur | altpapier, altglas, recycling, müll trennen, glascontainer, pfandflaschen, gelber sack, gelbe tonne | reciclar, reciclagem, separar lixo, ecoponto, coleta seletiva, vidro ao/no ecoponto
 sweep | barrer, pasar escoba | balayer, passer balai, coup de balai | fegen, kehren, wegfegen, auffegen, zusammenfegen, aufkehren | varrer
+duster | plumero, quitar/limpiar polvo | plumeau, épousseter, poussière, dépoussiérer | staubwedel, abstauben, staub wischen, staubwischen | espanador, espanar, tirar/limpar pó/poeira
 broom | escoba | balai | besen | vassoura
 vacuum | aspirar, aspiradora, aspirador | aspirateur, aspi | staubsaugen, staubsauger, saugen | aspirar, aspirador
 mop | fregona, fregar suelo, trapear, cubo de fregar, mopa | serpillière, laver sol, serpillère, laver par terre | boden wischen, !wischen, eimer | passar pano, esfregona, rodo, balde, lavar chão
-sponge | esponja, ~limpieza, quitar/limpiar polvo | éponge, ~ménage, poussière | schwamm, staub wischen, staubwischen, !putzen | esponja, ~faxina, ~limpeza, tirar/limpar pó
+sponge | esponja, ~limpieza | éponge, ~ménage | schwamm, !putzen | esponja, ~faxina, ~limpeza
 plunger | desatascador | ventouse | pömpel | desentupidor
 feed-pet | comer/comida al gato, alimentar al gato, comer/comida a mascota, alimentar a mascota, comida del gato, pienso, ~dar de comer | nourrir chat, nourrir animal/animaux, manger au chat, croquettes, gamelle, ~donner à manger | katze füttern, =füttern, haustier/tiere füttern, katzenfutter, =futter, napf | alimentar gato, comida ao/do gato, alimentar animal/pet, comida para gato, ração, ração do gato, ração para/pro gato, ~dar comida
 walk-dog | pasear/sacar perro, pasear/sacar al perro, paseo del perro, paseo con perro | promener/sortir chien, promenade du chien, balader chien | gassi, hund ausführen, hund spazieren/rausgehen, hunderunde | passear cão/cachorro, passear com cão/cachorro, levar cachorro/cão para passear
 water-plants | regar, regadera, agua a plantas, agua a macetas/flores | arroser, arrosoir, eau aux plantes/fleurs | gießen, blumen/pflanzen gießen, gießkanne, blumen/pflanzen wasser geben | regar, regador, molhar/aguar plantas, água nas plantas/flores, água às plantas
+lawn-mower | cortacésped, cortar césped/pasto, podadora | tondeuse à gazon, tondre, tondre pelouse/gazon | rasenmäher, rasen mähen, rasenmähen | cortar grama/relva, cortador de grama, corta-relva
 plant | =planta, maceta | =plante | pflanze | =planta
 basket | =cesta, =cesto | =panier | =korb | =cesta, =cesto
 tools | herramientas, bricolaje | outils, bricoler | werkzeug, werken, werkstatt | ferramentas

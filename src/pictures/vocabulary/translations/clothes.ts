@@ -2,11 +2,13 @@
 export const CLOTHES = `
 get-dressed | ~vestir, vístete, =ropa, cambiar de ropa, poner/elegir/preparar/escoger ropa, =cambiarse, vestirse, me visto | habiller, =vêtements, =habits, habillage, mettre/choisir/préparer vêtements/habits/tenue, =se changer | ~anziehen, zieh an, umziehen, =kleidung, =klamotten, kleidung/klamotten/anziehsachen rauslegen/aussuchen, anziehsachen | ~vestir, =roupa, trocar de roupa, colocar/escolher/separar/vestir roupa, se trocar, se arrumar
 get-undressed | desvestir, desnudar, quitar ropa, quitar pijama, sacar ropa | déshabiller, enlever pyjama, enlever/retirer vêtements/habits | ~ausziehen, zieh aus, schlafanzug/pyjama ausziehen | despir, tirar roupa, tirar pijama
-underwear | ropa interior, calzoncillos, bragas, braguitas, calzones, calzón, sujetador, bóxer | culotte, slip, caleçon, sous-vêtements, soutien-gorge, boxer | unterhose, unterwäsche, schlüpfer, bh, slip | cuecas, calcinha, roupa interior, sutiã
+underwear | ropa interior, calzoncillos, bragas, braguitas, calzones, calzón, bóxer | culotte, slip, caleçon, sous-vêtements, boxer | unterhose, unterwäsche, schlüpfer, slip | cuecas, calcinha, roupa interior
+bra | sujetador, sostén, brasier, corpiño | soutien-gorge, brassière | bh, büstenhalter, bustier | sutiã, soutien
 t-shirt | camiseta, camisa, playera, remera, polera, =polo | t-shirt, tee-shirt, chemise, tshirt, =polo | t-shirt, hemd, shirt, tshirt, oberteil | camiseta, camisa, t-shirt
 blouse | blusa | chemisier | bluse | blusa
 vest | camiseta interior, camiseta de tirantes | débardeur, maillot de corps | unterhemd | regata, camisola interior
 trousers | pantalón, vaqueros, chándal, mallas, jeans, leggins, leotardos, pants | pantalon, jean, =jogging, legging, collants, survêtement | hose, jeans, leggings, strumpfhose | calças, legging, jeans, fato de treino
+belt | cinturón del pantalón | ceinture du pantalon | gürtel | cinto da calça, cinto das calças
 shorts | pantalón/pantalones corto/cortos | short | shorts, kurze hose | bermuda, calções, shorts
 skirt | falda | jupe | rock | saia
 dress | vestido | robe | kleid | vestido
@@ -21,6 +23,7 @@ boots | botas | bottes | stiefel | botas, calçar botas
 rain-boots | botas de agua/lluvia, katiuskas | bottes de pluie, bottes en caoutchouc | gummistiefel | galochas
 slippers | pantuflas, zapatillas de casa, zapatillas de estar por casa | chaussons, pantoufles | hausschuhe, pantoffeln, puschen | chinelos, pantufas
 coat-on | poner/ponte/pongo abrigo/chaqueta, poner/abrochar chamarra/campera/cazadora, abrochar abrigo/chaqueta, abrigarse | mettre/mets manteau/veste, enfiler/fermer manteau/veste/blouson, mettre blouson | jacke anziehen/an, jacke zumachen, mantel anziehen | vestir/colocar casaco, vestir/colocar jaqueta
+buttons | =botones, abotonar, desabotonar, abrochar/desabrochar botones | =boutons, boutonner, déboutonner, fermer boutons | =knöpfe, zuknöpfen, aufknöpfen, knöpfe zumachen | =botões, abotoar, desabotoar, fechar botões
 hang-coat | colgar/cuelga/quitar abrigo/chaqueta, abrigo/chaqueta en percha/perchero, perchero | accrocher/enlever manteau, porte-manteau, accrocher/enlever veste/blouson | jacke aufhängen/ausziehen, garderobe, jacke an haken | pendurar/tirar casaco, cabide
 coat | abrigo, chaqueta, chamarra, campera, cazadora, chubasquero, impermeable, anorak | manteau, veste, blouson, imperméable, k-way, doudoune, anorak, ciré, parka | jacke, mantel, anorak, schneeanzug | casaco, jaqueta, capa de chuva, blusão, impermeável
 cap | gorra, gorro | casquette, bonnet, tuque, cagoule | mütze, kappe, cappy, käppi | boné, gorro, touca
@@ -42,6 +45,7 @@ umbrella | paraguas | parapluie | regenschirm, schirm | guarda-chuva
 sari | sari | sari | sari | sári
 safety-vest | chaleco reflectante | gilet jaune/fluo, gilet de sécurité | warnweste | colete refletor
 lab-coat | bata de laboratorio | =blouse | kittel | jaleco
+apron | delantal, mandil | tablier | schürze, kochschürze, malschürze | avental
 ring | anillo, joyas | bague, bijoux | =ring, schmuck | anel, joias
 bow | =lazo, diadema | =ruban, barrette | haarspange, haarschleife | =laço, tiara
 crown | =corona, disfraz, disfrazar | =couronne, déguisement, déguiser | =krone, verkleiden, kostüm | =coroa, fantasia, fantasiar

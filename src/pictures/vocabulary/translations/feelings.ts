@@ -6,6 +6,7 @@ angry | enfadado, enfadada, enojado, enojada, rabia, furioso, rabieta, berrinche
 scared | miedo, asustado, asustada | peur | angst, ängstlich | medo, assustado, assustada
 worried | preocupado, preocupada, nervioso, nerviosa | inquiet, inquiète, stressé | besorgt, sorgen, nervös | preocupado, preocupada, ansioso, ansiosa
 tired | cansado, cansada, sueño | fatigué, fatiguée | müde | cansado, cansada, sono
+bored | aburrido, aburrida, aburrimiento, aburro | ennui, ennuie, ennuyer | langweilig, langeweile, gelangweilt | entediado, entediada, tédio
 calm | =tranquilo, =tranquila, ~calma, calmar | ~calme, calmer | =ruhig, beruhigen | =calmo, ~calma, acalmar
 excited | emocionado, emocionada | excité, excitée | aufgeregt | animado, animada, entusiasmado
 surprised | sorprendido, sorprendida, =sorpresa | surpris, =surprise | überrascht, =überraschung | surpreso, =surpresa

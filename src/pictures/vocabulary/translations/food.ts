@@ -39,8 +39,10 @@ pizza | pizza | pizza | pizza | pizza
 burger | hamburguesa, mcdonalds | hamburger, mcdo | burger, hamburger, mcdonalds | hambúrguer, mcdonalds
 hot-dog | salchicha, perrito caliente | saucisse, hot-dog | wurst, würstchen | salsicha, cachorro-quente
 fries | patatas/papas fritas | frites | pommes, pommes frites | batata/batatas frita/fritas
+crisps | patatas/papas de bolsa, papitas | chips, paquet de chips | chips, kartoffelchips | batata chips, batatas de pacote, batatinhas de pacote
 fish-fingers | palitos de pescado, pescado, merluza, salmón, atún | poisson pané, saumon, thon, manger poisson | fischstäbchen, lachs, fisch essen | douradinhos, salmão, atum, comer peixe
-chicken | pollo, nuggets | poulet, nuggets | hähnchen, nuggets, hühnchen | frango, nuggets
+chicken | pollo | poulet | hähnchen, hühnchen | frango
+chicken-nuggets | nuggets, nuggets de pollo | nuggets, nuggets de poulet | nuggets, chicken nuggets, hähnchennuggets | nuggets, nuggets de frango
 meat | carne, filete, albóndigas, milanesa, jamón, chuleta, barbacoa, asado | viande, steak, boulettes, jambon, barbecue | fleisch, schnitzel, frikadelle, schinken, grillen | carne, bife, almôndegas, churrasco, presunto, fiambre
 egg | huevo, tortilla francesa, tortilla de patatas | œuf, omelette | ei, rührei, eier, omelett | ovo, omelete
 cheese | queso | fromage | käse | queijo
@@ -61,5 +63,6 @@ pudding | flan, natillas, gelatina | flan, crème dessert | pudding | pudim, gel
 chocolate | chocolate | chocolat | schokolade | chocolate
 sweets | caramelo, chuches, dulces, golosinas, gominolas | bonbon | süßigkeiten, bonbon, gummibärchen, naschen, süßes | doces, rebuçado, =bala, gomas, brigadeiro
 lollipop | piruleta, chupachups | =sucette | lutscher, lolli | pirulito, chupa-chupa
-ice-cream | helado, heladería | glace, glacier, sorbet | eis, vanilleeis, schokoeis, erdbeereis, eis essen | sorvete, =gelado, picolé, sorveteria
+ice-cream | helado, heladería | glace, glacier, sorbet | eis, vanilleeis, schokoeis, erdbeereis, eis essen | sorvete, =gelado, sorveteria
+ice-lolly | polo de hielo, paleta helada, paleta de hielo, helado de palo | glace à eau, bâtonnet glacé, esquimau | eis am stiel, wassereis, stieleis | picolé, gelado de pau
 `;

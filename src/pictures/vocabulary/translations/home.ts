@@ -17,6 +17,7 @@ night | !noche, =luna | !nuit, =lune | =nacht, =mond | !noite, =lua
 evening | atardecer | coucher de/du soleil | sonnenuntergang | pôr do sol
 home | ~casa, volver a casa, vuelta a casa | ~maison, ~rentrer, rentrer à maison | zuhause, zu hause, heim, heimgehen, ~haus, heimweg, heimfahren, heimkommen, daheim | ~casa, voltar para casa
 door | ~puerta, llamar a puerta | ~porte | ~tür, ~haustür | ~porta
+stairs | ~escaleras | ~escalier | ~treppe | ~escadas
 window | ~ventana | ~fenêtre, aérer | ~fenster, lüften | ~janela
 sofa | ~sofá, ~salón | ~canapé, ~salon | ~sofa, ~couch, ~wohnzimmer | ~sofá, sala de estar
 chair | ~silla, trona | ~chaise, chaise haute | ~stuhl, hochstuhl | ~cadeira, cadeirão

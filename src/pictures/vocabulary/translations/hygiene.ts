@@ -8,8 +8,9 @@ flush | tirar de cadena, cisterna, jalar cadena, jalar palanca, bajar palanca, t
 pants-up | subir pantalón/pantalones | remonter pantalon/culotte | hose hoch/hochziehen | subir/puxar/levantar calças
 nappy | pañal, cambio de pañal | =couche, changer couche, =change, mettre/enlever couche | windel, wickeln | fralda
 wet-wipes | toallitas | lingettes | feuchttücher | toalhitas, lenços umedecidos
-wash-hands | lavar manos, lavado de manos, =lavar, mojar/frotar/enjuagar/enjabonar manos, manos limpias, gel hidroalcohólico | laver mains, lavage mains, =laver, mouiller/frotter/rincer/savonner mains, lavage des mains | hände waschen, händewaschen, =waschen, hände nass/reiben/abspülen/einseifen, hände mit seife/wasser waschen, hände desinfizieren | lavar mãos, =lavar, molhar/esfregar/enxaguar/ensaboar mãos, álcool em gel, álcool gel
+wash-hands | lavar manos, lavado de manos, =lavar, mojar/frotar/enjuagar/enjabonar manos, manos limpias | laver mains, lavage mains, =laver, mouiller/frotter/rincer/savonner mains, lavage des mains | hände waschen, händewaschen, =waschen, hände nass/reiben/abspülen/einseifen, hände mit seife/wasser waschen | lavar mãos, =lavar, molhar/esfregar/enxaguar/ensaboar mãos
 soap | jabón, lavar cuerpo, enjabonar, gel de ducha | savon, laver corps, savonner, gel douche | seife, einseifen, körper waschen, duschgel | sabão, sabonete, lavar corpo, ensaboar
+hand-sanitiser | gel hidroalcohólico/antibacterial/desinfectante, desinfectar manos, desinfectante de manos | gel hydroalcoolique, désinfecter mains | hände desinfizieren, desinfektionsmittel, handgel | álcool em gel, álcool gel, desinfetar mãos
 dry-hands | secar manos | sécher/essuyer mains | hände abtrocknen/trocknen | secar/enxugar mãos
 sink | lavabo, grifo, lavamanos, fregadero, abrir/cerrar agua | lavabo, robinet, évier, ouvrir/fermer eau | waschbecken, wasserhahn, wasser aufdrehen/zudrehen/an/aus, =spüle | lavatório, pia, torneira
 wash-face | lavar cara, asear, aseo personal, limpiar cara/boca | laver visage/figure, débarbouiller, faire toilette, essuyer bouche | gesicht waschen, waschlappen, mund abwischen/waschen, katzenwäsche | lavar cara/rosto, limpar boca/rosto, água no rosto
@@ -33,6 +34,7 @@ blow-nose | sonar nariz, sonarse, pañuelo, mocos, limpiar nariz, clínex, kleen
 cover-cough | toser, tos, estornudar | tousser, toux, éternuer | husten, niesen | tossir, tosse, espirrar
 sunscreen | crema/protector solar, bloqueador, crema del sol, protección solar | crème solaire | sonnencreme, sonnenmilch, sonnenschutz | protetor/creme solar, =protetor, filtro solar
 lotion | =crema, crema hidratante, pomada, loción, echar/poner/dar crema | =crème, crème hydratante, pommade, mettre crème, crème sur jambes/bras/visage/corps | eincremen, =creme, salbe, bodylotion, hände/gesicht/körper eincremen | =creme, hidratante, pomada, passar/colocar creme
+lip-balm | bálsamo/protector labial, cacao de labios | baume à lèvres, stick à lèvres | lippenpflege, lippenbalsam, labello, lippenpflegestift | protetor/hidratante labial, batom do cieiro, manteiga de cacau
 shave | afeitar | raser | rasieren | barbear, fazer barba
 make-up | maquillaje, maquillar, pintalabios, pintar labios | maquillage, maquiller, rouge à lèvres | schminken, lippenstift | maquiagem, maquilhagem, batom, maquiar
 nail-polish | pintar uñas, esmalte, pintaúñas | vernis, vernis à ongles | nagellack, nägel lackieren | esmalte, pintar unhas, verniz

@@ -1,7 +1,7 @@
 /** key | Spanish | French | German | Portuguese */
 export const PLACES = `
 park | parque, =plaza, picnic | parc, square, pique-nique | park, picknick | parque, praça, pracinha, piquenique
-garden | jardín, ~patio de casa, cortar césped | jardin, jardinage, jardiner, tondre, pelouse | garten, gartenarbeit, rasen mähen | jardim, quintal, jardinagem, cortar grama/relva
+garden | jardín, ~patio de casa | jardin, jardinage, jardiner, pelouse | garten, gartenarbeit | jardim, quintal, jardinagem
 neighbourhood | ~vecinos, ~barrio | ~voisins, ~quartier | ~nachbarn | ~vizinhos, ~bairro
 go-shopping | compra, ~comprar, supermercado, tienda, =súper, mercado, mercadona, mandado, recados, mercadillo | courses, supermarché, magasin, ~acheter, marché, commissions, épicerie, faire courses | einkaufen, supermarkt, einkauf, ~kaufen, =markt, wochenmarkt, aldi, lidl, rewe, edeka, drogerie, flohmarkt | compras, supermercado, mercado, loja, ~comprar, ir à/na feira, mercadinho
 trolley | carrito/carro de compra, carrito del súper, empujar carro/carrito | caddie, chariot | einkaufswagen | carrinho de compras, empurrar carrinho no mercado, carrinho do mercado/supermercado

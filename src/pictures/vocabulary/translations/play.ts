@@ -1,17 +1,24 @@
 /** key | Spanish | French | German | Portuguese */
 export const PLAY = `
-play-toys | ~jugar, ~juega, juguetes, juego libre, muñecas, muñecos, jugar con juguetes/muñecas, playmobil, cocinita, juego simbólico, ludoteca | ~jouer, jouets, jeu libre, poupée, dînette, playmobil, jeux libres, ludothèque | ~spielen, spielzeug, freispiel, puppe, spielsachen, playmobil, puppenhaus, freies spielen, spielzeit | ~brincar, brinquedos, ~jogar, boneca, boneco, brincadeira, brinquedoteca, brincar de casinha, faz de conta
-play-together | jugar juntos, jugar con amigos, ~amigos, jugar con hermano/hermana/primos/papá/mamá, escondite, pilla pilla, ~amiga, ~compañeros, jugar con someone, jugar al escondite | jouer ensemble, ~copains, ~amis, jouer avec frère/sœur/cousins/copains/papa/maman, cache-cache, ~copine, ~amie, jouer avec someone, jouer au loup | zusammen spielen, ~freunde, verstecken spielen, fangen spielen, bruder/schwester/freunden/papa/mama spielen, ~freundin, spielverabredung, someone spielen | brincar juntos, ~amigos, brincar com irmão/irmã/primos/amigos/papai/mamãe, esconde-esconde, pega-pega, ~amiga, ~colegas, brincar com someone, pique-pega, pique-esconde, apanhada, escondidas
+play-toys | ~jugar, ~juega, juguetes, juego libre, muñecos, jugar con juguetes, playmobil, cocinita, juego simbólico, ludoteca | ~jouer, jouets, jeu libre, dînette, playmobil, jeux libres, ludothèque | ~spielen, spielzeug, freispiel, spielsachen, playmobil, freies spielen, spielzeit | ~brincar, brinquedos, ~jogar, boneco, brincadeira, brinquedoteca, brincar de casinha, faz de conta
+play-together | jugar juntos, jugar con amigos, ~amigos, jugar con hermano/hermana/primos/papá/mamá, pilla pilla, ~amiga, ~compañeros, jugar con someone | jouer ensemble, ~copains, ~amis, jouer avec frère/sœur/cousins/copains/papa/maman, ~copine, ~amie, jouer avec someone, jouer au loup | zusammen spielen, ~freunde, fangen spielen, bruder/schwester/freunden/papa/mama spielen, ~freundin, spielverabredung, someone spielen | brincar juntos, ~amigos, brincar com irmão/irmã/primos/amigos/papai/mamãe, pega-pega, ~amiga, ~colegas, brincar com someone, pique-pega, apanhada
+hide-and-seek | escondite, escondidas, jugar al escondite, jugar a escondidas | cache-cache, jouer à cache-cache | verstecken spielen, versteckspiel, =verstecken | esconde-esconde, pique-esconde, escondidas, brincar de esconde-esconde
 teddy | peluche, osito | doudou, peluche, nounours | teddy, kuscheltier | peluche, ursinho, pelúcia
+doll | muñeca, muñecas, jugar con/a muñecas, ?casa de muñecas, barbie | poupée, poupon, ?maison de poupée, jouer à/aux/avec poupée, barbie | puppe, puppen spielen, babypuppe, ?puppenhaus, barbie | boneca, brincar de/com boneca, ?casa de bonecas, barbie
 build-blocks | bloques, lego, construcciones, ~construir, hacer torre, duplo | cubes, lego, construction, kapla, duplo, ~construire | bauklötze, lego, ~bauen, bausteine, duplo, turm bauen, bauecke, klötze | blocos, lego, ~construir, blocos de montar
 puzzle | puzle, puzzle, rompecabezas, encajables | puzzle, encastrements, casse-tête | puzzle, puzzeln | puzzle, quebra-cabeça
-play-dough | plastilina, arcilla, slime, masa para modelar | pâte à modeler, pâte à sel, modelage, argile, slime | knete, =kneten, salzteig, töpfern | plasticina, massinha, argila, slime, massa/massinha de modelar
+play-dough | plastilina, arcilla, masa para modelar | pâte à modeler, pâte à sel, modelage, argile | knete, =kneten, salzteig, töpfern | plasticina, massinha, argila, massa/massinha de modelar
+slime | slime | slime | slime, =schleim | slime, geleca
 blow-bubbles | pompas, burbujas, pompas/burbujas de jabón, soplar pompas/burbujas | bulles, bulles de savon, souffler bulles | seifenblasen | bolhas, bolas de sabão, bolhas/bolinhas de sabão
 sand-play | arena, arenero, castillo de arena | sable, bac à sable, château de sable | sand, sandkasten, sandburg, buddeln, sandkiste, schaufel, schaufeln | areia
+chalk | tiza, tizas, gises, dibujar/pintar con tiza | craies, dessiner à/avec craie | kreide, straßenkreide, kreide malen | giz, desenhar com giz
 water-play | jugar con agua, juegos de agua | jeux d'eau, jouer avec eau | wasserspiele, planschen, wasser spielen | brincar com/na água
+jump-in-puddles | charcos, saltar en charcos, saltar/pisar charcos | flaques, sauter dans flaques | pfützen, pfützen springen/hüpfen, pfützenspringen | poças, pular/saltar nas/em poças
 play-ball | pelota, balón | ballon, balle | ball, ballspiele | bola, jogar bola
 swing | columpio, columpiar, =hamaca | balançoire, balancer | schaukel, schaukeln | baloiço, balanço, balançar, balouço
-trampoline | cama elástica, trampolín, colchoneta elástica, brincolín | trampoline | trampolin, trampolinspringen, trampolin springen/hüpfen, hüpfburg | trampolim, pula-pula, cama elástica
+trampoline | cama elástica, trampolín, colchoneta elástica, brincolín | trampoline | trampolin, trampolinspringen, trampolin springen/hüpfen | trampolim, pula-pula, cama elástica
+bouncy-castle | castillo hinchable/inflable, =hinchables | château gonflable, jeux gonflables | hüpfburg | castelo inflável/insuflável, insufláveis
+play-tunnel | =túnel, gatear/pasar por túnel | =tunnel, ramper dans tunnel | =tunnel, kriechtunnel, spieltunnel, krabbeltunnel | =túnel, passar/engatinhar pelo/no túnel
 dance | bailar, baile, danza, zumba | danser, danse, zumba | tanzen, tanz | dançar, dança, zumba
 use-tablet | pantallas, jugar con tablet/tableta, usar tablet/tableta, tiempo de tablet/pantalla | écrans, jouer à tablette, temps d'écran, jouer sur tablette | tablet spielen, bildschirmzeit, medienzeit, tablet zeit, tabletzeit | tempo de tela/ecrã, jogar no tablet, usar tablet, =telas
 tablet | tablet, tableta, ipad | tablette, ipad | tablet, ipad | tablet, ipad
@@ -39,6 +46,7 @@ balloon | globo | ballon de baudruche, gonfler ballon | luftballon | balão, bex
 kite | cometa, papalote, barrilete | cerf-volant | drachen steigen | pipa, papagaio de papel
 yo-yo | yoyó | yoyo | jojo | ioiô
 frisbee | frisbi, frisbee | frisbee | frisbee | frisbee
+skipping-rope | comba, saltar a comba/cuerda, saltar cuerda | corde à sauter, sauter à corde | seilspringen, springseil, seil springen, hüpfseil | pular corda, saltar à corda, corda de pular/saltar
 scooter | patinete, monopatín, patín del diablo | trottinette | roller, tretroller, rollerfahren | trotinete, patinete
 skateboard | skate, patineta | skate, skateboard | skateboard | skate
 roller-skates | patines, patinar, patinaje | rollers, patins à roulettes | inliner, rollschuhe, inlineskates | patins, patinar, patinação, patinagem

@@ -27,6 +27,9 @@ bowling | bolos, bolera, boliche | bowling, quilles | bowling, kegeln | boliche,
 snooker | billar | billard | billard | sinuca, bilhar
 target | dardos, =diana | fléchettes, =cible | darts, zielscheibe | dardos, =alvo
 martial-arts | kárate, judo, taekwondo, artes marciales | judo, karaté, taekwondo, aïkido | judo, karate, taekwondo, kampfsport | judô, caratê, capoeira, jiu-jitsu, karatê, taekwondo
+gymnastics | gimnasia artística/deportiva, anillas | gymnastique artistique, agrès | geräteturnen, kunstturnen | ginástica artística/olímpica
+balance-beam | barra de equilibrio, =equilibrio | poutre, =équilibre | schwebebalken, balancieren | trave de equilíbrio, =equilíbrio
+climbing-wall | escalada, rocódromo, muro de escalada | escalade, mur escalade | kletterwand, kletterhalle, bouldern | escalada, parede de escalada
 boxing | boxeo | boxe | boxen | boxe
 ballet | ballet, zapatillas de ballet | ballet, danse classique, chaussons de danse | ballett, ballettschuhe | balé, ballet
 ice-skating | patinaje/patinar sobre hielo, pista de hielo | patinoire, patin à glace, patinage | schlittschuh, eislaufen, schlittschuhlaufen | patinação/patinagem no gelo
@@ -34,6 +37,7 @@ skiing | esquí, esquiar | ski, skier | ski, skifahren | esqui, esquiar
 sledge | trineo | luge | schlitten, rodeln | trenó
 canoe | kayak, piragüismo, canoa | kayak, canoë | kanu, paddeln | caiaque, canoagem
 strength | =pesas | musculation | krafttraining | musculação
+wall-push | empujar pared, flexiones en/de pared | pousser mur, pompes au/contre mur | wand drücken/schieben, wandliegestütze, wanddrücken | empurrar parede, flexões na parede
 medal | medalla | médaille | medaille | medalha
 trophy | trofeo, campeonato, torneo | trophée, tournoi, =compétition | pokal, =turnier | troféu, =campeonato, =torneio
 `;

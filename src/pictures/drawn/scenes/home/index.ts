@@ -3,5 +3,6 @@ import { BEDROOM } from "./bedroom";
 import { KITCHEN } from "./kitchen";
 import { MEALS } from "./meals";
 import { NAP } from "./nap";
+import { TASTING } from "./tasting";
 
-export const HOME: Drawings = { ...BEDROOM, ...NAP, ...MEALS, ...KITCHEN };
+export const HOME: Drawings = { ...BEDROOM, ...NAP, ...MEALS, ...TASTING, ...KITCHEN };
