@@ -51,7 +51,7 @@ function emsWide(character: string): number {
   if (/^[\u0021-\u007e\p{Script=Arabic}\p{Script=Hebrew}]/u.test(character)) return 0.85;
   if (/^[\p{Script=Latin}\p{Script=Cyrillic}\p{Script=Greek}]/u.test(character)) return 1;
   if (/^[\p{Script=Tamil}\p{Script=Malayalam}]/u.test(character)) return 2.2;
-  // An emoji is one wide glyph, while each sign of an Indic cluster may add width.
   if (/^[\p{Extended_Pictographic}\p{Regional_Indicator}]/u.test(character)) return 1.4;
-  return Math.min(1.05 + 0.35 * ([...character].length - 1), 2.4);
+  // A font that lacks a cluster's joined form, or its script, sets each sign side by side.
+  return 0.4 + 0.7 * [...character].length;
 }
