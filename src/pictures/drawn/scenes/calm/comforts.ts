@@ -75,45 +75,47 @@ export const COMFORTS: Drawings = {
     ];
   },
 
-  hug: ({ child, adult, style }) => {
-    const kid = child({ pose: "close-up", face: "calm", lean: 4, tilt: 6, turn: 0.3 });
-    const spot: Point = style === "realistic" ? [54, 58] : [62, 18];
+  hug: ({ child, adult, look, style }) => {
+    const full = hasFullHair(look);
+    const kid = child({
+      pose: "close-up",
+      face: "calm",
+      lean: 9,
+      tilt: full ? -22 : -13,
+      turn: 0.3,
+    });
+    // The adult is down at the child's level, so the hug is at the shoulders and no waist shows.
     const grownUp = adult({
-      pose: "stand",
+      pose: "close-up",
       face: { ...FACES.calm, mouth: "smile" },
-      at: hasFullHair(kid.look) ? shift(spot, 3, -8) : spot,
-      lean: -3,
-      tilt: -9,
-      turn: -0.4,
+      at: style === "realistic" ? [52, 15] : [60, 4],
+      lean: -1,
+      tilt: full ? 14 : 8,
+      turn: -0.1,
     });
     const hugging = kid.draw({
       left: {
-        to: shift(kid.tummy, 31, -6),
-        elbow: shift(kid.leftShoulder, 19, 22),
-        hand: "flat",
-        angle: 80,
-      },
-      // This arm goes round the adult, out of sight.
-      right: { to: kid.tummy, elbow: shift(kid.chest, 10, 4), hand: "fist", behind: true },
-    });
-    const pair = grownUp.draw({
-      between: hugging,
-      left: {
-        to: shift(kid.leftShoulder, -2, -1),
-        behind: true,
+        to: shift(kid.tummy, 7, -1),
+        elbow: shift(kid.leftShoulder, -6, 29),
         hand: "relaxed",
-        angle: 150,
-        holds: [],
+        angle: 88,
       },
       right: {
-        to: shift(kid.rightShoulder, 10, 2),
+        to: shift(grownUp.rightShoulder, -7, -1),
+        elbow: shift(kid.rightShoulder, 26, -3),
         hand: "relaxed",
-        angle: -78,
+        angle: 68,
       },
+    });
+    const elbow: Point = [grownUp.rightShoulder[0] + 6, kid.base - 14];
+    const pair = grownUp.draw({
+      between: hugging,
+      left: { to: shift(kid.leftShoulder, -3, 1), behind: true, angle: 160, holds: [] },
+      right: { to: shift(kid.tummy, 22, -5), elbow, hand: "flat", angle: -86 },
     });
     return [
       cutBelow(kid.base, pair),
-      place(heart(), shift(kid.crown, -22, -24), { scale: 1.4, angle: -14 }),
+      place(heart(), shift(kid.crown, -12, -26), { scale: 1.4, angle: -14 }),
     ];
   },
 
