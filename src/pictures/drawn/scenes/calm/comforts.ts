@@ -76,6 +76,7 @@ export const COMFORTS: Drawings = {
   },
 
   hug: ({ child, adult, look, style }) => {
+    // The heads part a little for full hair, which would hide the adult's face.
     const full = hasFullHair(look);
     const kid = child({
       pose: "close-up",
@@ -95,7 +96,7 @@ export const COMFORTS: Drawings = {
     });
     const hugging = kid.draw({
       left: {
-        to: shift(kid.tummy, 7, -1),
+        to: shift(kid.tummy, 10, -3),
         elbow: shift(kid.leftShoulder, -6, 29),
         hand: "relaxed",
         angle: 88,
@@ -107,11 +108,11 @@ export const COMFORTS: Drawings = {
         angle: 68,
       },
     });
-    const elbow: Point = [grownUp.rightShoulder[0] + 6, kid.base - 14];
+    const elbow: Point = [grownUp.rightShoulder[0] + 4, kid.base - 17];
     const pair = grownUp.draw({
       between: hugging,
       left: { to: shift(kid.leftShoulder, -3, 1), behind: true, angle: 160, holds: [] },
-      right: { to: shift(kid.tummy, 22, -5), elbow, hand: "flat", angle: -86 },
+      right: { to: shift(kid.tummy, 26, -5), elbow, hand: "flat", angle: -86 },
     });
     return [
       cutBelow(kid.base, pair),
