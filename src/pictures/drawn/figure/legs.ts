@@ -1,8 +1,21 @@
-import { place } from "../paint/arrange";
+import { mirrored, place } from "../paint/arrange";
 import { COLOURS, darker } from "../paint/colours";
 import { box, capsule, finger, through } from "../paint/paths";
 import { between, shift, type Point } from "../paint/points";
-import { blank, faint, fine, inked, line, restyle, rich, solid, type Art } from "../paint/shapes";
+import {
+  blank,
+  faint,
+  fine,
+  greyed,
+  inked,
+  line,
+  patch,
+  pictogramOnly,
+  restyle,
+  rich,
+  solid,
+  type Art,
+} from "../paint/shapes";
 import type { Build } from "./builds";
 import type { Outfit } from "./clothes";
 
@@ -21,6 +34,19 @@ function foot({ shoes }: Outfit, toe: number): Art {
     fine(blank(line(COLOURS.white, 1.1, "M4.4-.6l-1.8 2.2M7.6.8l-1.6 2"))),
   ];
 }
+
+/**
+ * The pictogram's crossed legs, with the hips on the origin. Its outlines would fill two jointed
+ * legs, so this is one shape from knee to knee, grey to stand apart from the hands on it.
+ */
+const crossedLegs = ({ trousers }: Outfit): Art =>
+  pictogramOnly(
+    mirrored(patch(trousers, capsule([14, 15], [29, 18], 5))),
+    greyed(
+      solid(trousers, "M0-4Q22-4 35-9C50-12 52 6 38 10L0 17L-38 10C-52 6-50-12-35-9Q-22-4 0-4Z"),
+    ),
+    line(trousers, 2, "M-14-5L20 14"),
+  );
 
 /** Legs from back to front. Seen from the front, they are one pair of trousers. */
 export function drawLegs(
@@ -66,11 +92,12 @@ export function drawLegs(
     const seat = capsule(shift(hips, -8, 0), shift(hips, 8, 0), thigh);
     return [legs.map(shoe), solid(outfit.trousers, seat, ...legs.flatMap(cloth)), legs.map(seams)];
   }
-  return [...legs]
+  const apart = [...legs]
     .reverse()
     .map((leg, index) => [
       shoe(crossed ? { ...leg, toeLeft: !leg.toeLeft } : leg),
       restyle(solid(darker(outfit.trousers, index ? 0 : 0.16), ...cloth(leg)), { edged: crossed }),
       seams(leg),
     ]);
+  return crossed ? [fine(apart), place(crossedLegs(outfit), hips)] : apart;
 }

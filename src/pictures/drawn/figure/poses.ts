@@ -91,8 +91,8 @@ const poses = {
     seat: 20,
     legs: pair({ knee: [36, 3], ankle: [-9, 12], shoe: 0 }),
     hands: [
-      [-17, 44],
-      [17, 44],
+      [-7, 41],
+      [7, 41],
     ],
   },
   "floor-side": {

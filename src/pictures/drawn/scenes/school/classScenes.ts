@@ -34,8 +34,8 @@ export const CLASS_SCENES: Drawings = {
     child({ pose: "floor", face: "happy", at: wheelchair ? [-6, -14] : [0, -30] }).draw(),
     friend({ pose: "floor", at: [-104, 10], turn: 0.8 }).draw(),
     friendWithBunches(friend, { pose: "floor", at: [104, 10], turn: -0.8 }),
-    place(fromBehind(...CLASSMATES[1]!), [-54, 88]),
-    place(fromBehind(...CLASSMATES[2]!), [54, 88]),
+    place(fromBehind(...CLASSMATES[1]!), [-40, 98]),
+    place(fromBehind(...CLASSMATES[2]!), [40, 98]),
   ],
 
   "line-up": ({ child, friend, wheelchair }) => {
