@@ -65,18 +65,18 @@ export const flowerPicture = (): Art => [
   patch(yellow, circle(4, -6, 3.8)),
 ];
 
-/** Standing on the origin with a rainbow on its canvas, whose middle is 84 above. */
+/** Standing on the origin with a rainbow on its canvas, whose middle is 124 above. */
 export const easel = (): Art => [
-  fine(tube(darker(wood, 0.2), 5, "M0-124V-4")),
-  tube(wood, 6, "M-30 0L-4-130M30 0L4-130"),
-  solid(white, box(-40, -118, 80, 68, 2)),
+  fine(tube(darker(wood, 0.2), 5, "M0-164V-4")),
+  tube(wood, 6, "M-32 0L-4-170M32 0L4-170"),
+  solid(white, box(-40, -158, 80, 68, 2)),
   [red, yellow, blue].map((colour, index) => {
     const r = 29 - index * 8;
-    const bow = `M${-r} -66a${r} ${r + 6} 0 0 1 ${2 * r} 0`;
+    const bow = `M${-r} -106a${r} ${r + 6} 0 0 1 ${2 * r} 0`;
     return [fine(line(colour, 7, bow)), pictogramOnly(line(colour, 3.6, bow))];
   }),
-  solid(wood, box(-45, -52, 90, 8, 2.5), box(-10, -123, 20, 8, 2)),
-  rich(faint(0.4, line(darker(wood, 0.5), 0.6, "M-40-49h34m8 2h34"))),
+  solid(wood, box(-45, -92, 90, 8, 2.5), box(-10, -163, 20, 8, 2)),
+  rich(faint(0.4, line(darker(wood, 0.5), 0.6, "M-40-89h34m8 2h34"))),
 ];
 
 /** Held at the origin, with its tip 40 above. */
@@ -97,7 +97,9 @@ export const palette = (): Art => [
 /** Open, with the pivot on the origin, the tips 36 above and the finger rings 22 below. */
 export const scissors = (colour: string = red): Art => [
   mirrored([
-    solid(lighter(steel, 0.2), "M-5 7L-3.6-4L13-36Q14-20 4 1L-1 9Z"),
+    fine(solid(lighter(steel, 0.2), "M-5 7L-3.6-4L13-36Q14-20 4 1L-1 9Z")),
+    // Outlined blades are too thin to tell from the outline of what they cut.
+    pictogramOnly(patch(steel, "M-5 7L-3.6-4L14-38Q14-20 4 1L-1 9Z")),
     shine(0.9, "M2-8L11-28"),
     fine(tube(colour, 4.2, "M-3 8L-6 14", oval(-10, 22, 7, 8.5))),
     pictogramOnly(line(colour, 3.4, "M-3 8L-6 14", oval(-10, 22, 7, 8.5))),

@@ -2,7 +2,11 @@ import {
   COLOURS,
   FACES,
   fine,
+  greyed,
+  groundShadow,
   line,
+  patch,
+  pictogramOnly,
   place,
   shift,
   solid,
@@ -43,24 +47,27 @@ export const ART_SCENES: Drawings = {
     ];
   },
 
-  paint: ({ child }) => {
-    const kid = child({ pose: "close-up", turn: 0.7, gaze: [1, 0] });
-    const hand: Point = [44, kid.base - 28];
+  paint: ({ child, wheelchair }) => {
+    const kid = child({ pose: "stand-side", gaze: [1, 0] });
+    const stand = wheelchair ? 118 : 106;
+    const hand = shift(kid.rightShoulder, wheelchair ? 48 : 36, 4);
+    const paints = shift(kid.tummy, wheelchair ? 8 : -2, -4);
     return [
-      place(easel(), [84, kid.base + 2]),
+      groundShadow(stand, 90),
+      place(easel(), [stand, -2]),
       kid.draw({
         left: {
-          to: [-24, kid.base - 7],
+          to: shift(paints, -21, 5),
           hand: "grip",
-          angle: 50,
-          elbow: [-37, kid.base - 16],
-          holds: place(palette(), [-5, kid.base - 13], { scale: 1.1 }),
+          angle: 70,
+          elbow: shift(kid.leftShoulder, -17, 19),
+          holds: place(palette(), paints, { scale: 0.9 }),
         },
         right: {
           to: hand,
           hand: "grip",
-          angle: 100,
-          holds: place(paintbrush(), shift(hand, 1, -1), { angle: 34 }),
+          angle: 110,
+          holds: place(paintbrush(), shift(hand, 1, -1), { angle: 44 }),
         },
       }),
     ];
@@ -68,26 +75,32 @@ export const ART_SCENES: Drawings = {
 
   "cut-and-glue": ({ child }) => {
     const kid = child({ pose: "close-up", face: "busy", gaze: [0, 1] });
-    const hand: Point = [35, kid.base + 3];
-    const angle = -112;
-    const pivot = towards(hand, angle, 25);
+    const hand: Point = [-42, kid.base + 11];
+    const angle = 102;
+    const pivot = towards(hand, angle, 32);
+    const glue: Point = [62, kid.base + 1];
+    const sheet = "M-30-18H24L30 18H-30Z";
     const paper = [
-      solid(COLOURS.yellow, "M-25-18H25V-9L0 0L25 9V18H-27Z"),
-      line(COLOURS.charcoal, 1.6, "M-21 0h4m6 0h4"),
+      fine(solid(COLOURS.yellow, sheet)),
+      // An outline would run into the blades.
+      pictogramOnly(greyed(patch(COLOURS.yellow, sheet))),
+      line(COLOURS.charcoal, 1.6, "M-14 0h5m8 0h5m8 0h5"),
     ];
     return kid.draw({
-      between: [
-        place(craftTable(), [-13, kid.base]),
-        place(paper, shift(pivot, -36, 13), { angle: -10 }),
-        place(glueBottle(), [-70, kid.base + 16]),
-      ],
-      left: { to: [-31, kid.base + 2], hand: "flat", angle: 165, elbow: "out" },
-      right: {
+      between: [place(craftTable(), [4, kid.base]), place(paper, [36, kid.base + 24])],
+      left: {
         to: hand,
         hand: "grip",
-        angle: angle - 10,
-        elbow: [47, kid.base - 15],
-        holds: place(scissors(), pivot, { angle, scale: 0.95 }),
+        angle: 130,
+        elbow: [-43, kid.base - 16],
+        holds: place(scissors(), pivot, { angle }),
+      },
+      // The free hand is busy with the glue, well out of the line of the blades.
+      right: {
+        to: shift(glue, -18, -22),
+        hand: "grip",
+        angle: 85,
+        holds: place(glueBottle(), glue),
       },
     });
   },

@@ -8,6 +8,7 @@ import {
   darker,
   faint,
   fine,
+  greyed,
   groundShadow,
   inked,
   lighter,
@@ -108,13 +109,17 @@ export const lock = (look: Stage["look"]): Art =>
 
 /** A tuft trimmed above the crown, which is the origin, with the blades well away from the face. */
 export const cutting = (look: Stage["look"]): Art => [
-  ownHair(
-    look,
-    hasFullHair(look)
-      ? puff(-1, -10, 10, 20, 9)
-      : "M-9 8Q-3-14-20-28Q-11-30-6-23Q-8-33-13-38Q-2-35 1-25Q3-31 2-36Q13-16 8 8Z",
+  // In the pictogram a tuft and the blades would be one black shape, so the scissors stand clear.
+  fine(
+    ownHair(
+      look,
+      hasFullHair(look)
+        ? puff(-1, -10, 10, 20, 9)
+        : "M-9 8Q-3-14-20-28Q-11-30-6-23Q-8-33-13-38Q-2-35 1-25Q3-31 2-36Q13-16 8 8Z",
+    ),
+    place(scissors(), [30, -18], { angle: -86 }),
   ),
-  place(scissors(), [30, -18], { angle: -86 }),
+  pictogramOnly(place(scissors(), [29, -28], { angle: -90, scale: 1.15 })),
 ];
 
 /** Held at the origin, pointing up, with its teeth towards -x. */
@@ -124,14 +129,15 @@ export const comb = (): Art => [
 ];
 
 /** The cut shown apart from the child, so that a headscarf stays on and untouched. */
-export const haircutSign = (look: Stage["look"]): Art =>
-  roundSign(
+export function haircutSign(look: Stage["look"]): Art {
+  const tress = "M-22-29Q-12-36-2-32C-10-16 0 0-8 14L-13 9L-17 16L-21 9L-27 13C-20-2-31-14-22-29Z";
+  const strands = "M-17-27C-23-14-14-4-18 6M-10-28C-15-16-8-6-11 4";
+  return roundSign(
     44,
-    ownHair(
-      look,
-      "M-22-29Q-12-36-2-32C-10-16 0 0-8 14L-13 9L-17 16L-21 9L-27 13C-20-2-31-14-22-29Z",
-    ),
-    fine(line(lighter(look.hair, 0.25), 1.2, "M-17-27C-23-14-14-4-18 6M-10-28C-15-16-8-6-11 4")),
+    fine(ownHair(look, tress), line(lighter(look.hair, 0.25), 1.2, strands)),
+    // Black blades would be lost on dark hair.
+    pictogramOnly(greyed(patch(look.hair, tress)), blank(line(white, 1.2, strands))),
     place(lock(look), [-12, 27], { scale: 0.8 }),
     place(scissors(), [11, 0], { angle: -90, scale: 0.85 }),
   );
+}
