@@ -1,14 +1,19 @@
 import {
+  blank,
   burst,
   capsule,
   COLOURS,
   fine,
   line,
+  OUTFITS,
+  patch,
+  pictogramOnly,
   place,
   shift,
   solid,
   sun,
   type Drawings,
+  type Point,
 } from "../../kit";
 import { besideHead } from "../feelings/gestures";
 import { sunCream, tissueBox } from "./props";
@@ -74,18 +79,25 @@ export const CARE: Drawings = {
     ];
   },
 
-  "cover-cough": ({ child }) => {
+  "cover-cough": ({ child, look, wheelchair }) => {
     const kid = child({
-      pose: "close-up",
-      face: { eyes: "squeezed", brows: "raised", mouth: "round" },
-      turn: -0.6,
-      tilt: -6,
+      pose: "bust",
+      face: { eyes: "squeezed", brows: "raised", mouth: "flat" },
+      // A bare arm is lost against the face.
+      outfit: { ...OUTFITS.day, cut: "jumper" },
+      turn: 1,
+      tilt: 14,
     });
-    // The whole arm shows, rising from its shoulder to the mouth and dropping to the other one.
-    const elbow = shift(kid.mouth, -2, 7);
+    // The elbow juts out beside the body, so the arm is seen to rise from its own shoulder.
+    const elbow: Point = [kid.rightShoulder[0] + 15, kid.mouth[1] + 4];
+    // Under the sleeve, the outline of the chin or collar would pass for a mouth.
+    const chin = capsule(shift(kid.neck, -4, 3), shift(kid.neck, 12, 0), 7.5);
     return [
-      kid.draw({ right: { to: shift(elbow, -24, 16), hand: "relaxed", angle: -140, elbow } }),
-      burst(besideHead(kid, -2, 4), -72, 15, COLOURS.blue, 12),
+      kid.draw({
+        between: look.hairStyle !== "headscarf" && pictogramOnly(blank(patch(white, chin))),
+        right: { to: shift(elbow, -39, 1), hand: "relaxed", angle: -108, elbow },
+      }),
+      burst(besideHead(kid, 0, wheelchair ? -10 : 6), 84, 18, COLOURS.blue, 13),
     ];
   },
 };

@@ -57,12 +57,14 @@ export const WASHING: Drawings = {
         between: [
           kid.onHead([foam(-22, 15, 6, 4.6), fine(foam(-4, -10, 7, 3))]),
           place(washstand(0.72), [-6, kid.base + 8]),
+          // Under the whole arm, because a cloth that is held would hide the wrist.
+          place(flannel(COLOURS.blue), shift(hand, 3, -1), { angle: 20, scale: 0.94 }),
         ],
         right: {
-          to: shift(hand, 7, 5),
+          to: shift(hand, 6, 4),
+          elbow: shift(kid.rightShoulder, 24, 12),
           hand: "flat",
-          angle: -25,
-          holds: place(flannel(COLOURS.blue), shift(hand, 5, 1), { angle: 20, scale: 1.02 }),
+          angle: -20,
         },
       }),
       bubble(...shift(kid.leftEar, -20, -6), 6),
