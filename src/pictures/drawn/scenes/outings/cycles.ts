@@ -43,15 +43,29 @@ function wheel([x, y]: Point, radius: number): Art {
   ];
 }
 
-/** Facing right on the origin. The saddle is under `hips`, and `grip` is the handlebar's end. */
-export function bicycle(hips: Point, grip: Point, pedals: Point[]): Art {
+/** One shadow alone is darkest between the wheels, where nothing touches the ground. */
+const wheelShadows = (...wheels: number[]): Art => wheels.map((x) => groundShadow(x, 62));
+
+/** Seen three-quarters on and centred on `stem`, so that it shows between and beyond the hands. */
+export function handlebar(stem: Point): { bar: Art; grips: [near: Point, far: Point] } {
+  const along = (length: number): Point => towards(stem, 46, length);
+  return {
+    bar: [
+      inked(tube(grey, 4.4, through(along(-20), along(20)))),
+      tube(charcoal, 6, through(along(-30), along(-14)), through(along(14), along(30))),
+    ],
+    grips: [along(-16), along(16)],
+  };
+}
+
+/** Facing right on the origin. The saddle is under `hips`, and the `handlebar` goes on `stem`. */
+export function bicycle(hips: Point, stem: Point, pedals: Point[]): Art {
   const saddle = shift(hips, -3, 10);
-  const stem = shift(grip, 12, 5);
   const head = between(stem, [76, -31], 0.3);
   const crank = between(pedals[0]!, pedals[1]!);
   const post = between(saddle, crank, 0.25);
   return [
-    groundShadow(18, 180),
+    wheelShadows(-42, 76),
     wheel([-42, -31], 31),
     wheel([76, -31], 31),
     inked(
@@ -70,14 +84,13 @@ export function bicycle(hips: Point, grip: Point, pedals: Point[]): Art {
       ...pedals.map((pedal) => `M${xy(shift(pedal, -7, 0))}h14`),
     ),
     solid(charcoal, capsule(shift(saddle, -14, 0), shift(saddle, 14, 0), 5.5, 3)),
-    tube(charcoal, 5, `M${xy(stem)}q-1-5-6-5h-14`),
   ];
 }
 
 /** A three-wheeler turned by hand at `grip`, facing right on the origin, for hips 38 up. */
 export const handCycle = (grip: Point): { back: Art; front: Art } => ({
   back: [
-    groundShadow(24, 190),
+    wheelShadows(-30, 92),
     line(grey, 2, "M-52-30L-62-150"),
     solid(COLOURS.orange, "M-62-152L-84-138L-60-130Z"),
     wheel([-16, -30], 27),

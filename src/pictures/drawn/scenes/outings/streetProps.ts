@@ -7,9 +7,11 @@ import {
   darker,
   faint,
   fine,
+  finger,
   greyed,
   groundShadow,
   inked,
+  lighter,
   line,
   mix,
   patch,
@@ -42,23 +44,27 @@ export const passengerSeat = (): Art => [
   rich(faint(0.5, line(white, 0.8, "M-46-106L-36-50M-36-27H20"))),
 ];
 
-/** A strap from the top of the seat to a buckle by the far hip, and another back across the lap. */
-export const seatBelt = (shoulder: Point, buckle: Point): Art => {
-  const sash = through(shift(shoulder, -16, -13), buckle);
+/** Straps over the far shoulder and the lap, buckled to the seat beside the near hip. */
+export function seatBelt(shoulder: Point, hips: Point): Art {
+  const buckle = shift(hips, -10, 1);
+  const top = shift(shoulder, -1, -9);
+  const lap = `M${xy(buckle)}Q${xy(shift(hips, 12, 4))} ${xy(shift(hips, 19, -7))}`;
   return [
-    inked(tube(charcoal, 9, sash, `M${xy(buckle)}Q-2 ${buckle[1] + 10} -26 -42`)),
-    rich(line(grey, 0.6, sash)),
+    patch(charcoal, `${finger(top, buckle, 4.6)}Z`),
+    line(charcoal, 8, lap),
+    rich(line(grey, 0.6, through(top, buckle))),
     place(
       [
+        patch(charcoal, box(-4.5, 10, 9, 20), box(-9, 26, 18, 6, 2)),
         solid(COLOURS.china, box(-7.5, -10, 15, 12, 3)),
         blank(solid(charcoal, box(-10, -1, 20, 18, 5))),
         patch(red, box(-6.5, 2, 13, 9, 2)),
       ],
-      shift(buckle, -2, -3),
-      { angle: -45, scale: 0.85 },
+      buckle,
+      { angle: 32, scale: 0.8 },
     ),
   ];
-};
+}
 
 /** From the side, standing on the origin, 76 long. */
 export const smallCar = (): Art => [
@@ -72,19 +78,22 @@ export const smallCar = (): Art => [
   shine(1.4, "M-31-22H24"),
 ];
 
-/** Black and white stripes across a road, centred on the origin. */
+/** Black and white stripes across a road, about the origin, with the pavement from x = 90 on. */
 export const zebraCrossing = (): Art => [
   // Black shoes would vanish on a black road.
-  greyed(solid(charcoal, "M-116-24H116L136 30H-136Z")),
+  greyed(solid(charcoal, "M-116-24H84L98 30H-136Z")),
   blank(
     patch(
       white,
-      ...times(5, (index) => {
+      ...times(4, (index) => {
         const x = index * 46 - 105;
         return `M${x} -19h26L${(x + 26) * 1.16} 25h-30Z`;
       }),
     ),
   ),
+  solid(grey, "M82-30H132L152 24V30H96L82-24Z"),
+  solid(lighter(steel, 0.3), "M82-30H132L152 23H96Z"),
+  fine(line(steel, 1, "M89-29L104 22")),
 ];
 
 /** A crossing's signal showing the green figure, standing on the origin. */

@@ -1,5 +1,5 @@
 import { place, shift, type Art, type Drawings, type Point, type Stage } from "../../kit";
-import { bicycle, handCycle, helmet } from "./cycles";
+import { bicycle, handCycle, handlebar, helmet } from "./cycles";
 import {
   crossingLight,
   passengerSeat,
@@ -24,12 +24,21 @@ function pedalling({ child, look, style }: Stage): Art {
     tilt: -12,
     feet: [shift(pedals[0], -4, -9), shift(pedals[1], -2, -9)],
   });
-  const grip = shift(kid.hips, 46, -22);
+  const stem = shift(kid.hips, 54, -22);
+  const { bar, grips } = handlebar(stem);
   return [
-    bicycle(kid.hips, grip, pedals),
+    bicycle(kid.hips, stem, pedals),
     kid.draw({
-      left: { to: shift(grip, -2, 0), hand: "grip" },
-      right: { to: shift(grip, 9, -2), hand: "grip", behind: true },
+      worn: bar,
+      left: { to: grips[0], hand: "grip", angle: 130 },
+      right: {
+        to: grips[1],
+        hand: "grip",
+        angle: 110,
+        elbow: shift(grips[1], -22, -3),
+        behind: true,
+        holds: [],
+      },
       between: kid.onHead(helmet(look)),
     }),
   ];
@@ -65,9 +74,9 @@ export const TRAVEL_SCENES: Drawings = {
     return [
       passengerSeat(),
       kid.draw({
-        worn: seatBelt(kid.leftShoulder, shift(kid.hips, 13, -12)),
-        left: { to: shift(kid.hips, -29, -6), elbow: "out" },
-        right: { to: shift(kid.rightShoulder, 42, 4), hand: "thumbs-up", angle: 90 },
+        worn: seatBelt(kid.rightShoulder, kid.hips),
+        left: { to: shift(kid.hips, -38, -6), elbow: shift(kid.leftShoulder, -15, 19) },
+        right: { to: shift(kid.rightShoulder, 42, 4), hand: "thumbs-up", angle: 90, behind: true },
       }),
       place(smallCar(), [82, -134]),
     ];
@@ -79,7 +88,7 @@ export const TRAVEL_SCENES: Drawings = {
     const hands = shift(kid.leftShoulder, -40, wheelchair ? -16 : -2);
     return [
       place(zebraCrossing(), [-4, 0], { scale: 1.1 }),
-      place(crossingLight(), [110, -22]),
+      place(crossingLight(), [126, -4]),
       grownUp.draw({
         right: { to: shift(hands, -2, -4), hand: "flat", elbow: "in", behind: true },
       }),
