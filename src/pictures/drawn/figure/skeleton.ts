@@ -30,7 +30,10 @@ export function placeLegs(
       return { hip, knee: at(knee), ankle: at(ankle), shoe, toeLeft };
     }
     const [behind, ahead] = joints(hip, target, build.leg / 2, build.leg / 2);
-    return { hip, knee: toeLeft ? behind : ahead, ankle: target, shoe: 0, toeLeft };
+    const joint = toeLeft ? behind : ahead;
+    // At the end of a leg held out level or higher, the toes point up.
+    const raised = pose.side && target[0] > joint[0] && target[1] <= joint[1];
+    return { hip, knee: joint, ankle: target, shoe: raised ? -70 : 0, toeLeft };
   });
   return { hips, legs };
 }

@@ -82,21 +82,22 @@ export const GOING_OUT: Drawings = {
       gaze: [1, 0.7],
       outfit: { ...OUTFITS.day, shoes: null },
       feet: [
-        [42 + longer, 12],
-        [58 + longer, -12],
+        [52 + longer, 16],
+        [60 + longer, -16],
       ],
     });
     const hand = shift(kid.rightShoulder, 40, wheelchair ? 0 : -12);
     const held = shift(hand, 24, 17);
     const toe = shift(kid.rightFoot, 21, 2);
     return [
-      place(doorMat(wheelchair ? -70 : -46, toe[0] + 36), [0, wheelchair ? -4 : -2]),
+      place(doorMat(wheelchair ? -70 : -62, toe[0] + 36), [0, wheelchair ? -4 : -2]),
       kid.draw({
         // On a footrest one shoe would hide both socks, so it waits on the mat.
         between: wheelchair
           ? place(trainer(), shift(toe, -4, 39), { scale: 0.7 })
           : place(trainer({ worn: true }), shift(kid.leftFoot, 6, 10), { scale: 0.66 }),
-        left: wheelchair ? undefined : { to: shift(kid.lap, -4, 4) },
+        // The free hand props the child up from behind, clear of the legs.
+        left: wheelchair ? undefined : { to: shift(kid.hips, -36, 6), hand: "flat", angle: -130 },
         right: {
           to: hand,
           hand: "grip",

@@ -24,30 +24,31 @@ import {
 } from "./sessionProps";
 
 function liftingLeg({ child, adult, style }: Stage): Art {
-  const reach = style === "realistic" ? 14 : 0;
+  const reach = style === "realistic" ? 12 : 0;
   const kid = child({
     pose: "sit-side",
     ownSeat: true,
     face: "happy",
-    at: [0, -14],
+    at: [0, -8],
+    // The near leg is the raised one, because the body would hide half of the far one.
     feet: [
-      [30, -13],
-      [58 + reach, -70],
+      [62 + reach, -62],
+      [30 + reach / 2, -10],
     ],
   });
-  const therapist = adult({ pose: "kneel", flip: true, at: [134 + reach, 0], outfit: TUNIC });
+  const therapist = adult({ pose: "kneel", flip: true, at: [150 + reach, 0], outfit: TUNIC });
   return [
-    place(exerciseMat(236 + reach), [58 + reach / 2, 6]),
-    place(gymBall(33), [-9, -33]),
+    place(exerciseMat(252 + reach), [66 + reach / 2, 6]),
+    place(gymBall(29), [-9, -29]),
     kid.draw({
       left: { to: shift(kid.leftShoulder, -44, 20), hand: "open" },
-      right: { to: shift(kid.rightShoulder, 48, 6), hand: "open", behind: true },
+      right: { to: shift(kid.rightShoulder, 46, -10), hand: "open", behind: true },
     }),
     therapist.draw({
       worn: therapistBadge(therapist),
-      left: { to: shift(kid.rightFoot, 4, 15), hand: "flat", angle: -80 },
+      left: { to: shift(kid.leftFoot, 37, -4), hand: "flat", angle: -50 },
     }),
-    arrow([68 + reach, -14], [68 + reach, -40], COLOURS.green),
+    arrow([70 + reach, -12], [70 + reach, -42], COLOURS.green),
   ];
 }
 
