@@ -9,6 +9,7 @@ import {
   lighter,
   line,
   mirrored,
+  oval,
   patch,
   place,
   shift,
@@ -40,11 +41,19 @@ export const faceMask = (): Art => [
   fine(line(darker(sky, 0.2), 1, "M-16 18H10M-14 24H8")),
 ];
 
-/** Held at the origin, with its glass 34 above. */
+/** Held at the origin, with its glass 38 above on a neck that bends towards -x. */
 export const dentalMirror = (): Art => [
-  line(grey, 3, "M0 14V-29"),
-  solid(grey, circle(0, -34, 6.4)),
-  fine(patch(lighter(sky, 0.5), circle(0, -34, 4.4))),
+  line(grey, 2.6, "M0 0V-27L-6-35"),
+  line(grey, 4.4, "M0 16V-16"),
+  place(
+    [
+      solid(grey, oval(0, 0, 5.6, 8)),
+      fine(patch(lighter(sky, 0.3), oval(0, 0, 3.8, 6.2))),
+      { ...line(white, 1.2, "M-1.6 2.4L1.6-2.4"), thin: true },
+    ],
+    [-9, -39],
+    { angle: -40 },
+  ),
 ];
 
 /** Hanging from the neck, which is the origin. */

@@ -1,5 +1,4 @@
 import {
-  aim,
   between,
   circle,
   COLOURS,
@@ -13,6 +12,7 @@ import {
   speechBubble,
   through,
   type Drawings,
+  type Point,
 } from "../../kit";
 import {
   armchair,
@@ -36,19 +36,26 @@ export const CHECK_UP_SCENES: Drawings = {
     const kid = child({ pose: "close-up", face: "open-wide", turn: 0.4, gaze: [1, -0.4] });
     const dentist = adult({
       pose: "close-up",
-      at: [96, 0],
+      at: [114, 0],
       outfit: { ...TUNIC, top: blue },
       turn: -0.5,
       tilt: -6,
       gaze: [-1, 0.6],
     });
-    const hand = shift(kid.mouth, 42, 16);
-    const sign = shift(kid.crown, 30, -38);
+    // The mirror is held up on its way to the mouth. Over the lips it looks like a sweet.
+    const hand: Point = [63, -86];
+    const sign = shift(kid.crown, 42, -36);
     return [
       kid.draw({ worn: place(bib(), kid.neck) }),
       dentist.draw({
         between: dentist.onHead(faceMask()),
-        left: { to: hand, hand: "grip", angle: -20, holds: aim(dentalMirror(), hand, kid.mouth) },
+        left: {
+          to: hand,
+          hand: "grip",
+          angle: -80,
+          elbow: [86, -76],
+          holds: place(dentalMirror(), hand, { angle: 2 }),
+        },
       }),
       place(tooth(), sign, { scale: 1.2 }),
       fine(sparkle(...shift(sign, -38, -10), 9)),
