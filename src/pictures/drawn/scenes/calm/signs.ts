@@ -47,9 +47,9 @@ export const eyeClosing = (): Art => [
   line(charcoal, 3, "M-18 9Q0 27 18 9M0 18v8M-9 16l-3.4 7M9 16l3.4 7M-16 11l-5 5M16 11l5 5"),
 ];
 
-/** A card with the number and its ten counters, centred on the origin, 64 by 52. */
-export const tenCard = (): Art => [
-  solid(white, box(-32, -26, 64, 52, 9)),
+/** The number and its ten counters in a speech bubble, centred on the origin, 68 by 56. */
+export const tenBubble = (): Art => [
+  solid(white, box(-34, -28, 68, 56, 14), "M-26 22L-34 41L-10 26Z"),
   line(navy, 5, "M-19-12l7-5.5V5", oval(9, -6.4, 8.6, 11.4)),
   patch(
     orange,

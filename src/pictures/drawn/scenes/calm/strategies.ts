@@ -14,7 +14,7 @@ import {
 } from "../../kit";
 import { besideHead, bothArms } from "../feelings/gestures";
 import { earDefenders, exerciseMat, squashedBall } from "./comfortProps";
-import { eyeClosing, quietSign, tenCard } from "./signs";
+import { eyeClosing, quietSign, tenBubble } from "./signs";
 
 export const STRATEGIES: Drawings = {
   "deep-breaths": ({ child }) => {
@@ -39,7 +39,7 @@ export const STRATEGIES: Drawings = {
           angle: side * 8,
         })),
       ),
-      place(tenCard(), shift(kid.tummy, 0, -1)),
+      place(tenBubble(), besideHead(kid, 44, -70)),
     ];
   },
 

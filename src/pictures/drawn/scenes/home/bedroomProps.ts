@@ -30,7 +30,7 @@ const { red, white, yellow, charcoal, wood, sky, leaf, purple } = COLOURS;
 export const alarmClock = (): Art => [
   mirrored([
     line(charcoal, 2.6, "M8 12l4 6"),
-    solid(yellow, "M4-17Q14-24 19-10Z"),
+    solid(yellow, "M2.6-16C7-25 21-17 16-7Z"),
     line(COLOURS.orange, 1.8, "M16-24q7 2 9 10"),
   ]),
   solid(red, circle(0, 0, 15.5)),
