@@ -6,16 +6,20 @@ import {
   burst,
   capsule,
   COLOURS,
+  cutBelow,
   edged,
   fine,
   heart,
+  INK,
   inked,
   line,
+  looseHand,
   mirrored,
+  PAPER,
   patch,
   place,
   questionMark,
-  ripples,
+  restyle,
   shift,
   solid,
   speechBubble,
@@ -25,8 +29,9 @@ import {
   towards,
   type Art,
   type Drawings,
-  type Point,
+  type Stage,
 } from "../../kit";
+import { roundSign } from "../calm/signs";
 import { besideHead } from "./gestures";
 
 const { red, yellow, green, white, steel } = COLOURS;
@@ -59,6 +64,14 @@ const present = (): Art => [
   edged(solid(yellow, box(-21, -15, 42, 10, 2))),
   patch(red, box(-3.6, -15, 7.2, 34)),
 ];
+
+/** An open hand with a heart on its palm, centred on the origin, 80 across. */
+const kindHandSign = (look: Stage["look"]): Art =>
+  roundSign(
+    40,
+    place(cutBelow(8, looseHand(look, "open")), [1, 10], { scale: 2.6 }),
+    place(restyle(heart(), { print: look.deepSkin ? PAPER : INK }), [1, 12], { scale: 0.95 }),
+  );
 
 export const MANNERS: Drawings = {
   stop: ({ child }) => {
@@ -127,18 +140,17 @@ export const MANNERS: Drawings = {
     ];
   },
 
-  "gentle-hands": ({ child, friend }) => {
+  "gentle-hands": ({ child, friend, look }) => {
     const kid = child({ pose: "close-up", face: "content", turn: 0.7, tilt: 4, gaze: [1, 0.6] });
-    const pal = friend({ pose: "close-up", face: "content", at: [112, 0], turn: -0.6, tilt: -4 });
-    const touch: Point = [60, -90];
+    const pal = friend({ pose: "close-up", face: "happy", at: [102, 0], turn: -0.6, tilt: 4 });
+    // A hand on the chest is the sign for sorry, and two hands that meet are a handshake.
+    const touch = shift(pal.leftShoulder, -10, 0);
     return [
-      pal.draw({ left: { to: [48, -72], elbow: [80, -73], hand: "flat", angle: -90 } }),
+      pal.draw(),
       kid.draw({
-        left: { to: shift(kid.chest, 0, 4), hand: "open", angle: 65 },
-        right: { to: shift(touch, 2, 7), elbow: [38, -92], hand: "open", angle: 100 },
+        right: { to: touch, elbow: shift(kid.rightShoulder, 26, 9), hand: "flat", angle: 85 },
       }),
-      ripples(shift(touch, -2, 12), 0, 22, COLOURS.pink),
-      place(heart(), shift(touch, -3, -102), { scale: 2 }),
+      place(kindHandSign(look), [54, -217]),
     ];
   },
 };
