@@ -10,3 +10,4 @@ export { AfterStart } from "./root/AfterStart";
 export { SettingsScreen } from "./settings/SettingsScreen";
 export { SuggestScreen } from "./suggest/SuggestScreen";
 export { UseModeScreen } from "./useMode/UseModeScreen";
+export { UseModeWarmUp } from "./useMode/UseModeWarmUp";

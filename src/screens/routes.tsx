@@ -11,10 +11,16 @@ export { ErrorScreen } from "./root/ErrorScreen";
 export const unstable_settings = { anchor: "index" };
 
 const AfterStart = defer("AfterStart");
+const UseModeWarmUp = defer("UseModeWarmUp");
 const HomeSheets = defer("HomeSheets");
 
 export function RootLayout(): ReactElement {
-  return <AppShell AfterStart={AfterStart} />;
+  return (
+    <AppShell>
+      <AfterStart />
+      <UseModeWarmUp />
+    </AppShell>
+  );
 }
 
 export function HomeRoute(): ReactElement {

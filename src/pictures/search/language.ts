@@ -78,7 +78,9 @@ export function createLanguage(lexicon: Lexicon): Language {
       { queries: [token.text], prefix: token === tokens.at(-1) },
       ...[...token.forms.keys()].filter((form) => form !== token.text && token.kind !== "name"),
     ]);
-    let results = index.search({ queries }, { boost: BOOST });
+    // One letter starts hundreds of words, which are slow to rank and say little.
+    const onlyNames = /^\p{L}$/u.test(query.trim()) && { fields: ["name"] };
+    let results = index.search({ queries }, { boost: BOOST, ...onlyNames });
     if (results.length === 0) {
       const unknown = wanted.filter(
         ({ text }) => text.length >= MIN_FUZZY_LENGTH && !realWords.has(text),

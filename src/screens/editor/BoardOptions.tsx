@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useShallow } from "zustand/react/shallow";
 
 import { Button } from "@/components/Button";
 import { ChoiceTile } from "@/components/ChoiceTile";
@@ -18,19 +19,20 @@ import { editDraft, useDraft } from "@/store/draft";
 import { setBoardLanguage, setBoardStyle } from "@/store/draftSteps";
 import { palette, space } from "@/styles/theme";
 
-export function BoardOptionsButton({ onPress }: { onPress: () => void }): ReactElement {
+export function BoardOptionsButton({ onPress }: { onPress: () => void }): ReactElement | null {
   const { t } = useTranslation();
-  const summary = useDraft(({ draft }) => {
-    if (!draft) return "";
-    const parts = [
-      t(`boardTypes.${draft.type}.name`),
-      t(`styles.${draft.style}`),
-      languageName(draft.language),
-    ];
-    if (draft.type === "routine")
-      parts.push(t(draft.oneStepMode ? "editor.oneStep" : "editor.allSteps"));
-    return parts.join(" · ");
-  });
+  const options = useDraft(
+    useShallow(({ draft }) => {
+      if (!draft) return null;
+      const { type, style, language, oneStepMode } = draft;
+      return { type, style, language, oneStepMode };
+    }),
+  );
+  if (!options) return null;
+  const { type, style, language, oneStepMode } = options;
+  const parts = [t(`boardTypes.${type}.name`), t(`styles.${style}`), languageName(language)];
+  if (type === "routine") parts.push(t(oneStepMode ? "editor.oneStep" : "editor.allSteps"));
+  const summary = parts.join(" · ");
   return <OptionsSummary label={t("editor.options")} summary={summary} onPress={onPress} />;
 }
 

@@ -4,7 +4,7 @@ import "@/platform/browserHistory";
 
 import { Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { type ComponentType, type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 
 import { followOtherTabs, loadSavedData, useSaved } from "@/store/saved";
 import { palette, quietPalette } from "@/styles/theme";
@@ -25,7 +25,8 @@ const USE_MODE = {
 /** Lets Home draw its pictures before the other screens load. */
 const AFTER_START_MS = 200;
 
-export function AppShell({ AfterStart }: { AfterStart: ComponentType }): ReactElement {
+/** `children` mount once the first screen has shown. */
+export function AppShell({ children }: { children: ReactNode }): ReactElement {
   const problem = useSaved((state) => state.problem);
   const [started, setStarted] = useState(false);
   useEffect(() => {
@@ -41,7 +42,7 @@ export function AppShell({ AfterStart }: { AfterStart: ComponentType }): ReactEl
         <Stack.Screen name="index" />
         <Stack.Screen name="use" options={USE_MODE} />
       </Stack>
-      {started && <AfterStart />}
+      {started && children}
     </>
   );
 }
