@@ -15,6 +15,7 @@ const NAME_PART = new RegExp(
   `${LETTER}+|[${UNSPACED}]+|\\p{N}+|[\\u{1f1e6}-\\u{1f1ff}]{2}|\\p{So}`,
   "gu",
 );
+const INITIAL = /^[a-z]$/;
 const IGNORED =
   /[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7\u0640\u064b-\u065f\u093c\u00ad\u200c-\u200f\u202a-\u202e\u2066-\u2069\ufe00-\ufe0f\u{1f3fb}-\u{1f3ff}]/gu;
 /** Letters that people swap although Unicode does not call the difference an accent. */
@@ -61,15 +62,28 @@ function foldText(text: string, fold: (character: string) => string): Folded {
   return folded;
 }
 
+function besideNeighbours(words: string[], index: number): string[] {
+  return [words.slice(Math.max(0, index - 1), index + 1), words.slice(index, index + 2)]
+    .filter((pair) => pair.length === 2)
+    .map((pair) => pair.join(" "));
+}
+
 /** Every way that a folded name, or one word of it, can stand in a sentence. */
 function wordsOf(name: string): string[] {
   const whole = name.match(NAME_PART)?.join("");
   if (!whole) return name.split(/\s+/);
-  const words = name.split(/[\s,/&+()]+/).flatMap((word) => {
-    const parts = word.replace(/'s$/, "").match(NAME_PART) ?? [];
+  const written = name
+    .split(/[\s,/&+()]+/)
+    .map((word) => word.replace(/'s$/, "").match(NAME_PART) ?? []);
+  const joined = written.map((parts) => parts.join("")).filter(Boolean);
+  const words = [
+    // An initial counts only beside its name, or "Mia A" would take the "a" out of every sentence.
+    ...joined.flatMap((word, index) =>
+      INITIAL.test(word) ? besideNeighbours(joined, index) : word,
+    ),
     // The "O" of "O'Brien" and the "2" of "Sam2" are no names on their own.
-    return [parts.join(""), ...parts.filter((part) => !/^(?:[a-z]|\d+)$/.test(part))];
-  });
+    ...written.flat().filter((part) => !/^(?:[a-z]|\d+)$/.test(part)),
+  ];
   // A Chinese, Japanese or Korean full name has no space before the given name.
   const halves = words
     .flatMap((word) => word.match(/[\u3400-\u9fff\uac00-\ud7af]{2,}|[\u3040-\u30ff]{2,}/g) ?? [])
@@ -100,7 +114,11 @@ function patternFor(word: string): string {
   const prefix = "(?:(?:[dl]|qu)'|[وفبلכלבושמ]{1,2})?";
   // "Don't" is a word of its own, not Don's.
   const ending = `(?!(?<=n)'t(?!${LETTER}))(?:'${LETTER}{1,4}${letters.length > 1 ? "|s" : ""}|(?<=[sxz])')?`;
-  return `(?<!${edge(letters[0])})${prefix}${spell(word)}${ending}(?!${edge(letters.at(-1))})`;
+  // A lone letter is also the end of "don't" and the start of "T-shirt".
+  const parts = word.split(" ");
+  const before = INITIAL.test(parts[0]!) ? `(?<!${LETTER}')` : "";
+  const after = INITIAL.test(parts.at(-1)!) ? `(?!-${LETTER})` : "";
+  return `(?<!${edge(letters[0])})${prefix}${before}${spell(word)}${after}${ending}(?!${edge(letters.at(-1))})`;
 }
 
 function findNames(text: string, names: readonly string[]): Span[] {
