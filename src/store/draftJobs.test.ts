@@ -72,6 +72,14 @@ test("three pictures load at a time, each with its own 60 seconds from when it i
   expect(steps().map(({ picture }) => picture !== null)).toEqual([true, false, false, true, true]);
 });
 
+test.each([
+  ["getting ready for bed", "getting ready for bed"],
+  ["the dentist is after school and she is scared", "Routine"],
+])("a draft from %j is titled %j", async (sentence, title) => {
+  await start(FIVE, sentence);
+  expect(useDraft.getState().draft.title).toBe(title);
+});
+
 test("labels time out too, and built-in pictures then finish the job on the device", async () => {
   await start();
   await jest.advanceTimersByTimeAsync(60_000);

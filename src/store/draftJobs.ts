@@ -1,17 +1,19 @@
-import { MAX_LENGTH } from "@/constants/boards";
 import type { PictureStyle } from "@/constants/pictures";
 import { type Draft, placeholderStep } from "@/lib/boards/draft";
 import { currentProfile, profileOf } from "@/lib/boards/lookup";
 import type { LabelsRequest } from "@/lib/suggestions/contract";
 import { planDraft, planPicture } from "@/lib/suggestions/plan";
-import { clip, tidy } from "@/lib/text";
+import { tidy, visibleLength } from "@/lib/text";
 
 import { blankDraft, closeDraft, openDraft, rememberStyle, useDraft } from "./draft";
 import { addTypedSteps, choosePicture, draftStep, replacePlaceholders } from "./draftSteps";
 import { savedData } from "./saved";
 import { createJobRunner } from "./suggestion";
 
-/** The sentence with its names still in. It titles the draft and never leaves the device. */
+/** The title is printed for the child, so a sentence serves only if the editor shows all of it. */
+const TITLE_IN_SIGHT = 32;
+
+/** The sentence with its names still in. It may title the draft, and never leaves the device. */
 let asked: LabelsRequest | null = null;
 
 function draftFor({ boardType, language, style }: LabelsRequest): Draft {
@@ -23,9 +25,11 @@ function draftFor({ boardType, language, style }: LabelsRequest): Draft {
 export const boardJob = createJobRunner({
   onLabels(slots) {
     if (!asked) return;
-    const title = clip(tidy(asked.sentence), MAX_LENGTH.title);
+    const draft = draftFor(asked);
+    const sentence = tidy(asked.sentence);
+    const title = visibleLength(sentence) <= TITLE_IN_SIGHT ? sentence : draft.title;
     const steps = slots.map(({ stepId, label }) => placeholderStep(stepId, label));
-    openDraft({ ...draftFor(asked), title, source: "ai", steps }, null);
+    openDraft({ ...draft, title, source: "ai", steps }, null);
   },
   onPicture(stepId, picture) {
     const waiting = draftStep(stepId)?.picture === null;
