@@ -1,6 +1,7 @@
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 
-import { button, checkbox, expect, test } from "./support/fixtures";
+import { openWith, sampleData } from "./support/data";
+import { boardCard, button, checkbox, expect, test } from "./support/fixtures";
 import { box, cards, expectHome, open, outlastGuard, twenty } from "./support/useMode";
 
 test.use({ viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true });
@@ -81,4 +82,26 @@ test("a mouse can hold Exit straight after a finger has marked a step", async ({
   await button(page, "Exit").hover();
   await page.mouse.down();
   await expectHome(page);
+});
+
+test("a double tap on a board, too slow for the browser to count, marks no step", async ({
+  page,
+}) => {
+  await openWith(page, sampleData([{ title: "Morning", steps: ["Toilet", "Shoes"] }]));
+  const { y, height } = await box(boardCard(page, "Morning"));
+  await page.evaluate(() => {
+    const now = performance.now();
+    performance.now = () => now;
+  });
+  const point = { clientX: 195, clientY: y + height / 2, detail: 1, pointerType: "touch" };
+  const tap = (control: Locator) =>
+    control.evaluate(
+      (element, init) =>
+        element.dispatchEvent(new PointerEvent("click", { ...init, bubbles: true })),
+      point,
+    );
+  await tap(boardCard(page, "Morning"));
+  await tap(checkbox(page, "Toilet"));
+  await checkbox(page, "Shoes").click();
+  await expect(done(page)).toHaveAccessibleName("Shoes");
 });

@@ -1,7 +1,7 @@
 import { type KeyboardEvent, memo, type ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
-import { readPress } from "@/components/press";
+import { isStrayTap, readPress } from "@/components/press";
 import type { FacePlan } from "@/lib/useMode/face";
 import type { Rect } from "@/lib/useMode/geometry";
 import { pressOnLift } from "@/platform/liftPress";
@@ -54,7 +54,7 @@ export const StepCard = memo(function StepCard({
       aria-label={step.label}
       aria-checked={state === "done" || state === "chosen"}
       accessibilityLanguage={stage.board.language}
-      onPress={(event) => stage.onMove(move, readPress(event))}
+      onPress={(event) => isStrayTap("step", event) || stage.onMove(move, readPress(event))}
       style={[
         styles.card,
         rect ? [styles.placed, rect] : styles.filling,

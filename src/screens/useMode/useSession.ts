@@ -1,4 +1,4 @@
-import { useCallback, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 
 import type { Press } from "@/components/press";
 import type { ShownStep } from "@/lib/boards/lookup";
@@ -18,17 +18,21 @@ export function useSession(
 ): [Session, (move: Move, press: Press) => void] {
   const [session, setSession] = useState(FRESH_SESSION);
   const [counts] = useState(repeatTapFilter);
-  const [openedAt] = useState(() => performance.now());
+  // Taken once the board is built, since a tap waits for that on a slow phone.
+  const openedAt = useRef(0);
+  useEffect(() => {
+    openedAt.current = performance.now();
+  }, []);
 
   const onMove = useCallback(
     (move: Move, { point, clicks }: Press) => {
       const time = performance.now();
       // The second half of a double tap on Home lands on this screen.
-      if (point && clicks !== 1 && time - openedAt < REPEAT_TAP_MS) return;
+      if (point && clicks !== 1 && time - openedAt.current < REPEAT_TAP_MS) return;
       const place = move.kind === "tap" && !isPaged(format) ? `step ${move.index}` : move.kind;
       if (counts({ place, point, time })) setSession((now) => play(format, steps, now, move));
     },
-    [counts, format, openedAt, steps],
+    [counts, format, steps],
   );
   return [session, onMove];
 }
