@@ -79,6 +79,14 @@ test("a sheet holds focus and gives it back", async ({ page }) => {
   await expect(button(page, "More for Morning")).toBeFocused();
 });
 
+test("the keyboard keeps its place in the editor while a picture is chosen", async ({ page }) => {
+  await openWith(page, family);
+  await fromBoardMenu(page, "Morning", "Edit");
+  await byKeyboard(page, button(page, "Step 3 picture"));
+  await byKeyboard(page, button(page, "Words only"));
+  await expect(button(page, "Step 3 picture")).toBeFocused();
+});
+
 test("a control's detail reaches a screen reader as its description", async ({ page }) => {
   await openWith(page, family);
   await expect(button(page, "Switch profile")).toHaveAccessibleDescription("Sam");

@@ -12,6 +12,7 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useFocusReturn } from "@/platform/focusReturn";
 import { HEADER_TEXT_SCALE, palette, radius, size, space, textSize, type } from "@/styles/theme";
 
 import { IconButton } from "./Button";
@@ -57,6 +58,7 @@ export function ScreenFrame({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const focusReturn = useFocusReturn();
   const [scrolled, setScrolled] = useState(false);
   const onOffset = useCallback((offset: number) => setScrolled(offset > space.sm), []);
 
@@ -74,7 +76,7 @@ export function ScreenFrame({
   const short = height < SHORT_WINDOW;
 
   return (
-    <KeyboardAvoidingView role="main" behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView role="main" behavior="padding" style={styles.screen} {...focusReturn}>
       <View style={[styles.header, { top: insets.top, left: gutter, right: gutter }]}>
         {leading ?? (
           <IconButton filled label={t("common.back")} icon="chevron-back" onPress={onBack} />
