@@ -1,6 +1,7 @@
 import NetInfo from "@react-native-community/netinfo";
 import { act, fireEvent } from "@testing-library/react-native";
 import { router } from "expo-router";
+import { randomUUID } from "node:crypto";
 import DraggableFlatList from "react-native-draggable-flatlist";
 
 import { useDraft } from "@/store/draft";
@@ -183,6 +184,22 @@ test("profiles are added, boards are duplicated for them, and deleting one takes
   expect(screen.getByText("No boards yet")).toBeOnTheScreen();
   await tapAll("Switch profile", "Edit profile");
   expect(screen.getByRole("button", { name: "Delete profile" })).toBeDisabled();
+});
+
+test("a board is given to a whole class at once", async () => {
+  const data = out();
+  const pupils = ["Second", "Third"].map((name) => ({
+    ...data.profiles[0],
+    id: randomUUID(),
+    name,
+  }));
+  await launch({ ...data, profiles: [...data.profiles, ...pupils] });
+  await tapAll("More for Out", "Duplicate", "Everyone else");
+  expect(screen.getByText("Copied to 2 profiles.")).toBeOnTheScreen();
+  expect(stored().boards.map(({ profileId, title }) => [profileId, title])).toEqual(
+    stored().profiles.map(({ id }) => [id, "Out"]),
+  );
+  expect(stored().steps).toHaveLength(3 * data.steps.length);
 });
 
 test("a draft survives the app being killed behind the camera", async () => {

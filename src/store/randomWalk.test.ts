@@ -80,7 +80,7 @@ const actions = {
     );
   },
   discard: closeDraft,
-  duplicate: onHome((n) => duplicateBoard(someBoard(n), someProfile(n))),
+  duplicate: onHome((n) => duplicateBoard(someBoard(n), [someProfile(n)])),
   deleteBoard: onHome((n) => deleteBoard(someBoard(n))),
   addProfile: onHome(() => saveProfile({ ...savedData().profiles[0], id: randomUUID() })),
   switchProfile: onHome((n) => switchProfile(someProfile(n))),

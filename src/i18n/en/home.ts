@@ -18,6 +18,8 @@ export const home = {
   edit: "Edit",
   duplicate: "Duplicate",
   duplicateFor: "Duplicate for whom?",
+  everyoneElse: "Everyone else",
+  profileCount: "{{count}} profiles",
   copiedFor: "Copied to {{name}}.",
   copySuffix: " (copy)",
   export: "Export",

@@ -35,6 +35,14 @@ export function BoardMenu({
     delete: t("home.deleteTitle"),
   };
 
+  const others = profiles.map(({ id }) => id).filter((id) => id !== board.profileId);
+
+  function duplicateFor(profileIds: string[], announcedAs?: string): void {
+    const saved = duplicateBoard(boardId, profileIds);
+    if (saved && announcedAs) onCopiedFor(announcedAs);
+    finish(saved);
+  }
+
   function edit(): void {
     openSavedBoard(boardId);
     onClose();
@@ -56,9 +64,7 @@ export function BoardMenu({
             icon="copy-outline"
             label={t("home.duplicate")}
             onPress={() =>
-              profiles.length > 1
-                ? setPage("duplicate")
-                : finish(duplicateBoard(boardId, board.profileId))
+              others.length > 0 ? setPage("duplicate") : duplicateFor([board.profileId])
             }
           />
           <Row icon="share-outline" label={t("home.export")} onPress={exportBoard} />
@@ -77,13 +83,16 @@ export function BoardMenu({
               key={id}
               label={name}
               leading={<Avatar likeness={likeness} />}
-              onPress={() => {
-                const saved = duplicateBoard(boardId, id);
-                if (saved && id !== board.profileId) onCopiedFor(name);
-                finish(saved);
-              }}
+              onPress={() => duplicateFor([id], id === board.profileId ? undefined : name)}
             />
           ))}
+          {others.length > 1 && (
+            <Row
+              icon="people-outline"
+              label={t("home.everyoneElse")}
+              onPress={() => duplicateFor(others, t("home.profileCount", { count: others.length }))}
+            />
+          )}
         </Group>
       )}
       {page === "delete" && (
