@@ -20,6 +20,7 @@ export const editor = {
   moveDown: "Move down",
   deleteStep: "Delete step",
   options: "Board options",
+  suggestedKeepStyle: "Suggested pictures keep their look. Tap one in the list to change it.",
   oneStepMode: "One-step mode",
   oneStepModeHint: "Show one step at a time",
   oneStep: "One step",

@@ -8,6 +8,7 @@ import { ChoiceTile } from "@/components/ChoiceTile";
 import { Group, Section } from "@/components/Group";
 import { BOARD_TYPE_ICONS, Icon } from "@/components/Icon";
 import { LanguageList } from "@/components/LanguageList";
+import { Notice } from "@/components/Notice";
 import { OptionsSummary } from "@/components/OptionsSummary";
 import { Row, SwitchRow } from "@/components/Row";
 import { Sheet } from "@/components/Sheet";
@@ -43,6 +44,8 @@ export function BoardOptionsSheet({ onClose }: { onClose: () => void }): ReactEl
   const [choosingLanguage, setChoosingLanguage] = useState(false);
   if (!draft) return null;
 
+  const hasSuggestedPictures = draft.steps.some(({ picture }) => picture?.kind === "generated");
+
   if (choosingLanguage) {
     return (
       <Sheet title={t("common.language")} onClose={onClose}>
@@ -75,6 +78,7 @@ export function BoardOptionsSheet({ onClose }: { onClose: () => void }): ReactEl
         </View>
       </Section>
       <StyleChooser value={draft.style} likeness={likeness} onChange={setBoardStyle} />
+      <Notice tone="info" text={hasSuggestedPictures && t("editor.suggestedKeepStyle")} />
       <Group>
         {draft.type === "routine" && (
           <SwitchRow
