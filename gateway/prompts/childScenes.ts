@@ -120,6 +120,8 @@ const SCENES: Record<string, string | ChildScene> = {
     "working at a small table with two pupils in school uniform and a teacher in a cardigan",
   "field-trip":
     "on an outing with a backpack and a friend in a yellow jumper and jeans, beside a school bus",
+  "show-and-tell": "holding up a teddy bear to show to three pupils in school uniform",
+  "partner-work": "sharing one worksheet at a table with a friend in a yellow jumper and jeans",
   sorting: "sorting red balls and blue cubes into two trays on a table",
 
   // Therapy and appointments
@@ -232,6 +234,9 @@ const SCENES: Record<string, string | ChildScene> = {
   hug: "hugging a parent in a cardigan and jeans, both smiling",
   "cuddle-toy": "hugging a teddy bear",
   "quiet-voice": "holding one finger to their lips, beside a small empty speech bubble",
+  "chew-gum": "blowing a pink bubble of chewing gum",
+  "personal-space":
+    "holding both arms out inside a wide ring on the floor, with a friend in a yellow jumper and jeans outside it",
   "close-eyes": "keeping still with eyes gently closed",
   beanbag: { doing: "sunk into a big purple beanbag", inChair: "beside a big purple beanbag" },
 
@@ -252,6 +257,9 @@ const SCENES: Record<string, string | ChildScene> = {
   bored: "looking bored, with one cheek propped on a fist, under a wall clock",
   calm: "looking calm, with a soft smile and relaxed shoulders",
   excited: "looking excited, beaming with both fists in the air",
+  silly: "pulling a silly face, with both hands waggling beside their ears",
+  proud: "looking proud, with hands on hips and a gold medal over their jumper",
+  embarrassed: "looking embarrassed, blushing and glancing down",
   surprised: "looking surprised, with raised eyebrows and a round mouth",
   confused: "looking confused, scratching their head",
   "too-loud": "wincing with both hands over their ears",

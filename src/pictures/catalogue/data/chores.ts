@@ -5,16 +5,17 @@ clear-table | Clear plate from table | scene | clear table/plate/dishes/place/bo
 wipe-table | Wipe the table | scene | wipe/clean/wash table/counter/surfaces/worktop/desk/sides, wipe down, clean kitchen, =polish, wipe counters/hob/stove/bench, clean spill/counters, wipe spill, spray and wipe, polishing, ^polish, wipe shelves/shelf/fridge/microwave/tray/board, clear/clean surface, wipe placemat/placemats/highchair
 wash-dishes | Wash the dishes | scene | dishes, do washing up, wash/rinse/dry/do dishes/pots/plates/plate/bowl/cup, drying up, dishs, scrub pots/pans, =pots, clear sink, wash/dry glasses/cups/cutlery/pans, dry up, washing up, ~wash up, tea/dish towel, soak pans/pots/dishes, draining board, dish rack
 dishwasher | Dishwasher | object | load/unload/empty dishwasher, plate/dishes/bowl in dishwasher, dish washer
-laundry | Laundry basket | scene | laundry, hamper, dirty clothes/washing, wash/washing basket, clothes in basket/hamper/wash/laundry, do/sort washing, wash clothes, hang washing/clothes, pick up clothes, =wash basket, towel/towels in hamper/basket/wash, peg out, clothesline, washing line, bring in washing, sort clothes, pyjamas/pajamas/pjs/socks in hamper/basket/wash/laundry, ~washing, clothes off floor, clothes up off floor, pick clothes up, sort whites/darks, hang out washing, ?airer, ?drying rack
+laundry | Laundry basket | scene | laundry, hamper, dirty clothes/washing, wash/washing basket, clothes in basket/hamper/wash/laundry, do/sort washing, wash clothes, pick up clothes, =wash basket, towel/towels in hamper/basket/wash, sort clothes, pyjamas/pajamas/pjs/socks in hamper/basket/wash/laundry, ~washing, clothes off floor, clothes up off floor, pick clothes up, sort whites/darks
+washing-line | Laundry on washing line | object | peg out, clothesline, clothes line, washing line, bring in washing, hang out washing, hang washing/laundry, peg washing/clothes, washing on/off line, clothes on line, ?airer, ?drying rack
 washing-machine | Laundry washing machine | object | washing machine, washer, =dryer, tumble dryer/drier, wash/washing/load on, launderette, laundromat, detergent, washing/clothes in machine, clothes/washing/laundry in/into/to/from washer/dryer, in/into/from dryer
-fold-clothes | Fold laundry clothes | scene | =fold, =folding, fold clothes/laundry/washing/towels, clothes/laundry/washing away, clothes in drawer, pair/match/sort socks, hang up clothes, clothes in wardrobe/closet, put away laundry, fold tea towels, ^fold, put away clean clothes, clean clothes/laundry/washing away, organise/organize drawers/wardrobe/closet
+fold-clothes | Fold laundry clothes | scene | =fold, =folding, fold clothes/laundry/washing/towels, clothes/laundry/washing away, pair/match/sort socks, put away laundry, fold tea towels, ^fold, put away clean clothes, clean clothes/laundry/washing away
 iron | Iron | object | ironing, iron clothes/shirt/uniform, ^iron
 take-out-rubbish | Take out trash bin | scene | rubbish, trash, garbage, bins, bin/bins out, empty bin, bin day/bag/night, wheelie bin, take out rubbish/trash/garbage/bins, =wheelie, change bin bag, trash/rubbish bag, dumpster, =bins in, food/garden waste, food/garden bin, trash/garbage can out, trash/garbage can to curb/street/road, bin/trash/garbage collection
-bin | Rubbish bin | wastebasket | =bin, in bin/trash/garbage/rubbish, trash/garbage can, throw away/out, wastebasket, dustbin
+bin | Rubbish bin | wastebasket | =bin, in bin/trash/garbage/rubbish, trash/garbage can, throw away/out, wastebasket, dustbin, spit out gum, spit gum, gum in/into bin/trash
 cobweb | Cobweb | spider-web | spider web
 litter | Litter in the bin | litter-in-bin-sign | litter picking/pick, pick up litter, !litter
 recycling | Recycling | recycling-symbol | recycle, recycling bin, ?compost
-sweep | Sweep with a broom | scene | sweep, sweep/brush/clean floor, dustpan, ?rake, sweeping
+sweep | Sweep with a broom | scene | sweep, sweep/brush/clean floor, dustpan, sweeping
 duster | Dusting with a duster | object | =dust, dusting, ^dust, duster, feather duster, dust shelves/shelf/furniture/room/bedroom/surfaces/blinds, dust tv stand
 broom | Broom | | ~chores, housework, ~jobs, =cleaning, =clean, clean house
 vacuum | Vacuum or hoover | scene | vacuum cleaner, vac, vacuum/hoover carpet/floor/room/rug, vacuuming, hoovering, roomba, dyson
@@ -26,6 +27,7 @@ feed-pet | Feed the pet cat | scene | feed cat/pet/kitten/kitty/animals, cat/pet
 walk-dog | Walk the dog | scene | walk dog/puppy, dog walk, walkies, take dog out, dog for walk, dog park, dog lead/leash/harness, lead/leash on, dog round/around block
 water-plants | Water the plants | scene | water plants/flowers/garden/seeds, watering, watering can, gardening, ?weeding, water tomatoes/vegetables/veggies/lawn/grass/herbs/tree/houseplants, =hose, ?weed, water orchids/roses/succulents/cactus/pots/beds/seedlings, water sunflowers/beans/strawberries/cress/bulbs
 lawn-mower | Mow the lawn | object | mow, mower, lawnmower, mowing, mow lawn/grass/yard/garden, cut grass/lawn
+rake | Rake leaves | object | rake, raking, rake leaves, rake up leaves, rake garden/lawn/yard, yard work, yardwork
 plant | Pot plant | potted-plant | =plant, houseplant
 basket | Basket | | ~basket, picnic, picnic basket/hamper, teddy bears picnic
 tools | Tools | hammer-and-wrench | diy, =repair, woodwork, design technology, =dt, =workshop, =fix, shop class, =assemble, =maintenance

@@ -1,11 +1,12 @@
 export const clothes = `
-get-dressed | Get dressed in clothes | scene | dressed, =dressing, clothes, clothes on, get changed, =change, change clothes, outfit, dress myself/yourself/self, =get ready, choose/pick/lay clothes, get ready for school/work, ~wardrobe, ~closet, out of pyjamas/pajamas/pjs, something/what to wear, change/get into pe/gym/sports/football kit, pe/gym/football kit on
+get-dressed | Get dressed in clothes | scene | dressed, =dressing, clothes, clothes on, get changed, =change, change clothes, outfit, dress myself/yourself/self, =get ready, choose/pick/lay clothes, get ready for school/work, out of pyjamas/pajamas/pjs, something/what to wear
 get-undressed | Get undressed | scene | undress, undressed, clothes/pyjamas/pajamas/pjs/jammies/uniform off, take off clothes, remove clothes, =strip, strip off, pyjama/pajama pants/top/bottoms off
 underwear | Underwear | object | underpants, undies, knickers, briefs, boxers, boxer shorts, panties, clean/fresh pants, vest and pants
 bra | Bra | object | bra on/off, sports/training bra, bralette, brassiere
 t-shirt | T-shirt | | shirt, tshirt, tee shirt, =top, top on, polo shirt, =tee, =tops, long sleeve
 blouse | Blouse or shirt | womans-clothes | blouse, tunic
-vest | Vest or tank top | object | vest, undershirt, singlet, 🎽, thermals, base layer, ?pe/gym/sports/football kit, ?gym clothes
+vest | Vest or tank top | object | vest, undershirt, singlet, 🎽, thermals, base layer
+pe-kit | PE or gym kit | object | pe/gym/sports/football kit, pe/gym/sports/workout clothes, pe/gym/soccer uniform, games kit, change/get into pe/gym/sports/football kit, pe/gym/football kit on, change for pe/gym, changed for pe/gym, change/get into pe/gym clothes, sportswear
 trousers | Trousers, pants or jeans | jeans | trousers, pants, jeans, leggings, joggers, sweatpants, tracksuit, slacks, =bottoms, dungarees, overalls, zip/zipper fly/flies, do up fly/flies, ?tuck in shirt
 belt | Belt | object | =belt, =belt on/off, trouser/pants belt, belt through loops
 shorts | Shorts | |
@@ -13,7 +14,8 @@ skirt | Skirt | object |
 dress | Dress | | frock, pinafore, dress on, !dress
 sweater | Sweater or jumper | object | hoodie, hoody, sweatshirt, cardigan, pullover, fleece, jersey, cardi
 school-uniform | School uniform | object | uniform, blazer, school clothes, uniform on
-socks | Socks | | tights, socks on/off
+socks | Socks | | socks on/off
+tights | Tights | object | tights, tights on/off, pantyhose, =stockings
 shoes-on | Put shoes on | scene | shoes/trainers/sneakers on, tie/fasten shoes/laces, laces, shoelaces, velcro
 shoes | Shoes or trainers | running-shoe | shoes, sneakers, trainers, shoes/trainers/sneakers off/away, running/tennis/gym/pe shoes, plimsolls, footwear, shoes on rack, cleats, =shoe, =kicks, =runners, daps, ?wipe feet
 smart-shoes | Smart shoes | mans-shoe | school/work/dress shoes, polish shoes
@@ -25,9 +27,10 @@ rain-boots | Rain boots or wellies | object | wellingtons, wellington/welly boot
 slippers | Slippers | object | indoor/house shoes
 coat-on | Put coat on | scene | coat/jacket/raincoat on, zip coat/jacket, =zip, zipper, wear coat/jacket, dress/wrap up warm, ~zip up
 buttons | Do up buttons | object | =buttons, buttoning, unbutton, button up, do/fasten/undo buttons, button coat/cardigan/jacket/shirt/blouse, shirt/coat buttons, button practice/board
-hang-coat | Hang up coat | scene | hang coat/jacket, coat/jacket on peg/hook, coat/jacket off/away, =peg, =hook, =hang up, cloakroom, cubby
+hang-coat | Hang up coat | scene | hang coat/jacket, coat/jacket on peg/hook, coat/jacket off/away, =peg, =hook, =hang up, cloakroom
 coat | Coat or jacket | | raincoat, rain coat/jacket, anorak, parka, waterproofs, snowsuit, windbreaker
-cap | Cap or hat | billed-cap | hat, baseball cap, beanie, woolly/winter hat, =cap, cap on, ?bonnet, ?cap back on
+cap | Cap or hat | billed-cap | hat, baseball cap, =cap, cap on, ?bonnet, ?cap back on
+woolly-hat | Woolly hat or beanie | object | beanie, woolly/winter hat, bobble/wooly/knit/snow hat, toque
 sun-hat | Sun hat | womans-hat | sunhat
 scarf | Scarf | | snood
 gloves | Gloves or mittens | | mitts

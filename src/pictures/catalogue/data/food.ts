@@ -89,7 +89,7 @@ doughnut | Doughnut or donut | |
 pie | Pie | | tart, crumble, quiche, shepherds/shepherd/cottage/pot pie
 pudding | Pudding or custard | custard | flan, jello, =jelly, mousse, rice pudding, trifle
 chocolate | Chocolate | chocolate-bar | chocolate/candy bar, choc, kit kat, kitkat, freddo, chocolate buttons, kinder egg, smarties, dairy milk, ?~nutella
-sweets | Sweets or candy | candy | ~treat, sweetie, gummies, haribo, gummy bears, jelly beans, marshmallows, m and ms, ?~gum, ?chewing gum, fruit gums, fudge, toffee, ?cough drop/sweet
+sweets | Sweets or candy | candy | ~treat, sweetie, gummies, haribo, gummy bears, jelly beans, marshmallows, m and ms, fruit gums, fudge, toffee, ?cough drop/sweet
 lollipop | Lollipop | | lolly
 ice-cream | Ice cream | soft-ice-cream | icecream, gelato, ice cream cone/van/truck, dairy queen
 ice-lolly | Ice lolly or popsicle | object | ice/freezer/freeze pop, icy pole, ice lollies

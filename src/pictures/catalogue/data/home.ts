@@ -8,7 +8,10 @@ bedtime-story | Bedtime story book | scene | bedtime/bed/night/goodnight story/b
 sleep | Sleep in bed | scene | sleep, asleep, bedtime, go/get/climb/hop to/in/into bed, time for bed, in/into bed, night night, goodnight, good night, nite nite, tuck in, tucked in, beddy byes, sleepy time, sleepover, 😴, 🛌, sweet dreams, sleeping, close eyes and sleep, stay in bed, sleep tight, bye byes, go night night, bedtime routine, bed time, put teddy/doll/dolly to bed, get under covers/duvet, ?sleep/eye mask
 nap | Nap or rest | scene | nap, naptime, napping, snooze time, siesta, rest time, =rest, doze, =have rest, resting, ~lie/lay down, rest on mat/cot/bed/sofa/couch, rest mat, 💤, ?rest stop
 bed | Bed | | ~bedroom, cot, crib, bunk, mattress, =my/your room
+wardrobe | Clothes wardrobe or closet | object | ~wardrobe, ~closet, clothes in wardrobe/closet, hang up clothes, hangers, on hanger, organise/organize/tidy/clean wardrobe/closet, clothes hanger, hang clothes
+drawers | Clothes drawers or dresser | object | ~drawers, ~drawer, ~dresser, chest of drawers, clothes in drawer, sock drawer, organise/organize/tidy drawers
 pillow | Pillow | object | cushion, pillowcase
+dummy | Dummy or pacifier | object | dummy, pacifier, soother, binky, binkie, paci
 lights-off | Lights off | object | light/lights/lamp off/out, turn/switch off/out light/lamp, dim lights, lights down/low, =dark, dark room, lights go dark/off/down/out, in dark
 lights-on | Lights on | object | light/lights/lamp on, =light, =lights, light switch, ?light box/table
 bright-light | Bright light | bright-button | too bright, bright lights, lights too bright, lights are too bright, brightness, glare
@@ -20,10 +23,11 @@ door | Door | | open/close/shut door, front door, =knock, doorbell, leave house/
 stairs | Stairs | object | ~stairs, staircase, stairway, climb stairs, take/use stairs, stair practice/climbing, hold banister/handrail
 window | Window | | open/close window, ~window
 sofa | Sofa or couch | couch-and-lamp | settee, living/sitting/family/front room, =lounge, ~sofa, ~couch
-chair | Chair | | ~chair, =seat, stool, high chair, highchair, push/tuck in chair, stack chairs, rocking chair, wobble chair/cushion, spinning chair, ?step stool
+chair | Chair | | ~chair, =seat, high chair, highchair, push/tuck in chair, stack chairs, rocking chair, wobble chair/cushion, spinning chair, wobble stool
+step-stool | Step stool | object | step stool, stepstool, ~stool, footstool, foot stool, stand/step/climb/feet on stool, toilet/bathroom/kitchen step, stand on step
 table | Table | object | ~table, dining room
 key | Keys | | keys, door/house/car key/keys, keyring, ~key
-lock | Lock | locked | lock door/up, padlock, unlock, ~locker, lock back/front door
+lock | Lock | locked | lock door/up, padlock, unlock, lock back/front door
 clock | Clock | three-oclock | !time, tell/telling time, ~clock
 mirror | Mirror | | look in mirror
 torch | Torch or flashlight | flashlight |

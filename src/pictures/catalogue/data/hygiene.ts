@@ -27,7 +27,8 @@ dry-hair | Dry hair | scene | hair dryer/drier, hairdryer, blow dry, blowdry, bl
 brush-hair | Brush hair | scene | brush/comb/do/fix/style/tie/plait/braid/detangle hair, ~hair, hair up, ponytail, plaits, braids, pigtails, detangle, detangler, brush hare, hair gel/tie, straighten/curl hair, hair in bun/bonnet/bunches, dry shampoo, dye/oil hair, check for lice/nits, hair clips in
 hairbrush | Hairbrush | object | hair brush
 comb | Hair comb | hair-pick | comb, afro pick/comb
-deodorant | Deodorant | object | deo, antiperspirant, roll on, body spray, ?perfume, ?cologne, ?aftershave, anti perspirant
+deodorant | Deodorant | object | deo, antiperspirant, roll on, body spray, anti perspirant
+perfume | Perfume or aftershave | object | perfume, cologne, aftershave, after shave, fragrance
 nail-clippers | Nail clippers | object | =nails, cut/trim/clip/file nails/toenails/fingernails, toenails, fingernails, =clippers, do/clean nails
 blow-nose | Blow nose with tissue | scene | blow/wipe/clean/runny nose, ~tissue, kleenex, hanky, handkerchief, 🤧
 cover-cough | Cover a cough | scene | cough, tickly cough, sneeze, cover mouth, cough/sneeze in/into elbow
@@ -38,7 +39,7 @@ shave | Shave with a razor | razor | shave, razor, shaver, shave legs/face, shav
 make-up | Make-up or lipstick | lipstick | make up, makeup, lipstick, lip gloss, ?mascara
 nail-polish | Nail polish | | nail varnish, paint nails, manicure, nail salon, pedicure
 period | Period | object | period pad/pants/products, sanitary pad/towel, change pad, tampon, menstrual, !period, =period care, period cup, new/used/clean/fresh/night pad, pad in pants/underwear/knickers, 🩸
-toilets-sign | Public toilets | restroom | public toilet/restroom/bathroom, changing places, ?changing room, ?locker room
+toilets-sign | Public toilets | restroom | public toilet/restroom/bathroom, changing places, ?changing room
 womens-toilets | Women's toilets | womens-room | ladies/womens room/toilet/restroom, girls toilet/bathroom/restroom
 mens-toilets | Men's toilets | mens-room | gents, mens room/toilet/restroom, boys toilet/bathroom/restroom
 `;

@@ -6,23 +6,27 @@ eat-snack | Eat a snack | scene | snack, snacktime, snack break, elevenses, morn
 try-a-bite | Try a bite | scene | try/take/have bite, try/take/have one/1/small/little/tiny bite, =one bite, one more bite, no thank you bite, try/taste new food, try/taste food, food tasting, taste test, tasting plate, try taste, =taste it
 drink-water | Drink water | scene | ~drink, =water, drink/sip/have/get water, glass/cup of water, thirsty, hydrate, water/drink break, =sip, cold drink, water fountain, cold/ice water, sparkling water
 sit-at-table | Sit at the table | scene | sit at/to table, come/go to table, stay at table, sit at dinner table, =leave table, =get down from table
-cook | Cook or bake | scene | cook, bake, cookery, make/cook/prepare/prep/start dinner/lunch/supper/meal/food, help with dinner, help in kitchen, meal prep, =stir, =mix, =kitchen, food tech, recipe, bake/make cake/cookies/biscuits/cupcakes, =whisk, ingredients, cooking, baking, chop, chop vegetables/veggies, batch cook, =peel, =mixing, =stirring, =chopping, knead, sift, marinate, simmer, saute, slow cooker, crockpot, crock pot, instant pot, hello fresh, roll out dough/pastry, measure flour/sugar, bread/pizza/cookie dough, ?oven gloves/mitts, cookie dough
+cook | Cook or bake | scene | cook, bake, cookery, make/cook/prepare/prep/start dinner/lunch/supper/meal/food, help with dinner, help in kitchen, meal prep, =kitchen, food tech, recipe, bake/make cake/cookies/biscuits/cupcakes, ingredients, cooking, baking, batch cook, knead, sift, marinate, simmer, saute, slow cooker, crockpot, crock pot, instant pot, hello fresh, roll out dough/pastry, measure flour/sugar, bread/pizza/cookie dough, ?oven gloves/mitts, cookie dough
+chop | Chop with a knife | object | chop, chopping, ^chop, ^slice, ^dice, chop/cut/slice vegetables/veggies/veg/fruit/carrots/onions, cut up vegetables/veggies/fruit, chopping/cutting board, knife skills, ?=peel, ?grate
+stir | Stir or mix bowl | object | stir, ~mix, ~mixing, whisk, ^stir, ^mix, ^whisk, stirring, mixing bowl, mix ingredients/batter/together, beat eggs, =batter, =mixture
 lunchbox | Lunchbox | object | lunch box/bag, packed lunch, pack lunch, snack box, make/prep packed lunch, lunchables
 water-bottle | Water bottle | object | drink/drinks bottle, =bottle, fill/refill bottle, fill water bottle, flask, thermos, stanley cup, rinse/wash bottle
 plate | Plate and cutlery | fork-and-knife-with-plate | ~plate, =serve, cutlery, fork, knife and fork, silverware, utensils, cut up food/dinner, !leftovers, eat leftovers
-restaurant | Restaurant or cafe | object | eat out, eating out, out for dinner/lunch/meal/tea, meal/dinner/lunch out, =go to diner, coffee shop, starbucks, costa, food court, nandos, =menu, out to eat, lunch/dinner/eat/breakfast at/in cafe/restaurant, wetherspoons, chick fil a, order at counter, chuck e cheese, taco bell, olive garden, pizza express, kfc, subway sandwich, greggs, wendys, applebees, ihop, panera, chipotle, dunkin, cracker barrel, red lobster, panda express, ~waiter, ~waitress, 🍴, pizza hut, carvery
+restaurant | Restaurant or cafe | object | eat out, eating out, out for dinner/lunch/meal/tea, meal/dinner/lunch out, =go to diner, coffee shop, starbucks, costa, food court, nandos, out to eat, lunch/dinner/eat/breakfast at/in cafe/restaurant, wetherspoons, chick fil a, chuck e cheese, taco bell, olive garden, pizza express, kfc, subway sandwich, greggs, wendys, applebees, ihop, panera, chipotle, dunkin, cracker barrel, red lobster, panda express, ~waiter, ~waitress, 🍴, pizza hut, carvery
+menu | Menu to order food | object | menu, order food, order my/your food/meal/lunch/dinner/drink, order meal/lunch/dinner/drink, order at counter, read menu, choose from menu, look at menu, place order
 spoon | Spoon | object | teaspoon, 🥄
 chopsticks | Chopsticks | |
 cup | Drink cup with straw | cup-with-straw | ~cup, =glass, =straw, sippy cup, beaker, soda, fizzy drink/pop, =pop, cola, coke, lemonade, milkshake, smoothie, soft drink, slushie, protein shake, =fizzy, ribena, gatorade, sprite, pepsi, !shake, water/drinking glasses, dr pepper
 milk | Glass of milk | object | milk, warm/chocolate/oat milk, pour milk, 🥛
 juice | Juice | beverage-box | juice box/carton, orange/apple juice, =squash, oj, cordial, fruit shoot, capri sun, orange/blackcurrant squash
 hot-drink | Tea, coffee or cocoa | hot-beverage | coffee, =tea, cup of tea, cuppa, drink/make/herbal tea, hot chocolate/cocoa, cocoa, latte, =mug, coffee/tea break, cappuccino, espresso, =brew, ovaltine, horlicks, chai, tea bag, teabag, ?iced tea
-teapot | Teapot | | kettle, boil kettle/water, tea party
+teapot | Teapot | | tea party
+kettle | Kettle | object | kettle, boil kettle/water, kettle on
 green-tea | Green tea | teacup-without-handle | matcha
 bubble-tea | Bubble tea | | boba
 baby-bottle | Baby bottle | | =formula, bottle feed, milk bottle, bedtime bottle, night feed
 pour | Pour a drink | pouring-liquid | =pour, ?=spill
-ice-cube | Ice cube | ice | =ice, ?ice pack
+ice-cube | Ice cube | ice | =ice
 cereal | Bowl of cereal | object | cereal, ~bowl, cornflakes, corn flakes, cheerios, weetabix, granola, muesli, rice krispies, coco pops, shreddies, frosties, froot/fruit loops, lucky charms, frosted flakes, shredded wheat, special k, honey hoops, cinnamon toast crunch, 🥣
 porridge | Porridge or oatmeal | object | oats, ready brek
 toast | Toast | object | toaster, french toast, crumpet, bread in toaster, beans/egg/cheese/jam/butter on toast, spread jam
@@ -32,5 +36,5 @@ fridge | Fridge | object | refrigerator, ~freezer, ~fridge, defrost freezer, ?ic
 microwave | Microwave | object | reheat, heat up, ^microwave
 oven | Oven | object | stove, cooker, hob, preheat, ?air fryer
 frying-pan | Fried egg in pan | cooking | =pan, =fry, fried egg, omelette, omelet, scrambled eggs
-takeaway | Takeaway or takeout | takeout-box | take away/out food, chinese food/takeaway, order food, deliveroo, doordash, uber eats, just eat, grubhub, order pizza/takeaway
+takeaway | Takeaway or takeout | takeout-box | take away/out food, chinese food/takeaway, deliveroo, doordash, uber eats, just eat, grubhub, order pizza/takeaway
 `;

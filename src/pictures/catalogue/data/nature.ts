@@ -19,7 +19,7 @@ raindrop | Drop of water | droplet | !wet
 tree | Tree | deciduous-tree | climb tree, ~tree
 palm-tree | Palm tree | |
 seedling | Seedling | | seeds, plant/sow seeds, planting, =grow, plant bean/beans/bulbs/flowers/sunflower/tree, bean/seed sprouts, ?pull weeds
-leaves | Autumn leaves | fallen-leaf | =leaves, =leaf, autumn, =fall, collect leaves, rake leaves, rake up leaves, leaf pile
+leaves | Autumn leaves | fallen-leaf | =leaves, =leaf, autumn, =fall, collect leaves, leaf pile
 flower | Flower | blossom | =daisy
 blossom | Cherry blossom | cherry-blossom | =blossom
 tulip | Tulip | | ?=spring

@@ -30,6 +30,7 @@ target | Target | bullseye | darts, =hit target, archery
 martial-arts | Karate or martial arts | martial-arts-uniform | judo, taekwondo, tae kwon do, jiu jitsu, kung fu
 gymnastics | Gymnastics | scene | gymnastic, gymnast, tumbling, acro, acrobatics, gymnastics rings, ?handstands, ?cartwheels
 balance-beam | Balance beam | scene | =beam, =balance, =balancing, balance practice/exercises/bench/walk, walk/balance on/along/across beam/bench, walk on/along/across balance beam
+obstacle-course | Obstacle course | object | obstacle course, =obstacles, assault/agility/ninja course, sensory circuit, sensory path, trim trail, hurdles, =cones
 climbing-wall | Climbing wall | scene | =climbing, rock/wall/indoor climbing, rock/bouldering wall, bouldering, climb wall, climbing gym/club/lesson/centre/center, clip n climb
 boxing | Boxing glove | boxing-glove | kickboxing
 ballet | Ballet shoes | ballet-shoes | dance shoes

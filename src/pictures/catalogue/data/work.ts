@@ -9,7 +9,8 @@ email | Email | e-mail | e mail, inbox, check/answer/send/read/write emails, ^em
 letter | Letter or mail | envelope | =letter, =mail, =post, envelope, open/check/get/collect mail/post, ?~birthday/christmas card
 postbox | Postbox or mailbox | | post/mail letter, letterbox, post box
 post-office | Post office | |
-parcel | Parcel or package | package | =delivery, =box, cardboard box, pack orders/boxes, ?stack/restock/fill shelves, ?restock, ?stock take
+parcel | Parcel or package | package | =delivery, =box, cardboard box, pack orders/boxes
+shelves | Stack shop shelves | object | stack/restock/fill shelves, stock shelves, restock, stock take, shelf stacking, face up shelves, stock/restock pantry/cupboard, ~pantry, ?~cupboard
 calendar | Calendar | spiral-calendar | ~appointment, planner, =date, days of week, =weekend, plan day/week, =today, =tomorrow, book appointment, check diary/calendar, =month, ~calendar, calendar time
 checklist | Checklist or schedule | clipboard | ~list, to do list, todo, timetable, clipboard, check schedule, shopping/grocery list, agenda, =plan, meal plan, check list/timetable/plan, =routine, visual schedule/timetable, make list, review goals, =priorities, write shopping list, write list, ~schedule, rota, roster, work rota/schedule, first then, now and next, now next board, job/chore chart/list, planner check
 notepad | Notepad | spiral-notepad | take notes

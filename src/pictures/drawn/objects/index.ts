@@ -1,7 +1,12 @@
 import type { Drawings } from "../kit";
+import { ACTIVE_PLAY_THINGS } from "./activePlay";
 import { AIDS } from "./aids";
+import { AROUND_THE_HOUSE } from "./aroundTheHouse";
 import { BREAKFAST } from "./breakfast";
+import { CLASSROOM } from "./classroom";
 import { CLOTHES } from "./clothes";
+import { COOKING } from "./cooking";
+import { DRESSING_THINGS } from "./dressing";
 import { FOOD } from "./food";
 import { FRUIT } from "./fruit";
 import { GARMENTS } from "./garments";
@@ -15,6 +20,7 @@ import { MOUTH_CARE } from "./mouthCare";
 import { PASTIMES } from "./pastimes";
 import { PLACES } from "./places";
 import { PLAY_EQUIPMENT } from "./playEquipment";
+import { PRETEND_PLAY } from "./pretendPlay";
 import { ROUTINES } from "./routines";
 import { SCHOOL } from "./school";
 import { SNACKS } from "./snacks";
@@ -23,6 +29,7 @@ import { TOILETING } from "./toileting";
 import { TOWN } from "./town";
 import { TOYS } from "./toys";
 import { TRAVEL } from "./travel";
+import { TREATMENT } from "./treatment";
 import { UPKEEP } from "./upkeep";
 import { WASHING } from "./washing";
 
@@ -53,4 +60,11 @@ export const OBJECTS: Drawings = {
   ...SUPPORTS,
   ...TOYS,
   ...UPKEEP,
+  ...ACTIVE_PLAY_THINGS,
+  ...AROUND_THE_HOUSE,
+  ...CLASSROOM,
+  ...COOKING,
+  ...DRESSING_THINGS,
+  ...PRETEND_PLAY,
+  ...TREATMENT,
 };

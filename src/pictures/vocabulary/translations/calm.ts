@@ -7,12 +7,15 @@ headphones | auriculares, audífonos | =casque, écouteurs | kopfhörer | fones,
 squeeze-ball | =apretar, apretar pelota, pelota antiestrés | balle antistress, balle anti-stress, presser balle, malaxer/serrer balle | stressball, ball drücken/kneten, knetball, wutball, igelball, knautschball | =apertar, apertar bola, bolinha antiestresse, apertar bolinha, amassar bolinha/bola
 fidget-toy | fidget, juguete sensorial, juguete antiestrés, pop it | fidget, jouet antistress, pop it, hand spinner | fidget, zappelspielzeug, fidget spielzeug, pop it | fidget, brinquedo sensorial, pop it
 chew-necklace | mordedor, collar mordedor, collar masticable | collier à mâcher/mordiller, collier de mastication, anneau de dentition | kaukette, beißkette, beißring, kauanhänger | mordedor, colar mordedor, colar de morder
+chew-gum | chicle, mascar/masticar chicle | chewing-gum | kaugummi | chiclete, pastilha elástica
 weighted-blanket | manta, cobija, frazada, manta de peso | couverture, couette, plaid, couverture lestée | decke, gewichtsdecke, bettdecke, kuscheldecke, zudecken | cobertor, manta, edredom, coberta, cobertor pesado
 quiet-corner | rincón de calma, rincón tranquilo, zona de calma | coin calme, temps calme, coin tranquille/détente | ruheecke, kuschelecke, rückzugsort, ruheraum, leseecke | cantinho/canto da calma, cantinho do sossego
+personal-space | espacio personal, necesito espacio | espace personnel, besoin d'espace | abstand halten, brauche abstand | espaço pessoal, preciso de espaço
 take-break | descanso, descansar, ~pausa, relajar, relajación, relax | ~pause, reposer, repos, détente, détendre, relaxation, relaxer | ~pause, ausruhen, entspannen, entspannung, ruhezeit, ruhepause, auszeit, chillen | ~pausa, descansar, descanso, relaxar, relaxamento
 beanbag | puf, puff | pouf, pouf poire | sitzsack | pufe, puff
 stretch | =estirar, estiramientos, yoga, estirarse | étirer, étirements, yoga | dehnen, =strecken, yoga, kinderyoga, dehnübungen | alongar, alongamento, ioga, yoga, espreguiçar, =esticar
-hug | abrazo, abrazar, beso, mimos, besito | câlin, bisou, embrasser | umarmung, umarmen, kuscheln, kuss, küsschen, schmusen, knuddeln | abraço, abraçar, beijo, beijinho, =colo, carinho
+hug | abrazo, abrazar, mimos | câlin, embrasser | umarmung, umarmen, kuscheln, schmusen, knuddeln | abraço, abraçar, =colo, carinho
+kiss | beso, besito | bisou | kuss, küsschen | beijo, beijinho
 tickles | cosquillas, hacer cosquillas | chatouilles, guilis, chatouiller | kitzeln, durchkitzeln | cócegas, cosquinhas, fazer cócegas
 cuddle-toy | abrazar peluche | câliner/serrer doudou | teddy kuscheln/drücken | abraçar ursinho/peluche
 quiet-voice | ~silencio, voz baja, susurrar, hablar bajito/bajo, callar, guardar silencio | ~silence, chuchoter, chut, parler doucement/bas, en silence | ~leise, flüstern, leise sprechen/reden, =still, leise sein | ~silêncio, falar baixo, sussurrar, falar baixinho, voz baixa, fazer silêncio, em silêncio

@@ -7,7 +7,8 @@ bra | sujetador, sostén, brasier, corpiño | soutien-gorge, brassière | bh, b�
 t-shirt | camiseta, camisa, playera, remera, polera, =polo | t-shirt, tee-shirt, chemise, tshirt, =polo | t-shirt, hemd, shirt, tshirt, oberteil | camiseta, camisa, t-shirt
 blouse | blusa | chemisier | bluse | blusa
 vest | camiseta interior, camiseta de tirantes | débardeur, maillot de corps | unterhemd | regata, camisola interior
-trousers | pantalón, vaqueros, chándal, mallas, jeans, leggins, leotardos, pants | pantalon, jean, =jogging, legging, collants, survêtement | hose, jeans, leggings, strumpfhose | calças, legging, jeans, fato de treino
+pe-kit | ropa de deporte/gimnasia, ropa deportiva | tenue/affaires de sport | sportzeug, turnzeug, sportsachen, turnsachen, sportkleidung | roupa de ginástica, roupa de educação física, equipamento de ginástica
+trousers | pantalón, vaqueros, chándal, mallas, jeans, leggins, pants | pantalon, jean, =jogging, legging, survêtement | hose, jeans, leggings | calças, legging, jeans, fato de treino
 belt | cinturón del pantalón | ceinture du pantalon | gürtel | cinto da calça, cinto das calças
 shorts | pantalón/pantalones corto/cortos | short | shorts, kurze hose | bermuda, calções, shorts
 skirt | falda | jupe | rock | saia
@@ -15,6 +16,7 @@ dress | vestido | robe | kleid | vestido
 sweater | jersey, suéter, sudadera, chompa, buzo, rebeca | pull, sweat, gilet, pull-over, polaire | pullover, pulli, sweatshirt, strickjacke, hoodie | camisola, suéter, moletom, agasalho, blusa de frio
 school-uniform | uniforme, babi, guardapolvo | uniforme | schuluniform | uniforme, farda
 socks | calcetines, medias, calcetas | chaussettes | socken, strümpfe | meias, peúgas
+tights | leotardos, pantis, pantimedias | collant, collants | strumpfhose | meia-calça, collants
 shoes-on | poner/ponte/pongo zapatos/zapatillas, calzar, cordones, atar zapatos, poner tenis, amarrar/abrochar zapatos, agujetas | mettre/mets chaussures, chausser, lacets, enfiler chaussures/baskets, mettre baskets, mettre souliers | schuhe anziehen/an, schuhe binden/zubinden, schnürsenkel, schleife binden | ~calçar, calçar/colocar sapatos/tênis, cadarço, atacadores, amarrar sapatos/tênis, calçar sapatilhas, atar tênis/sapatos
 shoes | zapatos, zapatillas, deportivas, descalzar, championes, zapatillas de deporte | chaussures, baskets, souliers, déchausser, chaussures de sport | schuhe, turnschuhe, sneaker | sapatos, sapatilhas, =tênis, descalçar, tirar/guardar tênis, sapato
 smart-shoes | zapatos de vestir | chaussures de ville | lackschuhe | sapato social
@@ -27,6 +29,7 @@ buttons | =botones, abotonar, desabotonar, abrochar/desabrochar botones | =bouto
 hang-coat | colgar/cuelga/quitar abrigo/chaqueta, abrigo/chaqueta en percha/perchero, perchero | accrocher/enlever manteau, porte-manteau, accrocher/enlever veste/blouson | jacke aufhängen/ausziehen, garderobe, jacke an haken | pendurar/tirar casaco, cabide
 coat | abrigo, chaqueta, chamarra, campera, cazadora, chubasquero, impermeable, anorak | manteau, veste, blouson, imperméable, k-way, doudoune, anorak, ciré, parka | jacke, mantel, anorak, schneeanzug | casaco, jaqueta, capa de chuva, blusão, impermeável
 cap | gorra, gorro | casquette, bonnet, tuque, cagoule | mütze, kappe, cappy, käppi | boné, gorro, touca
+woolly-hat | gorro de lana | bonnet de laine | wollmütze, pudelmütze | gorro de lã
 sun-hat | sombrero | chapeau, =bob | sonnenhut, hut | chapéu
 scarf | bufanda | écharpe | schal | cachecol
 gloves | guantes | gants, moufles | handschuhe | luvas

@@ -9,7 +9,10 @@ bedtime-story | cuento de buenas noches, cuento para dormir, cuento antes de dor
 sleep | dormir, duerme, acostar, a cama, buenas noches, ir a cama, hora de dormir, pijamada, fiesta de pijamas | dormir, dors, dodo, coucher, au lit, bonne nuit, aller au lit, soirée pyjama | schlafen, ins/zu bett, schlafenszeit, gute nacht, einschlafen, bettzeit, ins bett gehen/legen, schlafen gehen, übernachten, übernachtung, schlafengehen | dormir, =deitar, para/pra cama, boa noite, nanar, ir para cama, ninar, hora de dormir, deitar na cama, ir deitar, festa do pijama
 nap | siesta, dormir siesta | sieste | mittagsschlaf, nickerchen, mittagsruhe, mittagsschläfchen, mittagspause | sesta, soneca, cochilo, dormir sesta, soninho
 bed | cama, dormitorio, =habitación, =cuarto, =recámara, cuna | =lit, =chambre, dans lit | bett, schlafzimmer, kinderzimmer, =zimmer | cama, =quarto, berço
+wardrobe | ~armario, ~ropero, ~clóset | ~armoire, ~penderie | kleiderschrank | guarda-roupa, ~roupeiro
+drawers | cómoda, cajonera | =commode | kommode | cômoda, gaveteiro
 pillow | almohada, cojín | oreiller, coussin | kissen, kopfkissen | almofada, travesseiro
+dummy | chupete, chupón | tétine, tototte | schnuller, nuckel | chupeta, chucha
 lights-off | apagar luz, luz apagada, luces fuera | éteindre/éteins lumière, lumière éteinte | licht aus/ausmachen/ausschalten | apagar/desligar luz, luz apagada
 lights-on | encender/prender/enciende luz, =luz, luz encendida | allumer lumière, =lumière, lumière allumée | licht an/anmachen, =licht | acender/ligar luz, =luz, luz acesa
 lamp | lámpara, lamparita, luz de noche | lampe, veilleuse | lampe, nachtlicht | abajur, candeeiro, luminária, luz de presença
@@ -21,6 +24,7 @@ stairs | ~escaleras | ~escalier | ~treppe | ~escadas
 window | ~ventana | ~fenêtre, aérer | ~fenster, lüften | ~janela
 sofa | ~sofá, ~salón | ~canapé, ~salon | ~sofa, ~couch, ~wohnzimmer | ~sofá, sala de estar
 chair | ~silla, trona | ~chaise, chaise haute | ~stuhl, hochstuhl | ~cadeira, cadeirão
+step-stool | taburete, banquito, escabel | marchepied, marche-pied, tabouret | tritthocker, hocker, trittschemel | banquinho, escadinha
 table | ~mesa | ~table | ~tisch | ~mesa
 key | llaves | clés, clefs | schlüssel | chaves
 lock | candado, cerrar con llave | cadenas, fermer à clé | abschließen, zusperren | cadeado, trancar

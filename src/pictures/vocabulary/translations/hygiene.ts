@@ -28,7 +28,8 @@ dry-hair | secar pelo/cabello, secador | sécher cheveux | föhnen, föhn, haare
 brush-hair | peinar, cepillar pelo/cabello, coleta, trenza, desenredar, recoger pelo, =pelo | coiffer, peigner, brosser cheveux, =cheveux, attacher cheveux, démêler, =tresse, queue de cheval | kämmen, haare bürsten/kämmen, =haare, zopf, zöpfe, haare machen/flechten, frisieren, pferdeschwanz, durchkämmen | pentear, escovar/pentear cabelo, =cabelo, prender/amarrar/arrumar cabelo, trança, rabo de cavalo, desembaraçar, maria-chiquinha
 hairbrush | cepillo de/del pelo | brosse à cheveux | haarbürste, bürste | escova de cabelo
 comb | peine | =peigne | kamm | pente
-deodorant | desodorante, =colonia, perfume | déodorant, déo, parfum | deo, deodorant, parfüm | desodorante, desodorizante, perfume
+deodorant | desodorante | déodorant, déo | deo, deodorant | desodorante, desodorizante
+perfume | perfume, =colonia | parfum | parfüm, parfum, rasierwasser | perfume, água de colónia/colônia
 nail-clippers | uñas, cortaúñas, cortar uñas | ongles, couper ongles, coupe-ongles | nägel, fingernägel, nagelschere, nägel/fingernägel/fußnägel schneiden | unhas, cortar unhas
 blow-nose | sonar nariz, sonarse, pañuelo, mocos, limpiar nariz, clínex, kleenex | moucher, mouchoir, laver/nettoyer nez, lavage de nez | nase putzen, taschentuch, schnäuzen, naseputzen | assoar, assoar nariz, lenço, limpar nariz
 cover-cough | toser, tos, estornudar | tousser, toux, éternuer | husten, niesen | tossir, tosse, espirrar

@@ -8,10 +8,13 @@ try-a-bite | probar bocado/comida, probar alimento nuevo, =bocado | goûter bouc
 drink-water | ~beber, =agua, beber/tomar agua, sed, vaso de agua | ~boire, =eau, bois/boire eau, verre d'eau, soif, boire de eau | ~trinken, =wasser, wasser trinken, durst, glas wasser, ~austrinken, sprudel, mineralwasser | ~beber, =água, beber/tomar água, sede, copo de água
 sit-at-table | sentar/siéntate a/en mesa, a la mesa | à table, asseoir/passer à table | am/an tisch sitzen/setzen, zu tisch, an tisch kommen | sentar à/na mesa
 cook | cocinar, hornear, hacer/preparar cena/comida/almuerzo, =cocina, repostería, receta, hacer galletas/bizcocho/tarta/pastel, amasar | cuisiner, =cuisine, préparer/faire repas/dîner/gâteau, faire à manger, pâtisserie, recette, faire cuisine | kochen, backen, essen/abendessen/mittagessen machen/kochen, =küche, rezept, teig, kochkurs, braten | cozinhar, fazer/preparar jantar/almoço/comida/bolo, =cozinha, culinária, receita, assar
+chop | cortar/picar verduras/verdura/fruta, tabla de cortar | couper légumes/fruits, planche à découper | gemüse/obst schneiden, schnippeln, schneidebrett | cortar/picar legumes/fruta, tábua de corte
+stir | =remover, =mezclar, =batir, remover/mezclar masa | =mélanger, =remuer, mélanger pâte | rühren, umrühren, verrühren | =misturar, mexer/misturar massa
 lunchbox | fiambrera, lonchera, táper, tupper, tartera, guardar/meter almuerzo/merienda | boîte à goûter/lunch, mettre goûter dans sac/cartable | brotdose, brotbox, lunchbox, vesperdose, frühstücksdose | lancheira, marmita, guardar/colocar lanche na lancheira/mochila
 water-bottle | botella de agua, cantimplora, =botella | gourde, bouteille d'eau, =bouteille | trinkflasche, wasserflasche, =flasche | garrafa de água, garrafinha, =garrafa
 plate | ~plato, cubiertos, tenedor, cuchillo y tenedor | ~assiette, couverts, fourchette | ~teller, besteck, gabel, messer und gabel | ~prato, talheres, garfo
 restaurant | restaurante, cafetería, comer/cenar fuera, pizzería | restaurant, resto, pizzeria | restaurant, essen gehen, eisdiele, pizzeria | restaurante, lanchonete, comer no restaurante, almoçar/jantar/comer fora, pizzaria
+menu | menú | menu, commander repas | speisekarte | cardápio, ementa
 spoon | cuchara | cuillère | löffel | colher de sopa, =colher
 chopsticks | palillos chinos | baguettes chinoises | stäbchen | pauzinhos, hashi
 cup | ~vaso, ~taza, pajita, popote | ~gobelet, ~verre, ~tasse, =paille | ~becher, ~tasse, ~glas, strohhalm, trinkbecher | ~copo, ~caneca, canudo, palhinha, ~xícara, ~chávena
@@ -19,6 +22,7 @@ milk | leche, colacao, cola cao, batido, licuado, nesquik, leche con cacao, choc
 juice | zumo, jugo, limonada | jus, jus de fruit/fruits, smoothie | saft, apfelsaft, orangensaft, schorle, apfelschorle, smoothie | sumo, suco, limonada
 hot-drink | café, té, chocolate caliente, infusión, manzanilla, hacer/preparar café/té | café, thé, chocolat chaud, tisane, infusion, cacao | kaffee, tee, kakao, früchtetee, heiße schokolade, kaffee/tee/kakao kochen | café, chá, chocolate quente, cafezinho
 teapot | tetera | théière | teekanne | bule
+kettle | hervidor, hervir agua | bouilloire | wasserkocher, wasser kochen | chaleira, ferver água
 green-tea | té verde | thé vert | grüner tee | chá verde
 bubble-tea | bubble tea | bubble tea | bubble tea | bubble tea
 baby-bottle | biberón, bibe, mamila, mamadera | biberon | fläschchen, milchflasche | mamadeira, biberão

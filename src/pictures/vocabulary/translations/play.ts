@@ -1,10 +1,12 @@
 /** key | Spanish | French | German | Portuguese */
 export const PLAY = `
-play-toys | ~jugar, ~juega, juguetes, juego libre, muñecos, jugar con juguetes, playmobil, cocinita, juego simbólico, ludoteca | ~jouer, jouets, jeu libre, dînette, playmobil, jeux libres, ludothèque | ~spielen, spielzeug, freispiel, spielsachen, playmobil, freies spielen, spielzeit | ~brincar, brinquedos, ~jogar, boneco, brincadeira, brinquedoteca, brincar de casinha, faz de conta
+play-toys | ~jugar, ~juega, juguetes, juego libre, muñecos, jugar con juguetes, playmobil, juego simbólico, ludoteca | ~jouer, jouets, jeu libre, playmobil, jeux libres, ludothèque | ~spielen, spielzeug, freispiel, spielsachen, playmobil, freies spielen, spielzeit | ~brincar, brinquedos, ~jogar, boneco, brincadeira, brinquedoteca, brincar de casinha, faz de conta
+play-kitchen | cocinita, cocina de juguete | dînette, coin cuisine | spielküche, kinderküche, puppenküche | cozinha de brinquedo/brincar, cozinhinha
 play-together | jugar juntos, jugar con amigos, ~amigos, jugar con hermano/hermana/primos/papá/mamá, pilla pilla, ~amiga, ~compañeros, jugar con someone | jouer ensemble, ~copains, ~amis, jouer avec frère/sœur/cousins/copains/papa/maman, ~copine, ~amie, jouer avec someone, jouer au loup | zusammen spielen, ~freunde, fangen spielen, bruder/schwester/freunden/papa/mama spielen, ~freundin, spielverabredung, someone spielen | brincar juntos, ~amigos, brincar com irmão/irmã/primos/amigos/papai/mamãe, pega-pega, ~amiga, ~colegas, brincar com someone, pique-pega, apanhada
 hide-and-seek | escondite, escondidas, jugar al escondite, jugar a escondidas | cache-cache, jouer à cache-cache | verstecken spielen, versteckspiel, =verstecken | esconde-esconde, pique-esconde, escondidas, brincar de esconde-esconde
 teddy | peluche, osito | doudou, peluche, nounours | teddy, kuscheltier | peluche, ursinho, pelúcia
-doll | muñeca, muñecas, jugar con/a muñecas, ?casa de muñecas, barbie | poupée, poupon, ?maison de poupée, jouer à/aux/avec poupée, barbie | puppe, puppen spielen, babypuppe, ?puppenhaus, barbie | boneca, brincar de/com boneca, ?casa de bonecas, barbie
+doll | muñeca, muñecas, jugar con/a muñecas, barbie | poupée, poupon, jouer à/aux/avec poupée, barbie | puppe, puppen spielen, babypuppe, barbie | boneca, brincar de/com boneca, barbie
+dollhouse | casa/casita de muñecas | maison de poupée/poupées | puppenhaus, puppenstube | casa/casinha de bonecas/boneca
 build-blocks | bloques, lego, construcciones, ~construir, hacer torre, duplo | cubes, lego, construction, kapla, duplo, ~construire | bauklötze, lego, ~bauen, bausteine, duplo, turm bauen, bauecke, klötze | blocos, lego, ~construir, blocos de montar
 puzzle | puzle, puzzle, rompecabezas, encajables | puzzle, encastrements, casse-tête | puzzle, puzzeln | puzzle, quebra-cabeça
 play-dough | plastilina, arcilla, masa para modelar | pâte à modeler, pâte à sel, modelage, argile | knete, =kneten, salzteig, töpfern | plasticina, massinha, argila, massa/massinha de modelar
@@ -19,6 +21,8 @@ swing | columpio, columpiar, =hamaca | balançoire, balancer | schaukel, schauke
 trampoline | cama elástica, trampolín, colchoneta elástica, brincolín | trampoline | trampolin, trampolinspringen, trampolin springen/hüpfen | trampolim, pula-pula, cama elástica
 bouncy-castle | castillo hinchable/inflable, =hinchables | château gonflable, jeux gonflables | hüpfburg | castelo inflável/insuflável, insufláveis
 play-tunnel | =túnel, gatear/pasar por túnel | =tunnel, ramper dans tunnel | =tunnel, kriechtunnel, spieltunnel, krabbeltunnel | =túnel, passar/engatinhar pelo/no túnel
+ball-pit | piscina/parque de bolas, pelotero | piscine à balles/boules | bällebad, indoorspielplatz | piscina de bolinhas/bolas
+climbing-frame | barras de mono, trepador | cage à écureuil/poules, échelle horizontale | klettergerüst | trepa-trepa
 dance | bailar, baile, danza, zumba | danser, danse, zumba | tanzen, tanz | dançar, dança, zumba
 use-tablet | pantallas, jugar con tablet/tableta, usar tablet/tableta, tiempo de tablet/pantalla | écrans, jouer à tablette, temps d'écran, jouer sur tablette | tablet spielen, bildschirmzeit, medienzeit, tablet zeit, tabletzeit | tempo de tela/ecrã, jogar no tablet, usar tablet, =telas
 tablet | tablet, tableta, ipad | tablette, ipad | tablet, ipad | tablet, ipad
@@ -27,7 +31,7 @@ television | televisor | téléviseur, télécommande | fernbedienung | televiso
 film | película, peli | film | film | filme
 video-game | videojuego, consola, =play, switch, xbox, nintendo, minecraft, roblox, jugar a play, playstation, fortnite, mario kart | jeu vidéo, console, switch, playstation, xbox, nintendo, minecraft, roblox, fortnite, mario kart | videospiel, zocken, konsole, switch, playstation, xbox, nintendo, minecraft, roblox, fortnite, mario kart, computerspiel | videogame, videojogo, switch, playstation, xbox, nintendo, minecraft, roblox, fortnite, consola, video game
 board-game | juego de mesa, =juego, parchís, dominó, dados, juego de oca, bingo, lotería, monopoly | jeu de société, =jeu, loto, dominos, dé, petits chevaux, jeu de oie, monopoly | brettspiel, =spiel, gesellschaftsspiel, würfel, mensch ärgere dich nicht, domino, tischspiel, monopoly | jogo de tabuleiro, =jogo, dominó, dados, bingo, ludo, banco imobiliário, monopoly
-cards | jugar a cartas, naipes, baraja, memory, jugar al uno, partida/juego de cartas | jeu de cartes, jouer aux cartes, uno, memory, sept familles | kartenspiel, karten spielen, uno, memory, quartett, mau mau | baralho, jogar cartas, uno, jogo da memória, jogo de cartas
+cards | jugar a cartas, naipes, baraja, memory, jugar al uno, partida/juego de cartas | jeu de cartes, jouer aux cartes, uno, memory, sept familles | kartenspiel, karten spielen, uno, memory, quartett, mau mau | baralho, jogar cartas, uno, jogo de cartas
 chess | ajedrez, =damas | échecs, jeu de dames | schach | xadrez, =damas
 toy-cars | jugar con coches/carros, cochecitos de juguete, cochecitos, carritos, pista/circuito de coches | petites voitures, jouer aux voitures, circuit de voitures, garage de voitures | autos spielen, spielzeugauto, carrerabahn, matchbox | brincar de/com carrinho, carrinhos, pista de carrinhos, hot wheels
 toy-train | tren de juguete, jugar con trenes, tren de madera, vías del tren | petit train, jouer au train, circuit du/de train, train en bois | eisenbahn | trenzinho, pista do/de trem
@@ -47,6 +51,8 @@ kite | cometa, papalote, barrilete | cerf-volant | drachen steigen | pipa, papag
 yo-yo | yoyó | yoyo | jojo | ioiô
 frisbee | frisbi, frisbee | frisbee | frisbee | frisbee
 skipping-rope | comba, saltar a comba/cuerda, saltar cuerda | corde à sauter, sauter à corde | seilspringen, springseil, seil springen, hüpfseil | pular corda, saltar à corda, corda de pular/saltar
+hopscotch | rayuela | marelle | hüpfkästchen, hickelkasten, himmel und hölle | amarelinha, jogo da macaca
+hula-hoop | hula hoop, =aro | cerceau, hula hoop | hula hoop, hula hoop reifen | bambolê, hula hoop
 scooter | patinete, monopatín, patín del diablo | trottinette | roller, tretroller, rollerfahren | trotinete, patinete
 skateboard | skate, patineta | skate, skateboard | skateboard | skate
 roller-skates | patines, patinar, patinaje | rollers, patins à roulettes | inliner, rollschuhe, inlineskates | patins, patinar, patinação, patinagem

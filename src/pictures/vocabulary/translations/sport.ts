@@ -29,6 +29,7 @@ target | dardos, =diana | fléchettes, =cible | darts, zielscheibe | dardos, =al
 martial-arts | kárate, judo, taekwondo, artes marciales | judo, karaté, taekwondo, aïkido | judo, karate, taekwondo, kampfsport | judô, caratê, capoeira, jiu-jitsu, karatê, taekwondo
 gymnastics | gimnasia artística/deportiva, anillas | gymnastique artistique, agrès | geräteturnen, kunstturnen | ginástica artística/olímpica
 balance-beam | barra de equilibrio, =equilibrio | poutre, =équilibre | schwebebalken, balancieren | trave de equilíbrio, =equilíbrio
+obstacle-course | circuito/carrera de obstáculos, circuito motor | parcours d'obstacles, parcours de motricité | hindernisparcours, parcours, hindernislauf | circuito/pista/percurso de obstáculos, circuito motor
 climbing-wall | escalada, rocódromo, muro de escalada | escalade, mur escalade | kletterwand, kletterhalle, bouldern | escalada, parede de escalada
 boxing | boxeo | boxe | boxen | boxe
 ballet | ballet, zapatillas de ballet | ballet, danse classique, chaussons de danse | ballett, ballettschuhe | balé, ballet

@@ -10,8 +10,9 @@ letter | =carta, =correo, =sello, a por correo, recoger correo | courrier, =lett
 postbox | buzón | boîte aux lettres | briefkasten | caixa de/do correio
 post-office | correos | =poste, bureau de poste | postamt, zur post | correios
 parcel | !paquete, recoger/enviar paquete | colis | paket, päckchen | encomenda
+shelves | reponer estantes/estanterías | mise en rayon, remplir rayons | regale auffüllen/einräumen | repor prateleiras
 calendar | calendario, =fecha | calendrier, =date | kalender, datum | calendário, =data
-checklist | ~lista, lista de compra, horario, pasar lista, agenda visual | ~liste, liste de/des courses, emploi du temps, planning, faire appel, !appel | ~liste, einkaufsliste, einkaufszettel, stundenplan, ~plan, checkliste | ~lista, lista de compras, horário, fazer chamada, quadro de rotina, !chamada
+checklist | ~lista, lista de compra, horario, agenda visual | ~liste, liste de/des courses, emploi du temps, planning | ~liste, einkaufsliste, einkaufszettel, stundenplan, ~plan, checkliste | ~lista, lista de compras, horário, quadro de rotina
 notepad | bloc de notas | bloc-notes | notizblock | bloco de notas
 reminder | recordatorio | pense-bête | erinnerung | lembrete
 paperclip | clip | =trombone | büroklammer | clipe
