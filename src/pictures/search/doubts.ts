@@ -7,6 +7,7 @@ import { isEmoji } from "./words";
 
 export type Context = {
   tokens: Token[];
+  candidates: Candidate[];
   /** Places of the words that some phrase accounts for. */
   understood: Set<number>;
   /** The same, leaving out the phrases that must stand alone. */
@@ -23,6 +24,7 @@ export function contextOf(candidates: Candidate[], tokens: Token[]): Context {
   const understood = placesOf(candidates);
   return {
     tokens,
+    candidates,
     understood,
     trusted: placesOf(candidates.filter(({ strength }) => strength !== "alone")),
     allUnderstood: tokens.every((token, place) => !isInThisStep(token) || understood.has(place)),
@@ -37,11 +39,14 @@ export function isWholeLabel({ places }: Candidate, tokens: Token[]): boolean {
 }
 
 /** Whether nothing else in the label could give a word of many meanings another one. */
-export function standsAlone({ places, start, end }: Candidate, context: Context): boolean {
-  const { tokens, trusted, allUnderstood } = context;
-  // Two such words side by side, as in "cold tap", mean something that neither does.
+export function standsAlone(candidate: Candidate, context: Context): boolean {
+  const { concept, places, start, end } = candidate;
+  const { tokens, candidates, trusted, allUnderstood } = context;
+  // Two such words side by side, as in "cold tap", mean something that neither does,
+  // unless both name the one picture, as in "snip snip".
+  const agreeing = placesOf(candidates.filter((other) => other.concept === concept));
   const leansOnDoubt = [start - 1, end + 1].some(
-    (place) => tokens[place]?.kind === "content" && !trusted.has(place),
+    (place) => tokens[place]?.kind === "content" && !trusted.has(place) && !agreeing.has(place),
   );
   // "Turn" is taking turns only when there is nothing to turn.
   const isOutweighed =

@@ -23,6 +23,8 @@ const PIECES =
 const INVISIBLE = /[\u0300-\u036f\u00ad\u200b\u2060\ufeff\ufe0f]|\ud83c[\udffb-\udfff]/g;
 const CLOCK_TIME = /\b\d{1,2}(?:[:.h]\d\d(?: ?[ap]\.?m\b\.?)?| ?[ap]\.?m\b\.?|h\b)/gi;
 const NUMBER_WITH_UNIT = /\b(\d+)(min(?:ute)?s?|sec(?:ond)?s?|hrs?|hours?|x|ml|mg)\b/gi;
+/** "x2", which says how many. */
+const TIMES_NUMBER = /\bx(\d+)\b/gi;
 const ELISION = /(^|[^\p{L}'])([cdjlmnst]|qu)'(?=\p{L}{2})/giu;
 /** "P.E." and "T.V" */
 const DOTTED_INITIALS = /\b([a-z])\.([a-z])\b\.?/gi;
@@ -33,7 +35,7 @@ export const isEmoji = (text: string): boolean => EMOJI.test(text);
 
 /** One listed in capitals matches only in capitals. */
 const wholeWord = (word: string): RegExp =>
-  new RegExp(`\\b${word}(?![a-zA-Z])`, word === word.toLowerCase() ? "gi" : "g");
+  new RegExp(`\\b${word}(?![a-zA-Z\\d])`, word === word.toLowerCase() ? "gi" : "g");
 
 function fold(text: string, respellings: Grammar["respellings"]): string {
   return respellings
@@ -49,6 +51,7 @@ function fold(text: string, respellings: Grammar["respellings"]): string {
     .replace(/[&+]/g, " and ")
     .replace(CLOCK_TIME, " ")
     .replace(NUMBER_WITH_UNIT, "$1 $2")
+    .replace(TIMES_NUMBER, "x $1")
     .replace(DOTTED_INITIALS, "$1$2")
     .replace(ELISION, "$1$2 ");
 }
