@@ -47,7 +47,7 @@ describe("match", () => {
     ["take your cup downstairs", "cup"],
     ["bring your bag home", "backpack"],
     ["outside, then table", "playground"],
-    ["go upstairs", "arrow-up"],
+    ["go upstairs", "stairs"],
     ["outside with Dad", "playground"],
     ["Block 2 maths", "maths"],
     ["lunch in the park", "eat-lunch"],

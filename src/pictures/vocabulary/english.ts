@@ -10,7 +10,7 @@ const LIGHT_VERBS = `go goes going gone went get gets getting got put puts putti
   feel feels feeling felt gonna gotta wanna offer gather notice save lay pack sort fill refill hang order earn learn show`;
 
 const PEOPLE = `i im ive me myself you youre yourself he him himself she herself it we us they
-  them everyone everybody someone somebody something self child kid kids`;
+  them everyone everybody someone somebody something self child kid kids mr mrs ms mx`;
 
 const TIMES = `time times now next later soon today tonight tomorrow yesterday daily weekly morning
   afternoon evening night day days week weekend early late first second third last finally again
@@ -23,14 +23,16 @@ const QUALITIES = `please ok okay yes yay all more very really so just also too 
   quietly properly fresh warm cool dirty own favourite favorite fave special best other both left
   right front back top bottom red blue green yellow pink purple black white brown grey gray soft
   tight sweet healthy yummy fun extra few bit lots much many together alone here there ready how what
-  independently maybe usual regular main mini tiny full whole`;
+  independently maybe usual regular main mini tiny full whole only always even almost nearly straight
+  already safely calmly neatly softly thoroughly gentle spare optional least enough`;
 
 /** Nouns that end a compound without changing its picture, as in "piano lesson". */
 const WEAK_HEADS = `lesson lessons class classes club session sessions group training appointment appt
   activity activities routine trip ride journey match recital performance team slice slices piece
   pieces bites sticks bar pot pack packet portion box area corner room centre center station stuff
   things kit day rehearsal project unit program programme hour course duty job helper pickup dropoff
-  cage edge side end part practice visit challenge hunt holder monitor item pouch carton sachet`;
+  cage edge side end part practice visit challenge hunt holder monitor item pouch carton sachet
+  display skills rotation workshop`;
 
 export const ENGLISH: Grammar = {
   determiners: list(
@@ -49,7 +51,9 @@ export const ENGLISH: Grammar = {
   otherStep: list("after before until till while during instead when whenever if because unless"),
   intransitives: list("slide swing stretch rest catch spit swish"),
   directions: list("upstairs downstairs stairs inside outside indoors outdoors home"),
-  slots: list("block table station centre center lesson class circle task activity desk door line"),
+  slots: list(
+    "block table station centre center lesson class circle task activity desk door line group plan card",
+  ),
   titles: list("mr mrs ms miss mx sir dr aunt auntie aunty uncle"),
   names: list(`
     abby aiden alex alfie amy ann anna archie ash ava bea bailey bella ben benny beth betty bill billy
@@ -77,7 +81,8 @@ export const ENGLISH: Grammar = {
   // "Forget" becomes a break, so that "don't forget your coat" negates nothing.
   respellings:
     pairs(`woke>wake ate>eat eaten>eat drank>drink slept>sleep swam>swim ran>run wrote>write
-    sat>sit sang>sing fed>feed swept>sweep rode>ride hung>hang built>build SALT>slt b4>before forget>,`),
+    sat>sit sang>sing fed>feed swept>sweep rode>ride hung>hang built>build SALT>slt b4>before forget>,
+    1:1>one-to-one`),
   headLast: true,
   verbLast: false,
 };
@@ -85,13 +90,13 @@ export const ENGLISH: Grammar = {
 /** Phrases with no picture, listed so that no word of theirs picks a wrong one. */
 export const ENGLISH_WITHOUT_PICTURE = `wine, beer, alcohol, vodka, whisky, gin, cocktail, pub,
   cigarette, smoking, vape, gun, water gun/pistol, hot tub, bath bomb, baby shower, chicken pox,
-  chickenpox, =take tablet, ice breaker, brain storm, rain check, fire exit,
+  chickenpox, ice breaker, brain storm, rain check, fire exit,
   apple store, sea salt, pig tails, mouse mat, dog tired, turtle neck, hair spray, egg shell,
   ring binder, key words, fish oil,
   sleeping bag, bus lane, nail biting, catch up, kick off, =stand up, run out, table of contents, duct/duck tape,
-  hot potato, period 1/2/3/4/5/6/7/8, first/second/third/last/free period, tooth pick,
+  hot potato, tooth pick,
   flush line/port, exit ticket, time sheet, timesheet, morning bins/tubs,
-  dry cleaning/cleaner/cleaners, water/oven/room temperature, brain dump, pop tart,
+  dry cleaning/cleaner/cleaners, brain dump, pop tart,
   date night, misc, out of office, home school book, turtle time, buddy bench, read meter, gas/water/electric meter, =hand in/out,
   mickey/minnie mouse, shower curtain/cap, ice scraper, car insurance/tax, fire blanket, cat flap,
   stress test, sleep study, dream catcher, soap opera, blind spot, window shopping, coffee table,
@@ -101,4 +106,9 @@ export const ENGLISH_WITHOUT_PICTURE = `wine, beer, alcohol, vodka, whisky, gin,
   heat/ice/crash pad, hot water bottle, baby gate/monitor, stair gate, lint trap/filter/roller,
   visitor/guest book, swing by, non uniform, open evening/day/house, bell ringer,
   owl/butterfly/bee/ladybird/ladybug/caterpillar/penguin/dolphin/tiger/lion/panda/hedgehog/fox/rainbow/sunflower class/room/group/table/team,
-  team owls/tigers/lions/bears/dolphins/sharks/eagles, ~red/blue/green/yellow/orange/purple table/class, pediasure, busy bees, =monitor on`;
+  team owls/tigers/lions/bears/dolphins/sharks/eagles, ~red/blue/green/yellow/orange/purple table/class, pediasure, busy bees, =monitor on,
+  take tablet, ~period 1/2/3/4/5/6/7/8, ring toss, air freshener, oven/room temperature, inside out,
+  ~first/second/third/fourth/fifth/sixth/last/free/1st/2nd/3rd/4th/5th/6th period, pat a cake,
+  ring around rosie, ring o roses, rain stick, mud pie, hammer on knee, car boot, count stock,
+  listen to my body, one leg at time, shaving foam tray, emotion/feelings thermometer, fold boxes,
+  chair pull ups, hair on floor, watch your step, bird bath, tuck shop, bed wetting alarm`;

@@ -4,21 +4,21 @@ cat | Pet cat | | kitten, kitty, litter box/tray, cat litter, pet/stroke/brush c
 pets | Pet paw prints | paw-prints | =pet, ~animals, vet, veterinarian, ~pets
 guide-dog | Guide dog | |
 service-dog | Assistance dog | | therapy dog
-rabbit | Rabbit or bunny | | feed rabbit/bunny, ?easter, easter bunny, hutch, 🐰, ~rabbit
-hamster | Hamster | | guinea pig, gerbil, feed hamster, feed guinea pig
+rabbit | Rabbit or bunny | | feed rabbit/bunny, ?easter, easter bunny, hutch, 🐰, ~rabbit, clean out rabbit
+hamster | Hamster | | guinea pig, gerbil, feed hamster, feed guinea pig, =cage, clean out hamster/cage
 mouse | Mouse | | mice, =mouse
 rat | Rat | | =rat
 fish | Fish | | ~goldfish, feed fish, ~fish
 bird | Bird | | budgie, feed birds, birdwatching, bird watching/feeder
 parrot | Parrot | |
 turtle | Turtle or tortoise | |
-horse | Horse riding | | horse, pony, horseback, horse/horseback/pony riding/ride, =riding, stables, equine therapy, hippotherapy, horse grooming, groom horse/pony, muck out, ?rocking horse
+horse | Horse riding | | horse, pony, horseback, horse/horseback/pony riding/ride, =riding, stables, equine therapy, hippotherapy, horse grooming, groom horse/pony, muck out, ?rocking horse, riding for disabled, rda
 donkey | Donkey | |
 cow | Cow | | =calf
 pig | Pig | | piglet
 sheep | Sheep | ewe | =lamb
 goat | Goat | |
-hen | Hen | chicken | chickens, feed chickens/hens, ?collect eggs
+hen | Hen | chicken | chickens, feed chickens/hens, hen house, chicken coop
 rooster | Rooster | | cockerel
 chick | Chick | front-facing-baby-chick |
 duck | Duck | | feed ducks, duckling, duck pond, rubber duck
@@ -76,7 +76,7 @@ jellyfish | Jellyfish | |
 butterfly | Butterfly | |
 bee | Bee | honeybee | bumblebee
 ladybird | Ladybird or ladybug | lady-beetle |
-caterpillar | Caterpillar | bug | =bug, insects, minibeasts, bug hunt
+caterpillar | Caterpillar or bug | bug | =bug, insects, minibeasts, bug hunt
 ant | Ant | | =ant
 beetle | Beetle | |
 mosquito | Mosquito | | mosquito/bug/insect bite

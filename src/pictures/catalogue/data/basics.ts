@@ -10,15 +10,15 @@ number-7 | Number seven | keycap-7 | !7, !seven
 number-8 | Number eight | keycap-8 | !8, !eight
 number-9 | Number nine | keycap-9 | !9, !nine
 number-10 | Number ten | keycap-10 | !10, !ten
-red | Red | red-circle | !red, red zone
+red | Red circle | red-circle | !red, red zone
 orange-colour | Orange colour | orange-circle | orange color
-yellow | Yellow | yellow-circle | !yellow, yellow zone
-green | Green | green-circle | !green, green zone
-blue | Blue | blue-circle | !blue, blue zone
-purple | Purple | purple-circle | !purple
-brown | Brown | brown-circle | !brown
-black | Black | black-circle | !black
-white | White | white-circle | !white
+yellow | Yellow circle | yellow-circle | !yellow, yellow zone
+green | Green circle | green-circle | !green, green zone
+blue | Blue circle | blue-circle | !blue, blue zone
+purple | Purple circle | purple-circle | !purple
+brown | Brown circle | brown-circle | !brown
+black | Black circle | black-circle | !black
+white | White circle | white-circle | !white
 multiply | Multiply | | multiplication, =multiply
 divide | Divide | | division, =divide
 equals | Equals | heavy-equals-sign | !same, =equals

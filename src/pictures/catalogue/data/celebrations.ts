@@ -3,11 +3,11 @@ birthday | Birthday party cake | birthday-cake | birthday, bday, birthday party/
 party | Party | party-popper | celebration, celebrate, ?pass parcel, ?musical chairs/statues/bumps, party games, ?pin tail on donkey, pinata, goody/goodie/party bag
 present | Present or gift | wrapped-gift | open/wrap/unwrap presents, =presents, secret santa
 disco | Disco | mirror-ball | prom, school disco/dance
-fireworks | Fireworks | | new year, bonfire night, fourth/4th of july
+fireworks | Fireworks | | new year, bonfire night, fourth/4th of july, firework display
 sparkler | Sparkler | |
 flowers | Bunch of flowers | bouquet | bouquet, ?mother day, florist
 wedding | Wedding | |
-christmas | Christmas tree | christmas-tree | xmas, decorate tree, advent, nativity, ?stocking
+christmas | Christmas tree | christmas-tree | xmas, decorate tree, advent, nativity, ?stocking, hang stocking
 santa | Santa Claus | santa-claus | father christmas, santa grotto
 halloween | Halloween pumpkin | jack-o-lantern | pumpkin, trick or treat/treating
 ghost | Ghost | |

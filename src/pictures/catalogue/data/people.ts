@@ -11,8 +11,8 @@ uncle | Uncle | man-beard | ~uncle
 cousin | Cousin | child | ~cousin, cousin house
 woman-in-headscarf | Woman in a headscarf | woman-with-headscarf | hijab, headscarf
 man-in-turban | Man in a turban | man-wearing-turban | turban
-adult | Grown-up | person | ~adult, ~grown up, ~grownup, ~carer, ~caregiver, ~babysitter, ~sitter, support/key/social worker, ~parent, ~respite, ~pa, ~mentor, ~au pair, foster carer
-people | People or family | busts-in-silhouette | ~people, ~family, visitors, guests, =team, ~meeting, team meeting, ?=standup, family time, =visitor, =socialise, =socialize, support group, stand up meeting, too many people, crowded, crowd, staff meeting
+adult | Grown-up or adult | person | ~adult, ~grown up, ~grownup, ~carer, ~caregiver, ~babysitter, ~sitter, support/key/social worker, ~parent, ~respite, ~pa, ~mentor, ~au pair, foster carer
+people | People or family | busts-in-silhouette | ~people, ~family, visitors, guests, ~meeting, team meeting, ?=standup, family time, =visitor, =socialise, =socialize, support group, stand up meeting, too many people, crowded, crowd, staff meeting, !team
 teacher | Teacher | woman-teacher | ~teacher, teaching assistant, =ta, =aide, ~tutor, headteacher, principal, =substitute, supply teacher, parents evening, parent teacher conference
 chef | Chef | cook | ?dinner/lunch lady
 police-officer | Police officer | | police, policeman, policewoman
