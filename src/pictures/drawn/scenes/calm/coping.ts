@@ -1,20 +1,36 @@
 import {
   arrow,
+  box,
   circle,
   COLOURS,
+  darker,
   faint,
   fine,
+  inked,
   lighter,
   line,
   patch,
+  place,
   shift,
   shine,
   solid,
+  type Art,
   type Drawings,
 } from "../../kit";
-import { bothArms } from "../feelings/gestures";
+import { besideHead, bothArms } from "../feelings/gestures";
 
 const { blue, sky, pink, green } = COLOURS;
+
+/** A stick of gum half out of its foil, without which the bubble reads as a balloon. */
+const gumStick = (): Art => [
+  solid(pink, box(-11, -42, 22, 40, 3)),
+  line(darker(pink, 0.25), 1.4, "M-6-30l6-5 6 5M-6-22l6-5 6 5"),
+  solid(
+    COLOURS.steel,
+    "M-13-12l4.3-5 4.4 5 4.3-5 4.3 5 4.4-5 4.3 5V36l-4.3 5-4.4-5-4.3 5-4.3-5-4.4 5-4.3-5Z",
+  ),
+  inked(solid(green, box(-14, -2, 28, 30, 1))),
+];
 
 export const COPING: Drawings = {
   "personal-space": ({ child, friend }) => {
@@ -39,13 +55,14 @@ export const COPING: Drawings = {
 
   "chew-gum": ({ child, style }) => {
     const kid = child({ pose: "bust", face: { eyes: "open", brows: "raised", mouth: "blow" } });
-    const radius = style === "realistic" ? 14 : 18;
+    const radius = style === "realistic" ? 10 : 13;
     const [x, y] = shift(kid.mouth, 0, radius * 0.7);
     return [
       kid.draw(),
       solid(pink, circle(x, y, radius)),
       fine(patch(lighter(pink, 0.6), circle(x - radius * 0.4, y - radius * 0.35, radius * 0.22))),
       shine(1.4, `M${x + radius * 0.7} ${y}q0 6-6 7`),
+      place(gumStick(), besideHead(kid, 36, 4), { angle: 20 }),
     ];
   },
 };

@@ -1,7 +1,6 @@
 import {
   arrow,
   bed,
-  between,
   book,
   circle,
   COLOURS,
@@ -78,24 +77,21 @@ export const BEDROOM: Drawings = {
   },
 
   "make-bed": ({ child, wheelchair }) => {
+    // A wheelchair stays at the foot of the bed, or it would hide the duvet.
+    const x = wheelchair ? -98 : -46;
     const kid = child({
-      pose: "stand",
+      pose: "stand-side",
       face: "content",
-      turn: 0.5,
       gaze: [0.9, 0.9],
-      lean: 6,
-      at: [wheelchair ? -30 : -24, -2],
+      lean: 8,
+      at: [x, 8],
     });
     return [
+      bedSide(),
+      duvet(),
       kid.draw({
-        between: [bedSide(), duvet()],
-        left: { to: [-38, -71], hand: "open", angle: 135, elbow: "out" },
-        right: {
-          to: [11, -74],
-          hand: "grip",
-          angle: 150,
-          elbow: between(kid.rightShoulder, [19, -84]),
-        },
+        left: { to: [x + 34, -66], hand: "open", angle: 115 },
+        right: { to: [x + 54, -75], hand: "grip", angle: 130 },
       }),
       arrow([30, -102], [66, -84], green, 14),
     ];

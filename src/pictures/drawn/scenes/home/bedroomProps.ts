@@ -58,7 +58,7 @@ export const bedSide = (): Art => [
 
 /** For `bedSide`: lying flat and hanging over the side, with its top end turned back. */
 export const duvet = (): Art => [
-  // Navy would merge with the trousers behind it.
+  // Navy would merge with the trousers in front of it.
   solid(purple, "M-77-62Q-77-71-68-71H8V-25Q-3-20-14-24T-35-24T-56-24T-77-24Z"),
   patch(yellow, star(-60, -52, 6), star(-40, -37, 6), star(-19, -48, 6)),
   rich(faint(0.5, line(darker(purple, 0.5), 1, "M-74-46Q-36-42 4-46"))),

@@ -8,7 +8,6 @@ import {
   fine,
   glow,
   groundShadow,
-  inked,
   line,
   mirrored,
   oval,
@@ -18,7 +17,6 @@ import {
   rich,
   shine,
   solid,
-  tick,
   times,
   tube,
   warp,
@@ -37,20 +35,15 @@ export const schoolDesk = (height: number): Art => [
   rich(faint(0.35, line(darker(wood, 0.5), 0.6, `M-40 ${3 - height}h44m8 2h40`))),
 ];
 
-/** Sums to do, propped up on a slope that stands on the origin. */
+/** Shapes to trace, propped up on a slope that stands on the origin. Tick boxes read as a test. */
 export function worksheet(): Art {
-  const row = (y: number, colour: string, count: number): Art => [
-    patch(colour, ...times(count, (index) => circle(-13 + index * 7.5, y, 2.9))),
-    line(navy, 1.3, box(8, y - 4.5, 9, 9, 1.5)),
-  ];
   const sheet = [
     solid(blue, box(-25, -60, 50, 64, 4)),
     solid(white, box(-21, -55, 42, 55, 1.5)),
-    inked(solid(steel, box(-9, -63, 18, 8, 3))),
-    row(-43, red, 1),
-    row(-28, COLOURS.orange, 2),
-    row(-13, COLOURS.purple, 3),
-    fine([-43, -28].map((y) => place(tick(), [13.5, y - 1], { scale: 0.42 }))),
+    patch(red, circle(-10, -43, 6.5)),
+    patch(green, "M3-36.5L10.5-50L18-36.5Z"),
+    line(COLOURS.orange, 2, "M-16-23l5-7 5 7 5-7 5 7 5-7 5 7"),
+    line(COLOURS.purple, 2, "M-13-11q3-6 6 0t6 0t6 0t6 0"),
   ];
   return warp(sheet, ([x, y]) => [x - y * 0.1, y]);
 }
