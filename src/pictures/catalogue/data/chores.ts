@@ -17,7 +17,7 @@ litter | Litter in the bin | litter-in-bin-sign | litter picking/pick, pick up l
 recycling | Recycling | recycling-symbol | recycle, recycling bin, ?compost, cardboard/bottles/cans out, flatten boxes/cardboard, crush cans
 sweep | Sweep with a broom | scene | sweep, sweep/brush/clean floor, dustpan, sweeping
 duster | Dusting with a duster | object | =dust, dusting, ^dust, duster, feather duster, dust shelves/shelf/furniture/room/bedroom/surfaces/blinds, dust tv stand
-broom | Broom for cleaning chores | | ~chores, housework, ~jobs, =cleaning, =clean, clean house
+broom | Broom | | ~chores, housework, ~jobs, =cleaning, =clean, clean house
 vacuum | Vacuum or hoover | scene | vacuum cleaner, vac, vacuum/hoover carpet/floor/room/rug, vacuuming, hoovering, roomba, dyson
 mop | Mop bucket | object | mop, mop/wash floor, mop and bucket, swiffer, wipe floor
 bucket | Bucket | | bucket, pail, bucket and spade, fill/empty bucket
@@ -25,7 +25,7 @@ sponge | Cleaning sponge | | clean/scrub bathroom/toilet/sink/bath/shower/window
 plunger | Plunger | | ?plumber, unblock, unclog
 feed-pet | Feed the pet cat | scene | feed cat/pet/kitten/kitty/animals, cat/pet food, pet care, =feed, cat/pet bowl/breakfast/dinner/water
 walk-dog | Walk the dog | scene | walk dog/puppy, dog walk, walkies, take dog out, dog for walk, dog park, dog lead/leash/harness, lead/leash on, dog round/around block
-water-plants | Gardening, water the plants | scene | water plants/flowers/garden/seeds, watering, watering can, gardening, water tomatoes/vegetables/veggies/lawn/grass/herbs/tree/houseplants, =hose, water orchids/roses/succulents/cactus/pots/beds/seedlings, water sunflowers/beans/strawberries/cress/bulbs, weeding, weed garden, pull weeds, dig garden
+water-plants | Water the plants | scene | water plants/flowers/garden/seeds, watering, watering can, gardening, water tomatoes/vegetables/veggies/lawn/grass/herbs/tree/houseplants, =hose, water orchids/roses/succulents/cactus/pots/beds/seedlings, water sunflowers/beans/strawberries/cress/bulbs, weeding, weed garden, pull weeds, dig garden
 lawn-mower | Mow the lawn | object | mow, mower, lawnmower, mowing, mow lawn/grass/yard/garden, cut grass/lawn
 rake | Rake leaves | object | rake, raking, rake leaves, rake up leaves, rake garden/lawn/yard, yard work, yardwork
 plant | Pot plant | potted-plant | houseplant, ~plant

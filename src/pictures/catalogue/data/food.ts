@@ -1,5 +1,5 @@
 export const food = `
-apple | Apple or fruit | object | ~fruit, apple slices, applesauce, apple sauce, 🍎, fruit salad/bowl/cup
+apple | Apple | object | ~fruit, apple slices, applesauce, apple sauce, 🍎, fruit salad/bowl/cup
 green-apple | Green apple | |
 banana | Banana | object | 🍌
 orange | Orange | tangerine | =orange, satsuma, clementine, tangerine, mandarin, orange slices, blood orange
@@ -39,7 +39,7 @@ aubergine | Aubergine or eggplant | eggplant |
 olives | Olives | olive |
 nuts | Nuts or peanuts | peanuts | ?peanut butter, almonds, cashews, walnuts, pistachios
 bread | Bread | | loaf, garlic bread, =bun, ?yorkshire pudding, english muffin, hot cross bun, ?scone
-baguette | Baguette bread | baguette-bread | bread roll, bakery, baguette
+baguette | Baguette | baguette-bread | bread roll, bakery, baguette
 bagel | Bagel | | cream cheese bagel
 croissant | Croissant | | pastry, ?sausage/cinnamon roll, pain au chocolat, brioche
 flatbread | Flatbread | | naan, pitta, pita, roti, chapati, tortilla

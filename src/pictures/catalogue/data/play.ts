@@ -72,7 +72,7 @@ banjo | Banjo | |
 bongo | Hand drum | long-drum | bongo, djembe
 microphone | Microphone | | karaoke, mic
 sheet-music | Sheet music | musical-score | music theory, read music
-camera | Camera for photos | | ~photo, photography, take picture/photo, picture day, selfie, school photos, say cheese
+camera | Camera | | ~photo, photography, take picture/photo, picture day, selfie, school photos, say cheese
 video-camera | Video camera | | filming, make/record video
 knitting | Knitting wool | yarn | knit, knitting, crochet, yarn, wool
 sewing | Sewing | sewing-needle | sew, embroidery, textiles, cross stitch

@@ -30,7 +30,7 @@ thank-you | Please and thank you | scene | !please, thank you, =thanks, =manners
 clap | Clap hands | clapping-hands | applause
 high-five | High five | scene | hi five, high 5, fist bump, !hand, ✋
 gentle-hands | Gentle hands | scene | kind/safe/nice/soft hands, be gentle, hands to self/yourself/myself, hands not for hitting, hands are not for hitting, 👐
-handshake | Shake hands, say sorry | | say sorry, =sorry, apologise, apologize
+handshake | Shake hands | | say sorry, =sorry, apologise, apologize
 sign-language | Sign language | love-you-gesture | makaton, bsl, asl, =signing, sign class, sign more/please/finished/help
 look | Look with your eyes | eyes | =look, =eyes, good looking, eyes on teacher/me, eye contact, =looking, eyes on speaker/board, ?look away, things i/you can see, things i/you see
 speech-bubble | Speech bubble | speech-balloon | !message
