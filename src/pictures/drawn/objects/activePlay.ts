@@ -3,6 +3,7 @@ import {
   box,
   circle,
   COLOURS,
+  cone,
   darker,
   fine,
   greyed,
@@ -23,18 +24,12 @@ import {
   type Drawings,
   type Point,
 } from "../kit";
-import { grid, panel, seam } from "./details";
+import { grid, seam } from "./details";
 
 const { red, orange, yellow, green, leaf, blue, purple, pink, white, steel, charcoal } = COLOURS;
 
 const BRIGHT = [red, yellow, green, purple, orange, pink];
 const bright = (index: number): string => BRIGHT[index % BRIGHT.length]!;
-
-/** Standing on the origin, 30 tall. */
-const cone = (): Art => [
-  solid(orange, "M-3-30H3L11-3H-11Z", box(-15, -4, 30, 4, 1.5)),
-  panel(white, "M-5.6-21H5.6L7.7-14H-7.7Z"),
-];
 
 /** Strokes about the origin, since a drawing has no text. */
 const DIGITS = [
@@ -66,10 +61,10 @@ export const ACTIVE_PLAY_THINGS: Drawings = {
     fine(solid(lighter(leaf, 0.45), box(-66, -56, 132, 116, 16))),
     tube(red, 3.6, oval(-42, 44, 16, 7)),
     tube(blue, 3.6, oval(-6, 44, 16, 7)),
-    place(cone(), [40, 52]),
+    place(cone(), [40, 52], { scale: 0.8 }),
     tube(purple, 4, "M14 10V-14M50 10V-14"),
     tube(yellow, 5, "M11-12H53"),
-    place(cone(), [-18, 14], { scale: 0.85 }),
+    place(cone(), [-18, 14], { scale: 0.68 }),
     solid(blue, "M-52-20C-52-52-24-52-14-48L4-44Q16-38 14-26L-20-20Z"),
     seam(blue, "M-18-48Q-4-40-6-23M-6-46Q6-38 4-25"),
     patch(darker(blue, 0.75), "M-47-20C-47-46-23-46-23-20Z"),

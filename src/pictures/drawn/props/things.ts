@@ -151,3 +151,9 @@ export function towel(colour: string = blue): Art {
     ),
   ];
 }
+
+/** Standing on the origin, 38 tall. */
+export const cone = (): Art => [
+  solid(COLOURS.orange, "M-13-3L-3.5-36Q0-39 3.5-36L13-3Z", box(-18, -5, 36, 5, 2)),
+  patch(white, "M-9.6-15L-7-24H7L9.6-15Z"),
+];

@@ -22,7 +22,7 @@ import {
   type Stage,
 } from "../../kit";
 
-const { red, yellow, blue, wood, steel, charcoal, orange, white } = COLOURS;
+const { red, yellow, blue, wood, steel, charcoal, white } = COLOURS;
 
 /** A round rug on the floor, centred on the origin. */
 export const roundRug = (): Art => [
@@ -60,12 +60,6 @@ export const microphone = (): Art => [
   solid(steel, circle(0, -22, 9)),
   { ...line(COLOURS.grey, 0.8, "M-8-25H8M-8-19H8M-3-30V-14M3-30V-14"), thin: true },
   shine(1.4, "M-6-24q1-4 4-4.5"),
-];
-
-/** Standing on the origin. */
-export const cone = (): Art => [
-  solid(orange, "M-13-3L-3.5-36Q0-39 3.5-36L13-3Z", box(-18, -5, 36, 5, 2)),
-  patch(white, "M-9.6-15L-7-24H7L9.6-15Z"),
 ];
 
 /** Centred on the origin, lying across. */

@@ -2,6 +2,7 @@ import {
   arrow,
   chairSide,
   COLOURS,
+  cone,
   groundShadow,
   inked,
   musicNote,
@@ -17,16 +18,7 @@ import { roundSign } from "../calm/signs";
 import { besideHead } from "../feelings/gestures";
 import { floorStrip } from "../floor";
 import { CLASSMATES, friendWithBunches, fromBehind } from "./classmates";
-import {
-  bigEar,
-  cone,
-  door,
-  dumbbell,
-  hallStage,
-  lectern,
-  microphone,
-  roundRug,
-} from "./classProps";
+import { bigEar, door, dumbbell, hallStage, lectern, microphone, roundRug } from "./classProps";
 
 export const CLASS_SCENES: Drawings = {
   "circle-time": ({ child, friend, wheelchair }) => [
